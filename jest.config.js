@@ -1,0 +1,35 @@
+const plainTypeScript = {
+  testEnvironment: "node",
+  transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
+  transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...plainTypeScript,
+      displayName: "rules",
+      testMatch: ["<rootDir>/{src/evidence,src/validation,src/locales,verifier}/**/*.test.ts"],
+    },
+    {
+      // The phone's own code with real Skia. Only the native boundary is replaced.
+      displayName: "phone",
+      preset: "jest-expo",
+      testEnvironment: "<rootDir>/jest/skia-environment.js",
+      resolver: "react-native-worklets/jest/resolver.js",
+      testMatch: [
+        "<rootDir>/src/{app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}",
+      ],
+      setupFiles: ["@shopify/react-native-skia/jestSetup.js"],
+      setupFilesAfterEnv: ["<rootDir>/jest/setup.ts"],
+      transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
+      transformIgnorePatterns: [
+        "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus))",
+        "/node_modules/@react-native/babel-preset/",
+      ],
+      moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },
+    },
+    { ...plainTypeScript, displayName: "e2e", testMatch: ["<rootDir>/e2e/**/*.test.ts"] },
+  ],
+};
