@@ -1,0 +1,50 @@
+import type { CaptureKind } from "../../validation";
+
+const CAPTURE_NAME = /^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)Z-[0-9a-f]{8}\.(?:jpg|mp4)/;
+
+export const MIME_TYPES = { photo: "image/jpeg", video: "video/mp4" } as const;
+
+export const compactTime = (iso: string): string => `${iso.slice(0, 19).replace(/[-:]/g, "")}Z`;
+
+/** For example `20270106T082009Z-1a2b3c4d.jpg`. */
+export const captureFileName = (createdAt: string, captureId: string, kind: CaptureKind): string =>
+  `${compactTime(createdAt)}-${captureId.slice(0, 8)}.${kind === "photo" ? "jpg" : "mp4"}`;
+
+export const kindOf = (fileName: string): CaptureKind =>
+  fileName.endsWith(".jpg") ? "photo" : "video";
+
+/** The capture that a file in the folder belongs to. */
+export const ownerOf = (name: string): string | undefined => CAPTURE_NAME.exec(name)?.[0];
+
+export const timeInName = (fileName: string): string =>
+  fileName.replace(CAPTURE_NAME, "$1-$2-$3T$4:$5:$6.000Z");
+
+export const partialName = (name: string): string => `${name}.part`;
+
+export type CaptureNames = Record<
+  "manifest" | "thumbnail" | "snapshot" | "raw" | "map" | "timeline",
+  string
+>;
+
+export const namesOf = (fileName: string): CaptureNames => ({
+  manifest: `${fileName}.manifest.json`,
+  thumbnail: `${fileName}.thumb`,
+  snapshot: `${fileName}.snapshot`,
+  // Players go by the ending, and whoever is sent this clip should see what it is.
+  raw: kindOf(fileName) === "video" ? `${fileName}.unstamped.mp4` : `${fileName}.raw`,
+  map: `${fileName}.map`,
+  timeline: `${fileName}.timeline`,
+});
+
+/** The files that only an unfinished capture needs. The snapshot goes last. */
+export const workFilesOf = (fileName: string): string[] => {
+  const { raw, map, timeline, snapshot } = namesOf(fileName);
+  return [raw, map, timeline, snapshot];
+};
+
+/** Every name that a capture can leave in the folder, the media file first. */
+export const allFilesOf = (fileName: string): string[] => {
+  const { manifest, thumbnail, map, raw } = namesOf(fileName);
+  const partials = [fileName, manifest, thumbnail, map, raw].map(partialName);
+  return [fileName, ...workFilesOf(fileName), ...partials, thumbnail, manifest];
+};

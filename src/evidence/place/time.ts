@@ -1,0 +1,46 @@
+import { lightFormat } from "date-fns/lightFormat";
+
+import type { Moment, StampStyle } from "../../validation";
+
+type When = Pick<Moment, "createdAt" | "tzOffsetMin">;
+type TimeStyle = Pick<StampStyle, "clock24h" | "datePattern"> & {
+  words: Pick<StampStyle["words"], "am" | "pm">;
+};
+
+const twoDigits = (value: number): string => String(value).padStart(2, "0");
+
+export const formatOffset = (tzOffsetMin: number): string => {
+  const minutes = Math.abs(tzOffsetMin);
+  const sign = tzOffsetMin < 0 ? "-" : "+";
+  return `${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+};
+
+/** The date and time on the capture's own clock, whatever zone this code runs in. */
+export const wallTime = (when: When): { date: string; time: string; millis: string } => {
+  const iso = new Date(Date.parse(when.createdAt) + when.tzOffsetMin * 60_000).toISOString();
+  return { date: iso.slice(0, 10), time: iso.slice(11, 19), millis: iso.slice(20, 23) };
+};
+
+const twelveHour = (time: string, { am, pm }: TimeStyle["words"]): string => {
+  const hour = Number(time.slice(0, 2));
+  return `${twoDigits(hour % 12 || 12)}${time.slice(2)} ${hour < 12 ? am : pm}`;
+};
+
+/** Without a style: the ISO date and the 24 h clock. */
+export const formatTime = (when: When, style?: TimeStyle): string => {
+  const { date, time } = wallTime(when);
+  return [
+    // Local noon is on the same day in every zone, daylight saving or not.
+    style?.datePattern ? lightFormat(new Date(`${date}T12:00:00`), style.datePattern) : date,
+    style && !style.clock24h ? twelveHour(time, style.words) : time,
+    formatOffset(when.tzOffsetMin),
+  ].join(" ");
+};
+
+export const formatAge = (ageMs: number): string =>
+  ageMs < 120_000 ? `${Math.ceil(ageMs / 1000)} s` : `${Math.ceil(ageMs / 60_000)} min`;
+
+export const formatDuration = (seconds: number): string => {
+  const whole = Math.floor(seconds);
+  return `${twoDigits(Math.floor(whole / 60))}:${twoDigits(whole % 60)}`;
+};

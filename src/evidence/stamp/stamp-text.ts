@@ -1,0 +1,67 @@
+import type { Anchor, StampMoment, StampStyle, StampWords } from "../../validation";
+import { formatAccuracy, formatCoordinates } from "../place/coordinates";
+import { formatSpeed } from "../place/speed";
+import { formatAge, formatTime } from "../place/time";
+
+export type Stamp = { moment: StampMoment; style: StampStyle };
+
+/** A fact stays on one line. Addresses and custom texts wrap. */
+export type TextBlock = { role: "fact" | "address" | "custom"; text: string; anchor: Anchor };
+
+const STARTS_RIGHT_TO_LEFT = /^\P{Letter}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const ARABIC_BEFORE_NUMBER = /([\u0621-\u0652]) (?=[\d+-])/g;
+
+export const readsRightToLeft = ({ role, text }: Pick<TextBlock, "role" | "text">): boolean =>
+  role !== "fact" && STARTS_RIGHT_TO_LEFT.test(text);
+
+/** Without the mark, a number after an Arabic word is drawn before it, apart from its unit. */
+const keepNumbersInOrder = (text: string): string =>
+  text.replace(ARABIC_BEFORE_NUMBER, "$1\u200e ");
+
+const oneParagraph = (text: string): string =>
+  // eslint-disable-next-line no-control-regex
+  text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ").trim();
+
+export const stalenessText = ({ clockDiffers, fixAgeMs }: StampMoment, words: StampWords): string =>
+  `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(fixAgeMs ?? 0)}`;
+
+const coordinatesText = ({ moment, style }: Stamp): string => {
+  const { location, locationStatus } = moment;
+  if (!location) return locationStatus === "off" ? style.words.locationOff : style.words.noFix;
+  const place = `${formatCoordinates(location, style.coordFormat)} ${formatAccuracy(location.accuracyM)}`;
+  return locationStatus === "stale" ? `${place} ${stalenessText(moment, style.words)}` : place;
+};
+
+/** Whether a map belongs on this stamp at all. */
+export const wantsMap = ({ moment, style }: Stamp): boolean =>
+  style.showMap && moment.locationStatus === "fresh";
+
+/** The words of the stamp, in reading order. */
+export const stampBlocks = (stamp: Stamp, mapDrawn: boolean): TextBlock[] => {
+  const { moment, style } = stamp;
+  const { words } = style;
+  const off = moment.locationStatus === "off";
+  const blocks: TextBlock[] = [];
+  const add = (role: TextBlock["role"], anchor: Anchor, text: string): void => {
+    const clean = role === "fact" ? keepNumbersInOrder(text) : oneParagraph(text);
+    if (clean) blocks.push({ role, anchor, text: clean });
+  };
+
+  if (moment.mocked) add("fact", style.coordsAnchor, words.simulated);
+  if (style.showTime) add("fact", style.timeAnchor, formatTime(moment, style));
+  if (style.showCoords) add("fact", style.coordsAnchor, coordinatesText(stamp));
+  if (style.showMap && !mapDrawn && (off || !style.showCoords)) {
+    add("fact", style.mapAnchor, coordinatesText(stamp));
+  }
+  if (style.showSpeed) {
+    const speed = formatSpeed(moment.speedMps, style.speedUnit);
+    add("fact", style.speedAnchor, off ? words.locationOff : speed);
+  }
+  if (style.showAddress && off) add("fact", style.addressAnchor, words.locationOff);
+  if (style.showAddress && moment.address) {
+    const mark = moment.addressCached ? ` (${words.cached})` : "";
+    add("address", style.addressAnchor, moment.address + mark);
+  }
+  for (const { enabled, anchor, text } of style.texts) if (enabled) add("custom", anchor, text);
+  return blocks;
+};

@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+const instant = z.iso.datetime();
+
+export const locationFixSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  altitudeM: z.number().nullable(),
+  accuracyM: z.number().nonnegative(),
+  fixAt: instant,
+});
+
+export const altitudeDatumSchema = z.enum(["sea-level", "unknown"]);
+
+/** What the device knew about time and place at one instant. */
+export const momentSchema = z.object({
+  createdAt: instant,
+  tzOffsetMin: z.int(),
+  location: locationFixSchema.nullable(),
+  locationStatus: z.enum(["fresh", "stale", "none", "off"]),
+  fixAgeMs: z.int().nonnegative().nullable(),
+  mocked: z.boolean(),
+  altitudeDatum: altitudeDatumSchema,
+  speedMps: z.number().nullable(),
+  address: z.string().nullable(),
+  addressCached: z.boolean(),
+});
+
+/** Which capture this is, and how the camera was held. */
+export const shotSchema = z.object({
+  captureId: z.string(),
+  fileName: z.string(),
+  kind: z.enum(["photo", "video"]),
+  lens: z.enum(["front", "back"]),
+  zoom: z.number(),
+  orientation: z.enum(["portrait", "landscapeLeft", "landscapeRight"]),
+});
+
+/** What is known only once the stamp is in the pixels. */
+export const outcomeSchema = z.object({
+  widthPx: z.int(),
+  heightPx: z.int(),
+  durationSec: z.number().nullable(),
+  stampLines: z.array(z.string()),
+});
+
+/** Written inside the file before it is hashed, and again in its manifest. */
+export const factsSchema = z.object({
+  version: z.literal(1),
+  algorithm: z.literal("SHA-256"),
+  ...shotSchema.shape,
+  ...momentSchema.shape,
+  ...outcomeSchema.shape,
+  device: z.string(),
+  appVersion: z.string(),
+});
+
+/** A manifest as this app writes it. */
+export const manifestSchema = factsSchema.extend({
+  hash: z.string().regex(/^[0-9a-f]{64}$/),
+  sizeBytes: z.int().nonnegative(),
+  notice: z.string(),
+});
+
+export type LocationFix = z.infer<typeof locationFixSchema>;
+export type AltitudeDatum = z.infer<typeof altitudeDatumSchema>;
+export type Moment = z.infer<typeof momentSchema>;
+export type LocationStatus = Moment["locationStatus"];
+export type Shot = z.infer<typeof shotSchema>;
+export type CaptureKind = Shot["kind"];
+export type Lens = Shot["lens"];
+export type Orientation = Shot["orientation"];
+export type Outcome = z.infer<typeof outcomeSchema>;
+export type Facts = z.infer<typeof factsSchema>;
+export type Manifest = z.infer<typeof manifestSchema>;
