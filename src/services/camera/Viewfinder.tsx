@@ -1,0 +1,111 @@
+import { Camera, CameraView } from "expo-camera";
+import { isDevice } from "expo-device";
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { Platform } from "react-native";
+
+import { captureSupport, type LensFacts } from "../../../modules/capture-support";
+import { zoomFraction } from "../../evidence";
+import { report } from "../../utils";
+import { settingsSchema } from "../../validation";
+import { adoptCameraFile } from "../files/phone-paths";
+import { type PhoneRecording, recordOnPhone } from "./phone-recording";
+import { resolutionsUpTo, uprightSize, VIDEO_SIDES, type ViewfinderProps } from "./types";
+
+const QUALITIES = { "720p": "720p", "1080p": "1080p", "4K": "2160p" } as const;
+
+/** About 12 MP. Android takes the nearest size below; iOS has only named presets. */
+const PICTURE_SIZE = Platform.OS === "android" ? "4096x3072" : "Photo";
+
+/** Without the native module photos work, with no zoom and no video. */
+const UNKNOWN_LENS: LensFacts = { maxZoom: 1, hasLamp: true, hasOtherLens: true, maxVideoSide: 0 };
+
+const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement => {
+  const { ref, size, lens, mode, videoRes, turns, zoom, flash, lampOn, mute, onInfo, onTrouble } =
+    props;
+  const camera = useRef<CameraView>(null);
+  const recording = useRef<PhoneRecording>(null);
+  const [facts, setFacts] = useState<LensFacts>();
+
+  useImperativeHandle(ref, () => {
+    const view = (): CameraView => {
+      if (!camera.current) throw new Error("The camera is closed");
+      return camera.current;
+    };
+    return {
+      expose: async () => {
+        // Android then hands over the sensor's JPEG as it is. iOS encodes one at this quality.
+        const { uri } = await view().takePictureAsync({
+          skipProcessing: true,
+          quality: 1,
+          shutterSound: false,
+        });
+        return (rawName) => adoptCameraFile(uri, rawName);
+      },
+      record: (job) => {
+        if (mute) job.onSilent();
+        return (recording.current = recordOnPhone(view(), job));
+      },
+    };
+  }, [mute]);
+
+  useEffect(() => {
+    if (!facts) return;
+    const side = VIDEO_SIDES[videoRes];
+    onInfo({
+      frame:
+        mode === "photo"
+          ? uprightSize(3024, 4032, turns)
+          : uprightSize(side, (side * 16) / 9, turns),
+      maxZoom: facts.maxZoom,
+      flashModes: facts.hasLamp ? settingsSchema.shape.flashMode.options : ["off"],
+      videoResolutions: facts.maxVideoSide > 0 ? resolutionsUpTo(facts.maxVideoSide) : [],
+      hasOtherLens: facts.hasOtherLens,
+    });
+    return () => onInfo(null);
+  }, [facts, mode, videoRes, turns, onInfo]);
+
+  const describeLens = async (): Promise<void> =>
+    setFacts((await captureSupport?.describeLens(lens).catch(report)) ?? UNKNOWN_LENS);
+
+  return (
+    <CameraView
+      ref={camera}
+      style={size}
+      facing={lens}
+      mode={mode === "photo" ? "picture" : "video"}
+      ratio={mode === "photo" ? "4:3" : "16:9"}
+      pictureSize={mode === "photo" ? PICTURE_SIZE : undefined}
+      videoQuality={QUALITIES[videoRes]}
+      zoom={zoomFraction(zoom, facts?.maxZoom ?? 1, Platform.OS === "ios" ? "power" : "share")}
+      flash={flash === "auto" || flash === "on" ? flash : "off"}
+      enableTorch={lampOn}
+      mirror={false}
+      mute={mute}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={describeLens}
+      onMountError={() => onTrouble("failed")}
+      onRecordingProgress={(progress) => recording.current?.onProgress(progress)}
+    />
+  );
+};
+
+export const Viewfinder = (props: ViewfinderProps): ReactElement | null => {
+  const { lens, mode, videoRes, turns, onTrouble } = props;
+  const [allowed, setAllowed] = useState<{ microphone: boolean }>();
+
+  useEffect(() => {
+    // A simulator's camera makes pictures up, and they would not be marked as simulated.
+    if (!isDevice) return onTrouble("absent");
+    Promise.all([Camera.getCameraPermissionsAsync(), Camera.getMicrophonePermissionsAsync()]).then(
+      ([camera, microphone]) =>
+        camera.granted ? setAllowed({ microphone: microphone.granted }) : onTrouble("denied"),
+      () => onTrouble("failed"),
+    );
+  }, [onTrouble]);
+
+  // iOS says "ready" once for each view, and Android fixes a video's rotation when the view opens.
+  const session = mode === "photo" ? lens : `${lens} ${videoRes} ${turns}`;
+  return allowed ? (
+    <OpenCamera key={session} {...props} mute={mode === "photo" || !allowed.microphone} />
+  ) : null;
+};

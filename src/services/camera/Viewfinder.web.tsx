@@ -1,0 +1,100 @@
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from "react";
+
+import type { Size } from "../../evidence";
+import { report } from "../../utils";
+import { heldFrames } from "../darkroom/browser-photo";
+import { recordInBrowser } from "./browser-recording";
+import { type BrowserCamera, openBrowserCamera, troubleOf } from "./browser-stream";
+import type { ViewfinderProps } from "./types";
+
+// expo-camera's web view asks for no size, encodes every picture as PNG, and cannot record.
+export const Viewfinder = (props: ViewfinderProps): ReactElement => {
+  const { ref, size, lens, mode, videoRes, zoom, lampOn, onInfo, onTrouble } = props;
+  const video = useRef<HTMLVideoElement>(null);
+  const [camera, setCamera] = useState<BrowserCamera>();
+  const [frame, setFrame] = useState<Size>();
+  const crop = camera?.zoomsItself ? 1 : zoom;
+  const latestCrop = useRef(crop);
+
+  useEffect(() => {
+    latestCrop.current = crop;
+  }, [crop]);
+
+  useEffect(() => {
+    let closed = false;
+    const opening = openBrowserCamera(lens, mode, videoRes).then(
+      (opened) => {
+        if (closed || !video.current) return opened;
+        opened.track.onended = () => onTrouble("failed");
+        video.current.srcObject = opened.stream;
+        setCamera(opened);
+        return opened;
+      },
+      (error: DOMException) => void (closed || onTrouble(troubleOf(error))),
+    );
+    return () => {
+      closed = true;
+      setCamera(undefined);
+      setFrame(undefined);
+      void opening.then((opened) => opened?.track.stop());
+    };
+  }, [lens, mode, videoRes, onTrouble]);
+
+  useEffect(() => {
+    if (!camera || !frame) return;
+    onInfo({ ...camera.info, frame });
+    return () => onInfo(null);
+  }, [camera, frame, onInfo]);
+
+  useEffect(() => {
+    if (camera?.zoomsItself) camera.adjust({ zoom }).catch(report);
+  }, [camera, zoom]);
+
+  useEffect(() => {
+    if (camera?.info.flashModes.includes("torch")) camera.adjust({ torch: lampOn }).catch(report);
+  }, [camera, lampOn]);
+
+  useImperativeHandle(ref, () => {
+    const live = (): { element: HTMLVideoElement; track: MediaStreamVideoTrack; frame: Size } => {
+      const element = video.current;
+      // A stalled camera still shows its last frame, which must not get a new time.
+      if (
+        !camera ||
+        !frame ||
+        !element ||
+        element.paused ||
+        camera.track.muted ||
+        camera.track.readyState !== "live"
+      ) {
+        throw new Error("The camera is not delivering pictures");
+      }
+      return { element, track: camera.track, frame };
+    };
+    return {
+      expose: async () => {
+        const held = { crop: latestCrop.current, frame: await createImageBitmap(live().element) };
+        return async (rawName) => void heldFrames.set(rawName, held);
+      },
+      record: (job) => recordInBrowser({ ...live(), crop: () => latestCrop.current }, job),
+    };
+  }, [camera, frame]);
+
+  const measure = (): void => {
+    const element = video.current;
+    if (element?.videoWidth && !element.paused && element.readyState >= element.HAVE_CURRENT_DATA) {
+      setFrame({ width: element.videoWidth, height: element.videoHeight });
+    }
+  };
+
+  return (
+    <video
+      ref={video}
+      autoPlay
+      muted
+      playsInline
+      onPlaying={measure}
+      onResize={measure}
+      style={{ ...size, transform: `scale(${crop})` }}
+    />
+  );
+};

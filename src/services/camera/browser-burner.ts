@@ -1,0 +1,52 @@
+import type { VideoSample } from "mediabunny";
+
+import { fitInside, momentAt, type Size } from "../../evidence";
+import { readClock } from "../clock/clock";
+import { composeFrame, opaqueContext } from "../darkroom/compose-frame";
+import { createTiler, type Tile } from "../painter/browser-tiles";
+import { mapPicture } from "../painter/map-picture";
+import type { StampPainter, StampPicture } from "../painter/stamp-painter";
+import type { RecordingJob } from "./types";
+
+export type LiveCamera = { track: MediaStreamVideoTrack; frame: Size; crop(): number };
+
+type Burner = {
+  process(sample: VideoSample): OffscreenCanvas;
+  firstLines: Promise<string[]>;
+  dispose(): void;
+};
+
+/** Draws each camera frame under the stamp, which is painted again each second. */
+export const createBurner = (
+  job: RecordingJob,
+  camera: LiveCamera,
+  size: Size,
+  painter: StampPainter,
+): Burner => {
+  const context = opaqueContext(size);
+  const tile = createTiler();
+  let tiles: Tile[] = [];
+  let paintedSecond: number | undefined;
+  let map: StampPicture | undefined;
+  const mapLoaded = job.map.then((bytes) => (map = mapPicture(job.snapshot.shot.captureId, bytes)));
+  let onLines: (lines: string[]) => void = () => undefined;
+  return {
+    firstLines: new Promise((resolve) => (onLines = resolve)),
+    process: (sample) => {
+      const clock = readClock();
+      const second = Math.floor(clock.wallMs / 1000);
+      if (second !== paintedSecond) {
+        const { patches, lines } = painter(momentAt(job.surroundings(), clock), size, map);
+        [tiles, paintedSecond] = [tile(patches), second];
+        onLines(lines);
+      }
+      // A phone's browser turns the frames when it is turned. They are fitted in, never stretched.
+      const fitted = fitInside({ width: sample.displayWidth, height: sample.displayHeight }, size);
+      if (fitted.width < size.width || fitted.height < size.height)
+        context.clearRect(0, 0, size.width, size.height);
+      composeFrame(context, sample.toCanvasImageSource(), fitted, camera.crop(), tiles);
+      return context.canvas;
+    },
+    dispose: () => void mapLoaded.then(() => map?.image.dispose()),
+  };
+};

@@ -1,0 +1,135 @@
+import {
+  getFirstEncodableAudioCodec,
+  getFirstEncodableVideoCodec,
+  MediaStreamAudioTrackSource,
+  MediaStreamVideoTrackSource,
+  Mp4OutputFormat,
+  Output,
+  Quality,
+  StreamTarget,
+  type StreamTargetChunk,
+} from "mediabunny";
+
+import { type Bytes, containerTags, partialName, type Secure, withinTime } from "../../evidence";
+import { report } from "../../utils";
+import { openClips } from "../darkroom/browser-video";
+import { browserDirectory, createWritable } from "../files/browser-paths";
+import { loadStampPainter } from "../painter/stamp-painter";
+import { createBurner, type LiveCamera } from "./browser-burner";
+import type { Recording, RecordingJob } from "./types";
+
+const BITS_PER_PIXEL_SECOND = 4;
+const FIRST_FRAME_LIMIT_MS = 10_000;
+const WRITE_CHUNK_BYTES = 1024 * 1024;
+
+const openMicrophone = async (): Promise<MediaStreamAudioTrack | undefined> => {
+  // Call-style filters would take the sounds of the scene out.
+  const audio = { echoCancellation: false, noiseSuppression: false };
+  const stream = await navigator.mediaDevices.getUserMedia({ audio }).catch(() => undefined);
+  return stream?.getAudioTracks()[0];
+};
+
+const record = async (
+  camera: LiveCamera,
+  job: RecordingJob,
+  stopped: Promise<void>,
+): Promise<Secure> => {
+  const { shot, moment, style } = job.snapshot;
+  // Encoders take only even sizes.
+  const size = { width: camera.frame.width & ~1, height: camera.frame.height & ~1 };
+  const quality = new Quality({ bitrate: size.width * size.height * BITS_PER_PIXEL_SECOND });
+  const [painter, videoCodec, audioCodec] = await Promise.all([
+    loadStampPainter(style),
+    getFirstEncodableVideoCodec(["avc", "vp9"], { ...size, quality }),
+    getFirstEncodableAudioCodec(["aac", "opus"]),
+  ]);
+  if (!videoCodec) throw new Error("This browser cannot encode video of this size");
+
+  const file = await createWritable(browserDirectory("captures"), partialName(shot.fileName));
+  let end = 0;
+  const toFile = new WritableStream<StreamTargetChunk>({
+    write: (chunk) => {
+      end = Math.max(end, chunk.position + chunk.data.length);
+      return file.write(chunk);
+    },
+  });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: false, metadataFormat: "udta" }),
+    target: new StreamTarget(toFile, { chunked: true, chunkSize: WRITE_CHUNK_BYTES }),
+  });
+  const { createdAtMs, position } = containerTags(moment);
+  output.setMetadataTags({
+    creationTime: new Date(createdAtMs),
+    raw: position ? { "©xyz": position.iso6709 } : {},
+  });
+
+  let durationSec = 0;
+  const onEncodedPacket = ({
+    timestamp,
+    duration,
+  }: {
+    timestamp: number;
+    duration: number;
+  }): void => {
+    durationSec = Math.max(durationSec, timestamp + duration);
+  };
+  const burner = createBurner(job, camera, size, painter);
+  const microphone = audioCodec ? await openMicrophone() : undefined;
+  try {
+    const video = new MediaStreamVideoTrackSource(
+      camera.track,
+      {
+        codec: videoCodec,
+        quality,
+        onEncodedPacket,
+        sizeChangeBehavior: "passThrough",
+        transform: { process: burner.process },
+      },
+      // Where the browser can hand over the camera's own frames, none is repeated to fill a gap.
+      { frameRate: "MediaStreamTrackProcessor" in window ? null : undefined },
+    );
+    output.addVideoTrack(video);
+    const failures = [video.errorPromise];
+    if (microphone && audioCodec) {
+      const audio = new MediaStreamAudioTrackSource(microphone, {
+        codec: audioCodec,
+        quality: new Quality("high"),
+        onEncodedPacket,
+      });
+      output.addAudioTrack(audio);
+      failures.push(audio.errorPromise);
+    } else job.onSilent();
+
+    await output.start();
+    const firstLines = withinTime(FIRST_FRAME_LIMIT_MS, burner.firstLines);
+    await Promise.race([Promise.all([firstLines, stopped]), ...failures]);
+    await output.finalize();
+
+    const outcome = {
+      widthPx: size.width,
+      heightPx: size.height,
+      durationSec: Math.round(durationSec * 1000) / 1000,
+      stampLines: await firstLines,
+    };
+    const close = async (trailer: Bytes): Promise<void> => {
+      await file.write({ type: "write", position: end, data: trailer });
+      await file.close();
+    };
+    return async (rawName) => void openClips.set(rawName, { outcome, close });
+  } catch (error) {
+    if (output.state === "started") await output.cancel().catch(report);
+    await file.abort().catch(report);
+    throw error;
+  } finally {
+    microphone?.stop();
+    burner.dispose();
+  }
+};
+
+/** Burns the stamp in while recording, and writes to storage as it goes. */
+export const recordInBrowser = (camera: LiveCamera, job: RecordingJob): Recording => {
+  let stop: () => void = () => undefined;
+  const stopped = new Promise<void>((resolve) => (stop = resolve));
+  camera.track.addEventListener("ended", stop, { once: true });
+  return { done: record(camera, job, stopped), stop, bytesToCopy: () => 0 };
+};

@@ -1,0 +1,65 @@
+import type { CameraView, RecordingProgress } from "expo-camera";
+
+import { namesOf, type Secure, timelineLine } from "../../evidence";
+import { report } from "../../utils";
+import { readClock } from "../clock/clock";
+import { adoptCameraFile, captureFile } from "../files/phone-paths";
+import type { Recording, RecordingJob } from "./types";
+
+const LOG_EVERY_MS = 1000;
+
+export type PhoneRecording = Recording & { onProgress(progress: RecordingProgress): void };
+
+/** expo-camera gives no frames, so the facts are logged now and burned in afterwards. */
+export const recordOnPhone = (
+  camera: CameraView,
+  { snapshot, surroundings }: RecordingJob,
+): PhoneRecording => {
+  const timeline = captureFile(namesOf(snapshot.shot.fileName).timeline);
+  let [recordedBytes, stopping, reported] = [0, false, false];
+
+  const log = (recordedMs: number | null): void =>
+    timeline.writeSync(
+      timelineLine({ clock: readClock(), surroundings: surroundings(), recordedMs }),
+      { append: true },
+    );
+  // A line that cannot be written leaves a gap, over which the fix ages.
+  const logIfPossible = (recordedMs: number | null): void => {
+    try {
+      log(recordedMs);
+    } catch (error) {
+      report(error);
+    }
+  };
+
+  const record = async (): Promise<Secure> => {
+    log(null);
+    const timer = setInterval(() => {
+      if (!reported) logIfPossible(null);
+      reported = false;
+    }, LOG_EVERY_MS);
+    try {
+      const clip = await camera.recordAsync({ codec: "avc1", progressUpdateInterval: 0.5 });
+      if (!clip) throw new Error("The camera gave no clip");
+      return (rawName) => adoptCameraFile(clip.uri, rawName);
+    } finally {
+      clearInterval(timer);
+    }
+  };
+
+  return {
+    done: record(),
+    stop: () => {
+      stopping = true;
+      // A clip stopped before its first frame is an error, so an early stop waits for a report.
+      if (recordedBytes > 0) camera.stopRecording();
+      else setTimeout(() => recordedBytes === 0 && camera.stopRecording(), 2 * LOG_EVERY_MS);
+    },
+    bytesToCopy: () => recordedBytes,
+    onProgress: ({ duration, fileSize }) => {
+      [recordedBytes, reported] = [fileSize, true];
+      logIfPossible(duration * 1000);
+      if (stopping && fileSize > 0) camera.stopRecording();
+    },
+  };
+};

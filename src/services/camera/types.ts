@@ -1,0 +1,67 @@
+import type { Ref } from "react";
+
+import type { Bytes, Secure, Size, Turns } from "../../evidence";
+import type {
+  CaptureKind,
+  FlashMode,
+  Lens,
+  Snapshot,
+  Surroundings,
+  VideoRes,
+} from "../../validation";
+
+/** The short side of each video resolution. */
+export const VIDEO_SIDES: Record<VideoRes, number> = { "720p": 720, "1080p": 1080, "4K": 2160 };
+
+export const resolutionsUpTo = (shortSide: number): VideoRes[] =>
+  (Object.keys(VIDEO_SIDES) as VideoRes[]).filter(
+    (res) => res === "720p" || VIDEO_SIDES[res] <= shortSide,
+  );
+
+export type CameraInfo = {
+  /** The upright size of what will be saved. On phones only its shape is exact. */
+  frame: Size;
+  maxZoom: number;
+  flashModes: FlashMode[];
+  /** Empty when this camera cannot record. */
+  videoResolutions: VideoRes[];
+  hasOtherLens: boolean;
+};
+
+export type CameraTrouble = "denied" | "absent" | "failed";
+
+export type RecordingJob = {
+  snapshot: Snapshot;
+  surroundings(): Surroundings;
+  /** The map at the start, once it has come. */
+  map: Promise<Bytes | null>;
+  onSilent(): void;
+};
+
+export type Recording = {
+  /** Settles when the camera has stopped, whoever stopped it. */
+  done: Promise<Secure>;
+  stop(): void;
+  /** Bytes that have been recorded and must still be written a second time. */
+  bytesToCopy(): number;
+};
+
+export type CameraHandle = { expose(): Promise<Secure>; record(job: RecordingJob): Recording };
+
+export type ViewfinderProps = {
+  ref: Ref<CameraHandle>;
+  size: Size;
+  lens: Lens;
+  mode: CaptureKind;
+  videoRes: VideoRes;
+  turns: Turns;
+  zoom: number;
+  flash: FlashMode;
+  lampOn: boolean;
+  /** Null while the camera is starting or has stopped. */
+  onInfo(info: CameraInfo | null): void;
+  onTrouble(trouble: CameraTrouble): void;
+};
+
+export const uprightSize = (short: number, long: number, turns: Turns): Size =>
+  turns % 2 === 0 ? { width: short, height: long } : { width: long, height: short };

@@ -1,0 +1,94 @@
+import { ImageFormat } from "@shopify/react-native-skia";
+import { Directory, File, Paths } from "expo-file-system";
+
+import {
+  type CaptureSupport,
+  captureSupport,
+  type StampSpan,
+} from "../../../modules/capture-support";
+import {
+  type Bytes,
+  containerTags,
+  type Darkroom,
+  namesOf,
+  parseTimeline,
+  timelineSpans,
+} from "../../evidence";
+import { takeTemporary } from "../files/files";
+import { captureFile } from "../files/phone-paths";
+import { mapPicture } from "../painter/map-picture";
+import { type Patch, rasterise } from "../painter/patch";
+import { loadStampPainter } from "../painter/stamp-painter";
+import { THUMBNAIL } from "./photo-thumbnail";
+
+const nativeModule = (): CaptureSupport => {
+  if (!captureSupport) throw new Error("This build has no native module, so it cannot stamp video");
+  return captureSupport;
+};
+
+/** Writes patches as PNG files. One that stays the same from second to second is written once. */
+const pictureWriter = (
+  scratch: Directory,
+): ((patch: Patch) => Promise<StampSpan["pictures"][number]>) => {
+  const files = new Map<string, File>();
+  return async (patch) => {
+    let file = files.get(patch.key);
+    if (!file) {
+      files.set(patch.key, (file = new File(scratch, `${files.size}.png`)));
+      await file.write(rasterise(patch, 1, (image) => image.encodeToBytes(ImageFormat.PNG)));
+    }
+    return { uri: file.uri, x: patch.rect.x, y: patch.rect.y };
+  };
+};
+
+/** Paints each second's stamp, and has the native module lay the pictures over the raw clip. */
+export const stampVideo: Darkroom["stampVideo"] = async (
+  { shot, moment, style },
+  mapBytes,
+  target,
+  trailer,
+) => {
+  const native = nativeModule();
+  const names = namesOf(shot.fileName);
+  const source = captureFile(names.raw).uri;
+  const { widthPx, heightPx, durationSec } = await native.inspectClip(source);
+  const timeline = timelineSpans(
+    parseTimeline(await captureFile(names.timeline).text()),
+    durationSec,
+  );
+  const painter = await loadStampPainter(style);
+
+  // Clips are stamped one at a time, so this also clears whatever a kill left.
+  const scratch = new Directory(Paths.cache, "burn-in");
+  if (scratch.exists) scratch.delete();
+  scratch.create({ intermediates: true });
+  const map = mapPicture(shot.captureId, mapBytes);
+  try {
+    const pictureOf = pictureWriter(scratch);
+    const spans: StampSpan[] = [];
+    let stampLines: string[] | undefined;
+    for (const span of timeline) {
+      const { patches, lines } = painter(span.moment, { width: widthPx, height: heightPx }, map);
+      stampLines ??= lines;
+      const pictures: StampSpan["pictures"] = [];
+      for (const patch of patches) pictures.push(await pictureOf(patch));
+      spans.push({ startSec: span.startSec, pictures });
+    }
+
+    const stamped = new File(scratch, "stamped.mp4");
+    await native.burnIn({ source, target: stamped.uri, spans, ...containerTags(moment) });
+    const outcome = { ...(await native.inspectClip(stamped.uri)), stampLines: stampLines ?? [] };
+    await stamped.write(trailer(outcome), { append: true });
+    await stamped.move(captureFile(target), { overwrite: true });
+    return outcome;
+  } finally {
+    map?.image.dispose();
+    scratch.delete();
+  }
+};
+
+export const videoThumbnail = async (fileName: string): Promise<Bytes> => {
+  const { uri } = new File(Paths.cache, `${fileName}.jpg`);
+  await nativeModule().writeThumbnail(captureFile(fileName).uri, uri, THUMBNAIL.width);
+  return takeTemporary(uri);
+};

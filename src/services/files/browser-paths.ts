@@ -1,0 +1,10 @@
+import type { FolderName } from "./types";
+
+export const browserDirectory = async (folder: FolderName): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
+
+export const createWritable = async (
+  directory: Promise<FileSystemDirectoryHandle>,
+  name: string,
+): Promise<FileSystemWritableFileStream> =>
+  (await (await directory).getFileHandle(name, { create: true })).createWritable();

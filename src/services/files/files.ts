@@ -1,0 +1,118 @@
+import { toHex } from "@exodus/bytes/hex.js";
+import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+import type { DocumentPickerAsset } from "expo-document-picker";
+import { type Directory, File, FileMode, Paths } from "expo-file-system";
+
+import { captureSupport } from "../../../modules/capture-support";
+import { type Bytes, ONE_SHOT_HASH_BYTES } from "../../evidence";
+import { phoneDirectory } from "./phone-paths";
+import type { AppFolder, FileLink, FileWriter, FolderName, StoredFile } from "./types";
+
+/** A failed write with less than this left is put down to the disk being full. */
+const NEARLY_FULL_BYTES = 50 * 1024 * 1024;
+
+const storedFile = (file: File, name: string): StoredFile => {
+  const { size } = file;
+  return {
+    name,
+    size,
+    content: file.uri,
+    read: async (offset, length) => {
+      const wanted = Math.min(length, size - offset);
+      if (wanted <= 0) return new Uint8Array();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return await handle.readBytes(wanted);
+      } finally {
+        handle.close();
+      }
+    },
+    sha256: async (options) => {
+      if (options?.signal?.aborted) throw new Error("The check was left");
+      const hash =
+        size > ONE_SHOT_HASH_BYTES
+          ? await file.digest("SHA-256")
+          : toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes())));
+      options?.onProgress?.(size);
+      return hash;
+    },
+  };
+};
+
+export const openFolder = (folder: FolderName): AppFolder => {
+  const directory = (): Directory => {
+    const found = phoneDirectory(folder);
+    if (!found.exists) found.create({ intermediates: true, idempotent: true });
+    return found;
+  };
+  const fileAt = (name: string): File => new File(directory(), name);
+
+  const writer = async (name: string): Promise<FileWriter> => {
+    const file = fileAt(name);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  };
+
+  return {
+    writer,
+    list: async () =>
+      directory()
+        .list()
+        .map(({ name }) => name),
+    open: async (name) => {
+      const file = fileAt(name);
+      return file.exists ? storedFile(file, name) : null;
+    },
+    write: async (name, parts) => {
+      const file = fileAt(name);
+      for (const [at, part] of parts.entries()) await file.write(part, { append: at > 0 });
+      // Android's write can stop short on a full disk without an error.
+      if (file.size !== parts.reduce((sum, { length }) => sum + length, 0))
+        throw new Error(`${name} was cut short`);
+    },
+    rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
+    remove: async (name) => {
+      const file = fileAt(name);
+      if (file.exists) file.delete();
+    },
+  };
+};
+
+export const pickedFile = ({
+  uri,
+  name,
+}: Pick<DocumentPickerAsset, "uri" | "name" | "file">): StoredFile =>
+  storedFile(new File(uri), name);
+
+/** The pickers hand over copies in the cache, which should not outlive their use. */
+export const discardPicked = ({ content }: StoredFile): void => {
+  const copy = new File(String(content));
+  if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
+};
+
+export const linkTo = ({ content }: StoredFile): FileLink => ({
+  uri: String(content),
+  release: () => undefined,
+});
+
+export const readUri = (uri: string): Promise<Bytes> => new File(uri).bytes();
+
+/** Reads a file that a library made for us, and removes it. */
+export const takeTemporary = async (uri: string): Promise<Bytes> => {
+  const bytes = await readUri(uri);
+  new File(uri).delete();
+  return bytes;
+};
+
+export const freeBytes = async (): Promise<number> => Paths.availableDiskSpace;
+
+export const isOutOfSpace: (error: unknown) => Promise<boolean> = async () =>
+  (await freeBytes()) < NEARLY_FULL_BYTES;
+
+/** Keeps the documents folder, which also holds MMKV's files, out of iOS backups. */
+export const protectStorage = async (): Promise<void> => {
+  phoneDirectory("captures").create({ intermediates: true, idempotent: true });
+  await captureSupport?.excludeFromBackup(Paths.document.uri);
+};

@@ -1,0 +1,73 @@
+import { blobFile } from "../../evidence/verify/blob-file";
+import { once } from "../../utils";
+import { browserDirectory, createWritable } from "./browser-paths";
+import type * as Phone from "./files";
+
+/** Every current browser has `move` in its private file system; the DOM typings lack it. */
+type MovableHandle = FileSystemFileHandle & {
+  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+const isNamed = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name;
+
+const nullIfAbsent = (error: unknown): null => {
+  if (isNamed(error, "NotFoundError")) return null;
+  throw error;
+};
+
+export const openFolder: typeof Phone.openFolder = (folder) => {
+  const directory = once(() => browserDirectory(folder));
+  const handleOf = async (name: string): Promise<FileSystemFileHandle> =>
+    (await directory()).getFileHandle(name);
+  return {
+    writer: (name) => createWritable(directory(), name),
+    list: async () => {
+      const names: string[] = [];
+      for await (const name of (await directory()).keys()) names.push(name);
+      return names;
+    },
+    open: (name) =>
+      handleOf(name)
+        .then((handle) => handle.getFile())
+        .then(blobFile, nullIfAbsent),
+    write: async (name, parts) => {
+      const writable = await createWritable(directory(), name);
+      for (const part of parts) await writable.write(part);
+      await writable.close();
+    },
+    rename: async (from, to) =>
+      ((await handleOf(from)) as MovableHandle).move(await directory(), to),
+    remove: async (name) => void (await (await directory()).removeEntry(name).catch(nullIfAbsent)),
+  };
+};
+
+export const pickedFile: typeof Phone.pickedFile = ({ file, uri }) => {
+  URL.revokeObjectURL(uri);
+  if (!file) throw new Error("The picker gave no file");
+  return blobFile(file);
+};
+
+export const discardPicked: typeof Phone.discardPicked = () => undefined;
+
+export const linkTo: typeof Phone.linkTo = ({ content }) => {
+  const uri = URL.createObjectURL(content as File);
+  return { uri, release: () => URL.revokeObjectURL(uri) };
+};
+
+export const readUri: typeof Phone.readUri = async (uri) =>
+  new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+export const takeTemporary: typeof Phone.takeTemporary = (uri) =>
+  readUri(uri).finally(() => URL.revokeObjectURL(uri));
+
+export const freeBytes: typeof Phone.freeBytes = async () => {
+  const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+};
+
+export const isOutOfSpace: typeof Phone.isOutOfSpace = async (error) =>
+  isNamed(error, "QuotaExceededError");
+
+export const protectStorage: typeof Phone.protectStorage = async () =>
+  void (await navigator.storage.persist());

@@ -1,0 +1,13 @@
+import { createMMKV } from "react-native-mmkv";
+
+import type { KeyValues } from "../../evidence";
+
+export const openKeyValues = (id: "settings" | "index"): KeyValues => {
+  const store = createMMKV({ id });
+  return {
+    keys: () => store.getAllKeys(),
+    get: (key) => store.getString(key),
+    set: (key, value) => store.set(key, value),
+    remove: (key) => void store.remove(key),
+  };
+};

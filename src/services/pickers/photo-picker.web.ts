@@ -1,0 +1,3 @@
+import type * as Phone from "./photo-picker";
+
+export const pickFromPhotos: typeof Phone.pickFromPhotos = null;

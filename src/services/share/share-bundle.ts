@@ -1,0 +1,45 @@
+import {
+  type BundleOutput,
+  bundleRefusal,
+  type Bytes,
+  compactTime,
+  openExisting,
+  planBundle,
+  writeBundle,
+} from "../../evidence";
+import type { Capture } from "../../validation";
+import { freeBytes } from "../files/files";
+import { captureFolder, exportFolder } from "../files/folders";
+import { type Handover, handOver, ZIP_CHUNK_BYTES } from "./share";
+
+/** A ZIP has to outlive the share sheet, so it goes at the next launch, export or deletion. */
+export const clearExports = async (): Promise<void> => {
+  for (const name of await exportFolder.list()) await exportFolder.remove(name);
+};
+
+export const shareBundle = async (
+  captures: Capture[],
+  progress: Pick<BundleOutput, "onProgress" | "signal">,
+): Promise<Handover | "zipTooBig" | "zipNoSpace"> => {
+  await clearExports();
+  const bundle = await planBundle(captureFolder, captures);
+  const refusal = bundleRefusal(bundle, await freeBytes());
+  if (refusal) return refusal;
+
+  const name = `evidence-${compactTime(new Date().toISOString())}.zip`;
+  let complete = false;
+  try {
+    const writer = await exportFolder.writer(name);
+    const output = {
+      ...progress,
+      chunkBytes: ZIP_CHUNK_BYTES,
+      write: (bytes: Bytes) => writer.write(bytes),
+    };
+    complete = await writeBundle(bundle, output).finally(() => writer.close());
+  } finally {
+    if (!complete) await exportFolder.remove(name);
+  }
+  return complete
+    ? handOver(await openExisting(exportFolder, name), "application/zip")
+    : "cancelled";
+};

@@ -1,0 +1,15 @@
+import { shareAsync } from "expo-sharing";
+
+import type { StoredFile } from "../files/types";
+
+/** `offered` means only that the share sheet opened: no platform says whether anything was sent. */
+export type Handover = "offered" | "downloaded" | "cancelled";
+
+/** Hands over the stored file itself, so its bytes cannot differ. */
+export const handOver = async ({ content }: StoredFile, mimeType: string): Promise<Handover> => {
+  await shareAsync(String(content), { mimeType });
+  return "offered";
+};
+
+/** How much is zipped between two turns of the interface. Hermes checksums about 10 MB a second. */
+export const ZIP_CHUNK_BYTES: number = 128 * 1024;

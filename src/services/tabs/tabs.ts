@@ -1,0 +1,19 @@
+import type { Workshop } from "../../evidence";
+
+// A phone runs one copy of the app, so only this process can be working on a capture.
+const claimed = new Set<string>();
+
+export const claimCapture: Workshop["claim"] = async (fileName, work) => {
+  if (claimed.has(fileName)) return;
+  claimed.add(fileName);
+  try {
+    await work();
+  } finally {
+    claimed.delete(fileName);
+  }
+};
+
+export const onOtherTabChange: (listener: (store: "index" | "settings") => void) => void = () =>
+  undefined;
+
+export const warnOnClose: (isBusy: () => boolean) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type * as Phone from "./volume-keys";
+
+export const takeVolumeKeys: typeof Phone.takeVolumeKeys = null;

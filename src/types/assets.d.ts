@@ -1,0 +1,13 @@
+declare module "*.ttf" {
+  const asset: number;
+  export default asset;
+}
+
+declare module "*.wav" {
+  const asset: number;
+  export default asset;
+}
+
+declare module "*.css";
+
+declare module "intl-pluralrules";
