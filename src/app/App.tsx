@@ -1,0 +1,34 @@
+import "../../global.css";
+
+import plexMono from "@expo-google-fonts/ibm-plex-mono/500Medium/IBMPlexMono_500Medium.ttf";
+import vt323 from "@expo-google-fonts/vt323/400Regular/VT323_400Regular.ttf";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ConfirmDialog, Flow, Toast } from "../components";
+import { palette } from "../utils";
+import { Navigation } from "./Navigation";
+
+const ROOT = { flex: 1, backgroundColor: palette.ground };
+
+export const App = (): ReactElement | null => {
+  const { i18n } = useTranslation();
+  const [fontsLoaded, fontError] = useFonts({ VT323: vt323, IBMPlexMono: plexMono });
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <GestureHandlerRootView style={ROOT}>
+      <SafeAreaProvider>
+        <Flow direction={i18n.dir()}>
+          <Navigation />
+          <Toast />
+          <ConfirmDialog />
+        </Flow>
+        <StatusBar style="light" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

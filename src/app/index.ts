@@ -1,0 +1,7 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "./App";
+import { launch } from "./launch";
+
+void launch();
+registerRootComponent(App);

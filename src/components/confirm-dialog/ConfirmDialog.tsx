@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+
+import { useNotices } from "../../stores";
+import { ActionRow } from "../action-row/ActionRow";
+import { Flow } from "../flow/Flow";
+import { PanelButton } from "../panel-button/PanelButton";
+import { Readout } from "../readout/Readout";
+
+export const ConfirmDialog = (): ReactElement | null => {
+  const { t, i18n } = useTranslation();
+  const question = useNotices((state) => state.question);
+  if (!question) return null;
+  const decline = (): void => question.answer(false);
+  return (
+    <Modal transparent supportedOrientations={["portrait", "landscape"]} onRequestClose={decline}>
+      <Flow direction={i18n.dir()}>
+        <View className="flex-1 items-center justify-center bg-black/80 p-4">
+          <View
+            role="alertdialog"
+            testID="dialog"
+            className="w-full max-w-sm gap-4 border-2 border-phosphor bg-ground p-4"
+          >
+            <Readout>{question.text}</Readout>
+            <ActionRow>
+              <PanelButton label={t("common.cancel")} testID="decline" onPress={decline} />
+              <PanelButton
+                look="main"
+                label={question.accept}
+                testID="confirm"
+                onPress={() => question.answer(true)}
+              />
+            </ActionRow>
+          </View>
+        </View>
+      </Flow>
+    </Modal>
+  );
+};

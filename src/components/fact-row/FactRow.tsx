@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Readout, type Tone } from "../readout/Readout";
+
+type Props = { label: string; value: string; tone?: Tone; exact?: boolean };
+
+/** `exact` is for hashes and names, which are read a character at a time. */
+export const FactRow = ({ label, value, tone, exact = false }: Props): ReactElement => (
+  <View className="flex-row flex-wrap items-baseline gap-x-2">
+    <Readout tone="muted" className="uppercase">{`${label}:`}</Readout>
+    <Readout selectable tone={tone} size={exact ? "hash" : "body"} className="max-w-full">
+      {value}
+    </Readout>
+  </View>
+);

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from "react";
+
+import { captureIndex } from "../services";
+import type { Capture } from "../validation";
+
+/** Newest first. */
+export const useCaptures = (): Capture[] =>
+  useSyncExternalStore(captureIndex.subscribe, captureIndex.all);

@@ -1,0 +1,115 @@
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CameraTroubleCard, Flow, IconButton, PanelButton } from "../../components";
+import {
+  useAttitude,
+  useIsOnScreen,
+  useLamp,
+  useShutter,
+  useShutterState,
+  useTracking,
+  useVolumeShutter,
+} from "../../hooks";
+import { askPermission, type CameraHandle, type CameraTrouble } from "../../services";
+import { setPractice, useCamera, useSurroundings } from "../../stores";
+import { report } from "../../utils";
+import type { ScreenProps } from "../routes";
+import { CameraTools } from "./CameraTools";
+import { FixBadge } from "./FixBadge";
+import { GalleryButton } from "./GalleryButton";
+import { LiveView } from "./LiveView";
+import { ModeToggle } from "./ModeToggle";
+import { ShutterButton } from "./ShutterButton";
+
+export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
+  const { t } = useTranslation();
+  const camera = useRef<CameraHandle>(null);
+  const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
+  const practice = useSurroundings((live) => live.practice);
+  const lens = useCamera((state) => state.lens);
+  const mode = useCamera((state) => state.mode);
+  const { width, height } = useWindowDimensions();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const wide = width > height;
+
+  const active = useIsOnScreen();
+  const press = useShutter(camera, active);
+  const lampOn = useLamp(active);
+  useTracking(active);
+  useAttitude(active);
+  useVolumeShutter(active && !trouble, press);
+  // The camera stays open until it has delivered the picture or clip that it is working on.
+  const open = useShutterState() === "exposing" || active;
+
+  // Any of these may have removed the cause, a visit to the system settings above all.
+  useEffect(() => setTrouble(null), [active, practice, lens, mode]);
+
+  const retry = (): void =>
+    void askPermission("camera")
+      .catch(report)
+      .then(() => setTrouble(null));
+  const practise = (): void => {
+    useCamera.setState({ mode: "photo", lens: "back" });
+    setPractice(true);
+  };
+  const settings = (
+    <IconButton
+      icon="gear"
+      testID="open-settings"
+      label={t("settings.title")}
+      onPress={() => navigation.navigate("Settings")}
+    />
+  );
+  const tools = (
+    <View className="gap-2">
+      <CameraTools />
+      {practice ? (
+        <PanelButton
+          label={t("camera.leavePractice")}
+          testID="leave-practice"
+          onPress={() => setPractice(false)}
+        />
+      ) : null}
+    </View>
+  );
+
+  return (
+    // The picture and its corners do not mirror, so neither do the controls around it.
+    <Flow direction="ltr">
+      <View
+        className={`flex-1 bg-ground ${wide ? "flex-row" : ""}`}
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <View className={wide ? "w-44 justify-between p-3" : "flex-row gap-2 px-4 py-2"}>
+          <View className={wide ? "" : "flex-1"}>{active ? <FixBadge /> : null}</View>
+          {wide ? tools : <View>{settings}</View>}
+        </View>
+        <View className="flex-1">
+          {trouble ? (
+            <ScrollView contentContainerClassName="grow">
+              <CameraTroubleCard trouble={trouble} onRetry={retry} onPractice={practise} />
+            </ScrollView>
+          ) : null}
+          {open && !trouble ? (
+            <LiveView camera={camera} lampOn={lampOn} onTrouble={setTrouble} />
+          ) : null}
+        </View>
+        <View className={wide ? "items-center gap-2 p-3" : "gap-3 px-4 pb-4"}>
+          {wide ? settings : tools}
+          <View className={`items-center ${wide ? "flex-1 flex-col-reverse" : "flex-row"}`}>
+            <View className={`flex-1 ${wide ? "justify-end" : "items-start"}`}>
+              <GalleryButton onPress={() => navigation.navigate("Gallery")} />
+            </View>
+            <ShutterButton onPress={press} />
+            <View className={`flex-1 ${wide ? "justify-center" : "items-end"}`}>
+              <ModeToggle />
+            </View>
+          </View>
+        </View>
+      </View>
+    </Flow>
+  );
+};

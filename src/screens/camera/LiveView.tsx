@@ -1,0 +1,85 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { type ReactElement, type Ref, useRef, useState } from "react";
+import { View } from "react-native";
+import { GestureDetector, usePinchGesture } from "react-native-gesture-handler";
+
+import { StampPreview } from "../../components";
+import { fitInside, type Size } from "../../evidence";
+import { useFlashInUse } from "../../hooks";
+import {
+  type CameraHandle,
+  type CameraTrouble,
+  PracticeViewfinder,
+  uprightSize,
+  Viewfinder,
+} from "../../services";
+import { setCameraInfo, setZoom, useCamera, useSettings, useSurroundings } from "../../stores";
+import { Grid, Level, RecordingClock } from "./Guides";
+import { Minimap } from "./Minimap";
+
+type Props = {
+  camera: Ref<CameraHandle>;
+  lampOn: boolean;
+  onTrouble(trouble: CameraTrouble): void;
+};
+
+/** The picture, letterboxed to the shape that will be saved, with the stamp and guides over it. */
+export const LiveView = ({ camera, lampOn, onTrouble }: Props): ReactElement => {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { gridOn, levelOn, showMap, videoRes } = useSettings();
+  const lens = useCamera((state) => state.lens);
+  const mode = useCamera((state) => state.mode);
+  const zoom = useCamera((state) => state.zoom);
+  const turns = useCamera((state) => state.screenTurns);
+  const savedFrame = useCamera((state) => state.info?.frame);
+  const lastFrame = useCamera((state) => state.lastInfo?.frame);
+  const recordingSince = useCamera((state) => state.recording?.startedAtMs);
+  const Finder = useSurroundings((live) => live.practice) ? PracticeViewfinder : Viewfinder;
+  const flash = useFlashInUse();
+
+  const [room, setRoom] = useState<Size>();
+  const size = room && fitInside(lastFrame ?? uprightSize(3, 4, turns), room);
+
+  const zoomAtStart = useRef(zoom);
+  const pinch = usePinchGesture({
+    runOnJS: true,
+    onActivate: () => {
+      zoomAtStart.current = useCamera.getState().zoom;
+    },
+    onUpdate: ({ scale }) => setZoom(zoomAtStart.current * scale),
+  });
+
+  return (
+    <GestureDetector gesture={pinch}>
+      <View
+        testID="viewfinder"
+        collapsable={false}
+        className="flex-1"
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setRoom({ width: layout.width, height: layout.height })
+        }
+      >
+        <View className="absolute inset-0 items-center justify-center">
+          {size ? (
+            <View className="overflow-hidden bg-black" style={size}>
+              <Finder
+                ref={camera}
+                {...{ size, lens, mode, videoRes, turns, zoom, flash, lampOn, onTrouble }}
+                onInfo={setCameraInfo}
+              />
+              {gridOn ? <Grid /> : null}
+              {savedFrame ? (
+                <StampPreview testID="stamp-preview" frame={savedFrame} size={size} />
+              ) : null}
+              {levelOn ? <Level /> : null}
+              {recordingSince === undefined ? null : (
+                <RecordingClock startedAtMs={recordingSince} />
+              )}
+            </View>
+          ) : null}
+        </View>
+        {showMap && room ? <Minimap room={room} /> : null}
+      </View>
+    </GestureDetector>
+  );
+};

@@ -1,0 +1,116 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useEffect } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+
+import { IconButton, OptionTree, Readout } from "../../components";
+import { i18n, undrawableCharacters } from "../../services";
+import { changeSettings, useSettings } from "../../stores";
+import { palette } from "../../utils";
+import {
+  characterCount,
+  MAX_OVERLAY_TEXT_LENGTH,
+  type OverlayText,
+  overlayTextSchema,
+} from "../../validation";
+import { anchorOption } from "./anchor-option";
+
+const formSchema = overlayTextSchema.pick({ text: true }).superRefine(async ({ text }, context) => {
+  const characters = (await undrawableCharacters(text)).slice(0, 10).join(" ");
+  if (characters)
+    context.addIssue({
+      code: "custom",
+      path: ["text"],
+      message: i18n.t("editor.undrawable", { characters }),
+    });
+});
+
+const changeText = (id: string, change: Partial<OverlayText>): void =>
+  changeSettings({
+    texts: useSettings
+      .getState()
+      .texts.map((text) => (text.id === id ? { ...text, ...change } : text)),
+  });
+
+type Props = {
+  overlay: OverlayText;
+  number: number;
+  onInvalid(id: string, invalid: boolean): void;
+};
+
+/** One custom text. Each valid change is saved as it is typed. */
+export const TextCard = ({
+  overlay: { id, text, anchor, enabled },
+  number,
+  onInvalid,
+}: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { control, handleSubmit, getValues } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { text },
+  });
+  const { field, fieldState } = useController({ control, name: "text" });
+  const { error, invalid } = fieldState;
+  const count = characterCount(field.value);
+  const label = t("editor.text", { number });
+
+  useEffect(() => {
+    onInvalid(id, invalid);
+    return () => onInvalid(id, false);
+  }, [id, invalid, onInvalid]);
+
+  const type = (typed: string): void => {
+    field.onChange(typed);
+    // Checks can finish out of order while a font loads. Only the latest text is saved.
+    void handleSubmit((valid) => valid.text === getValues("text") && changeText(id, valid))();
+  };
+  const remove = (): void =>
+    changeSettings({ texts: useSettings.getState().texts.filter((other) => other.id !== id) });
+
+  return (
+    <View className="gap-2 border-2 border-divider bg-ground p-3">
+      <View className="flex-row items-center gap-2">
+        <Readout className="flex-1 uppercase">{label}</Readout>
+        <Readout
+          size="small"
+          tone={invalid ? "alarm" : "muted"}
+        >{`${count}/${MAX_OVERLAY_TEXT_LENGTH}`}</Readout>
+        <IconButton
+          icon="close"
+          label={`${t("common.delete")}: ${label}`}
+          testID="remove-text"
+          onPress={remove}
+        />
+      </View>
+      <TextInput
+        multiline
+        testID="overlay-text"
+        aria-label={label}
+        value={field.value}
+        onChangeText={type}
+        onBlur={field.onBlur}
+        selectionColor={palette.muted}
+        className={`min-h-16 border-2 p-2 font-screen text-body text-phosphor ${invalid ? "border-alarm" : "border-phosphor"}`}
+      />
+      {error ? (
+        <Readout role="alert" testID="text-error" size="small" tone="alarm">
+          {count > MAX_OVERLAY_TEXT_LENGTH
+            ? t("editor.tooLong", { max: MAX_OVERLAY_TEXT_LENGTH })
+            : error.message}
+        </Readout>
+      ) : null}
+      <OptionTree
+        options={[
+          {
+            label: t("editor.show"),
+            value: t(enabled ? "common.on" : "common.off"),
+            testID: "text-enabled",
+            onPress: () => changeText(id, { enabled: !enabled }),
+          },
+          anchorOption(anchor, "text-anchor", t, (next) => changeText(id, { anchor: next })),
+        ]}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,12 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type Routes = {
+  Camera: undefined;
+  Gallery: undefined;
+  CaptureDetail: { id: string };
+  Verify: { id: string } | undefined;
+  Settings: undefined;
+  OverlayEditor: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,42 @@
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
+import { summarise, worstFirst } from "../../evidence";
+import { useSay, useVerification } from "../../hooks";
+import { notify, warn } from "../../stores";
+import type { ScreenProps } from "../routes";
+import { VerdictCard } from "./VerdictCard";
+
+export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
+  const { t } = useTranslation();
+  const say = useSay();
+  const { rows, progress, cancel, pick } = useVerification(route.params?.id);
+
+  const [first] = rows;
+  const allMatch = rows.every((row) => "finding" in row && row.finding.verdict === "match");
+  const single = first && "finding" in first ? say(first.finding.verdict) : undefined;
+  const result = rows.length > 1 ? summarise(rows, say) : single;
+  useEffect(() => {
+    if (result) (allMatch ? notify : warn)(result);
+  }, [rows, result, allMatch]);
+
+  const footer =
+    progress === null ? (
+      <ActionRow>
+        <PanelButton look="main" label={t("verify.pick")} testID="verify-pick" onPress={pick} />
+      </ActionRow>
+    ) : (
+      <ProgressBar label={t("verify.checking")} fraction={progress} onCancel={cancel} />
+    );
+  return (
+    <MenuScreen title={t("verify.title")} footer={footer}>
+      <Readout testID="verify-summary" tone={rows.length > 1 ? "normal" : "muted"}>
+        {rows.length > 1 ? result : t("verify.intro")}
+      </Readout>
+      {worstFirst(rows).map((row, at) => (
+        <VerdictCard key={`${at} ${row.name}`} row={row} />
+      ))}
+    </MenuScreen>
+  );
+};

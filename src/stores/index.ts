@@ -1,0 +1,4 @@
+export * from "./camera";
+export * from "./notices";
+export * from "./settings";
+export * from "./surroundings";

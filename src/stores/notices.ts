@@ -1,0 +1,38 @@
+import { create } from "zustand";
+
+export type Notice = {
+  text: string;
+  tone: "info" | "problem";
+  action?: { label: string; run(): void };
+};
+
+export type Question = { text: string; accept: string; answer(accepted: boolean): void };
+
+export const useNotices = create<{ notice: Notice | null; question: Question | null }>(() => ({
+  notice: null,
+  question: null,
+}));
+
+export const notify = (text: string): void =>
+  useNotices.setState({ notice: { text, tone: "info" } });
+
+export const warn = (text: string, action?: Notice["action"]): void =>
+  useNotices.setState({ notice: { text, tone: "problem", action } });
+
+/** Good news that can wait: it never pushes a problem off the screen. */
+export const mention = (text: string): void => {
+  if (useNotices.getState().notice?.tone !== "problem") notify(text);
+};
+
+export const dismissNotice = (): void => useNotices.setState({ notice: null });
+
+/** Opens the confirmation dialog, and gives true if its accepting button is pressed. */
+export const ask = (text: string, accept: string): Promise<boolean> =>
+  new Promise((resolve) => {
+    useNotices.getState().question?.answer(false);
+    const answer = (accepted: boolean): void => {
+      useNotices.setState({ question: null });
+      resolve(accepted);
+    };
+    useNotices.setState({ question: { text, accept, answer } });
+  });
