@@ -1,0 +1,57 @@
+import type { ReadableFile } from "../src/evidence/ports";
+import { blobFile } from "../src/evidence/verify/blob-file";
+import { checkFiles, type CheckRow, withWaiting } from "../src/evidence/verify/check-files";
+import { sayInEnglish, summarise, worstFirst } from "../src/evidence/verify/explain";
+import { rowElement } from "./page-rows";
+
+const byId = <Kind extends HTMLElement>(id: string): Kind => document.getElementById(id) as Kind;
+const input = byId<HTMLInputElement>("files");
+
+let rows: CheckRow<ReadableFile>[] = [];
+let running = new AbortController();
+
+const show = (found: typeof rows, working: boolean, message = ""): void => {
+  rows = found;
+  byId("working").hidden = !working;
+  byId("summary").textContent = found.length > 1 ? summarise(found, sayInEnglish) : message;
+  byId("rows").replaceChildren(...worstFirst(found).map(rowElement));
+};
+
+const check = async (files: File[]): Promise<void> => {
+  if (files.length === 0) return;
+  running.abort();
+  const { signal } = (running = new AbortController());
+  const picks = withWaiting(rows, files.map(blobFile));
+  const onProgress = (fraction: number): void =>
+    void (byId<HTMLProgressElement>("progress").value = fraction || 0);
+  onProgress(0);
+  show([], true);
+  try {
+    const found = await checkFiles(picks, { onProgress, signal });
+    if (!signal.aborted) show(found, false);
+  } catch {
+    if (!signal.aborted)
+      show([], false, "A file changed or went away while it was being read. Pick it again.");
+  }
+};
+
+byId("pick").onclick = () => input.click();
+byId("cancel").onclick = () => {
+  running.abort();
+  show([], false);
+};
+input.onchange = () => {
+  void check(Array.from(input.files ?? []));
+  // Otherwise picking the same files again would raise no event.
+  input.value = "";
+};
+document.ondragover = (event) => {
+  event.preventDefault();
+  document.body.classList.add("dragging");
+};
+document.ondragleave = () => document.body.classList.remove("dragging");
+document.ondrop = (event) => {
+  event.preventDefault();
+  document.body.classList.remove("dragging");
+  void check(Array.from(event.dataTransfer?.files ?? []));
+};
