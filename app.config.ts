@@ -27,6 +27,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "android.permission.ACCESS_BACKGROUND_LOCATION",
       "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },

@@ -4,32 +4,36 @@ const plainTypeScript = {
   transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
 };
 
+/** The phone's own code with real Skia. Only the native boundary is replaced. */
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: "<rootDir>/jest/skia-environment.js",
+  resolver: "react-native-reanimated/jest/resolver.js",
+  testMatch: ["<rootDir>/src/{app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}"],
+  setupFiles: [
+    "@shopify/react-native-skia/jestSetup.js",
+    "react-native-gesture-handler/jestSetup.js",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/jest/phone/setup.ts"],
+  transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus))",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     {
       ...plainTypeScript,
       displayName: "rules",
-      testMatch: ["<rootDir>/{src/evidence,src/validation,src/locales,verifier}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{src/evidence,src/locales,verifier}/**/*.test.ts"],
     },
-    {
-      // The phone's own code with real Skia. Only the native boundary is replaced.
-      displayName: "phone",
-      preset: "jest-expo",
-      testEnvironment: "<rootDir>/jest/skia-environment.js",
-      resolver: "react-native-worklets/jest/resolver.js",
-      testMatch: [
-        "<rootDir>/src/{app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}",
-      ],
-      setupFiles: ["@shopify/react-native-skia/jestSetup.js"],
-      setupFilesAfterEnv: ["<rootDir>/jest/setup.ts"],
-      transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
-      transformIgnorePatterns: [
-        "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus))",
-        "/node_modules/@react-native/babel-preset/",
-      ],
-      moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },
-    },
+    phone("ios"),
+    phone("android"),
     { ...plainTypeScript, displayName: "e2e", testMatch: ["<rootDir>/e2e/**/*.test.ts"] },
   ],
 };

@@ -28,6 +28,9 @@ export type Folder<File extends ReadableFile = ReadableFile> = {
   remove(name: string): Promise<void>;
 };
 
+/** Whether this many more bytes can be stored. */
+export type HasRoom = (bytes: number) => Promise<boolean>;
+
 export type KeyValues = {
   keys(): string[];
   get(key: string): string | undefined;

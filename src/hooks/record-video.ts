@@ -1,5 +1,5 @@
-import { LOW_SPACE_MB, mustStopRecording, roomBeforeRecording, type Secure } from "../evidence";
-import { type CameraHandle, captureQueue, freeBytes, i18n, type Recording } from "../services";
+import { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording, type Secure } from "../evidence";
+import { type CameraHandle, captureQueue, hasRoom, i18n, type Recording } from "../services";
 import { ask, currentSurroundings, useCamera, warn } from "../stores";
 import { once, report } from "../utils";
 import { fetchMapFor, freezePress } from "./freeze-press";
@@ -7,7 +7,7 @@ import { fetchMapFor, freezePress } from "./freeze-press";
 const SPACE_CHECK_MS = 1000;
 
 export const hasRoomToRecord = async (): Promise<boolean> => {
-  const room = roomBeforeRecording(await freeBytes());
+  const room = await roomBeforeRecording(hasRoom);
   if (room === "none") warn(i18n.t("camera.noSpace"));
   if (room !== "low") return room === "enough";
   return ask(i18n.t("camera.lowSpace", { megabytes: LOW_SPACE_MB }), i18n.t("camera.recordAnyway"));
@@ -26,7 +26,7 @@ const supervise = (recording: Recording): Promise<Secure> => {
     },
   };
   const checkSpace = async (): Promise<void> => {
-    if (!mustStopRecording(await freeBytes(), recording.bytesToCopy())) return;
+    if (await canKeepRecording(hasRoom, recording.bytesToCopy())) return;
     warn(i18n.t("camera.stoppedForSpace"));
     state.stop();
   };

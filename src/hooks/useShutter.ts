@@ -42,7 +42,7 @@ export const useShutter = (
     if (preparing.current) return;
     preparing.current = true;
     hasRoomToRecord()
-      .then((hasRoom) => hasRoom && attempt(startRecording))
+      .then((goAhead) => goAhead && attempt(startRecording))
       .catch((error: unknown) => {
         report(error);
         warn(i18n.t("common.failed"));

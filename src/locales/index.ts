@@ -1,20 +1,31 @@
 import type { Language } from "../validation";
+import { ar } from "./ar";
+import { de } from "./de";
 import { en } from "./en";
+import { es } from "./es";
+import { fr } from "./fr";
+import { hi } from "./hi";
+import { it } from "./it";
+import { ja } from "./ja";
+import { pl } from "./pl";
+import { pt } from "./pt";
+import { ru } from "./ru";
+import { zh } from "./zh";
 import type { Translation } from "./translation";
 
 export const translations: Record<Language, Translation> = {
   en,
-  es: en,
-  fr: en,
-  de: en,
-  pt: en,
-  it: en,
-  pl: en,
-  ru: en,
-  ja: en,
-  zh: en,
-  hi: en,
-  ar: en,
+  es,
+  fr,
+  de,
+  pt,
+  it,
+  pl,
+  ru,
+  ja,
+  zh,
+  hi,
+  ar,
 };
 
 /** Each in its own words, so that anyone can find theirs. */

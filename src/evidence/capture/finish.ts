@@ -41,16 +41,16 @@ const alreadyStamped = async (
 };
 
 /** A capture is evidence without its thumbnail, so a failure here is only logged. */
-export const writeThumbnail = async (
+export const ensureThumbnail = async (
   workshop: Workshop,
   capture: Capture,
   given?: Bytes,
 ): Promise<void> => {
   const { folder, darkroom, log } = workshop;
+  const name = namesOf(capture.fileName).thumbnail;
   try {
-    await writeWhole(folder, namesOf(capture.fileName).thumbnail, [
-      given ?? (await darkroom.thumbnail(capture)),
-    ]);
+    if (!given && (await folder.open(name))) return;
+    await writeWhole(folder, name, [given ?? (await darkroom.thumbnail(capture))]);
   } catch (error) {
     log(error);
   }
@@ -73,7 +73,7 @@ export const markReady = async (
   thumbnail?: Bytes,
 ): Promise<void> => {
   const capture = entryFromManifest(manifest);
-  await writeThumbnail(workshop, capture, thumbnail);
+  await ensureThumbnail(workshop, capture, thumbnail);
   workshop.index.put(capture);
   workshop.announce(capture);
   await removeWorkFiles(workshop, capture.fileName);

@@ -1,7 +1,7 @@
 import { type Capture, manifestSchema, type Snapshot, snapshotSchema } from "../../validation";
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import { entryFromFacts, entryFromManifest, entryFromName, entryFromSnapshot } from "./entries";
-import { markFailed, markReady, removeWorkFiles, writeThumbnail } from "./finish";
+import { ensureThumbnail, markFailed, markReady, removeWorkFiles } from "./finish";
 import { readJson } from "./folder-io";
 import { namesOf, ownerOf } from "./names";
 import type { Workshop } from "./workshop";
@@ -28,7 +28,7 @@ export const mendCapture = async (
   const sealed = media !== null && (await folder.open(names.manifest)) !== null;
 
   const tidy = async (capture: Capture): Promise<void> => {
-    if (!(await folder.open(names.thumbnail))) await writeThumbnail(workshop, capture);
+    await ensureThumbnail(workshop, capture);
     await removeWorkFiles(workshop, fileName);
   };
   // A ready capture whose file is gone is for the gallery's cleanup to count.

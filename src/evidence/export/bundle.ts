@@ -4,7 +4,7 @@ import type { Capture } from "../../validation";
 import { openExisting } from "../capture/folder-io";
 import { namesOf } from "../capture/names";
 import { utf8 } from "../file/text";
-import type { Bytes, Folder, ReadableFile } from "../ports";
+import type { Bytes, Folder, HasRoom, ReadableFile } from "../ports";
 import { checkingNote, NOTE_NAME, SUMS_NAME } from "./bundle-notes";
 
 /** The plain ZIP format has 32-bit sizes and a 16-bit count. */
@@ -58,12 +58,12 @@ export const planBundle = async (folder: Folder, captures: Capture[]): Promise<B
   return { entries, sizeBytes };
 };
 
-export const bundleRefusal = (
+export const bundleRefusal = async (
   { entries, sizeBytes }: Bundle,
-  freeBytes: number,
-): "zipTooBig" | "zipNoSpace" | undefined => {
+  hasRoom: HasRoom,
+): Promise<"zipTooBig" | "zipNoSpace" | undefined> => {
   if (sizeBytes > MAX_ZIP_BYTES || entries.length > MAX_ZIP_ENTRIES) return "zipTooBig";
-  return sizeBytes + SPARE_BYTES > freeBytes ? "zipNoSpace" : undefined;
+  return (await hasRoom(sizeBytes + SPARE_BYTES)) ? undefined : "zipNoSpace";
 };
 
 /** Streams the ZIP, uncompressed. It gives false when it was cancelled. */

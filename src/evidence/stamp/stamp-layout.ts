@@ -30,10 +30,10 @@ type Squeeze = { custom: number; pictures: number; rest: number };
 /** Tried in turn until all fits: custom text gives way first, then pictures, the facts last. */
 const SQUEEZES: Squeeze[] = [
   ...[1, 0.9, 0.8, 0.7, 0.6, 0.5].map((custom) => ({ custom, pictures: 1, rest: 1 })),
-  ...[0.85, 0.7, 0.55, 0.4].map((pictures) => ({ custom: 0.5, pictures, rest: 1 })),
+  ...[0.85, 0.7, 0.55, 0.4, 0.3, 0.2, 0.1].map((pictures) => ({ custom: 0.5, pictures, rest: 1 })),
   ...[0.85, 0.7, 0.55, 0.4, 0.25, 0.1].map((rest) => ({
     custom: 0.5 * rest,
-    pictures: 0.4 * rest,
+    pictures: 0.1 * rest,
     rest,
   })),
 ];

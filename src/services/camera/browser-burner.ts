@@ -12,7 +12,8 @@ export type LiveCamera = { track: MediaStreamVideoTrack; frame: Size; crop(): nu
 
 type Burner = {
   process(sample: VideoSample): OffscreenCanvas;
-  firstLines: Promise<string[]>;
+  /** The text on the first frame. */
+  firstLines(): string[];
   dispose(): void;
 };
 
@@ -29,16 +30,16 @@ export const createBurner = (
   let paintedSecond: number | undefined;
   let map: StampPicture | undefined;
   const mapLoaded = job.map.then((bytes) => (map = mapPicture(job.snapshot.shot.captureId, bytes)));
-  let onLines: (lines: string[]) => void = () => undefined;
+  let firstLines: string[] | undefined;
   return {
-    firstLines: new Promise((resolve) => (onLines = resolve)),
+    firstLines: () => firstLines ?? [],
     process: (sample) => {
       const clock = readClock();
       const second = Math.floor(clock.wallMs / 1000);
       if (second !== paintedSecond) {
         const { patches, lines } = painter(momentAt(job.surroundings(), clock), size, map);
         [tiles, paintedSecond] = [tile(patches), second];
-        onLines(lines);
+        firstLines ??= lines;
       }
       // A phone's browser turns the frames when it is turned. They are fitted in, never stretched.
       const fitted = fitInside({ width: sample.displayWidth, height: sample.displayHeight }, size);

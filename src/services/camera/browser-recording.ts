@@ -1,4 +1,5 @@
 import {
+  type EncodedPacket,
   getFirstEncodableAudioCodec,
   getFirstEncodableVideoCodec,
   MediaStreamAudioTrackSource,
@@ -14,12 +15,15 @@ import { type Bytes, containerTags, partialName, type Secure, withinTime } from 
 import { report } from "../../utils";
 import { openClips } from "../darkroom/browser-video";
 import { browserDirectory, createWritable } from "../files/browser-paths";
+import { betweenProbes } from "../files/browser-room";
 import { loadStampPainter } from "../painter/stamp-painter";
 import { createBurner, type LiveCamera } from "./browser-burner";
 import type { Recording, RecordingJob } from "./types";
 
 const BITS_PER_PIXEL_SECOND = 4;
-const FIRST_FRAME_LIMIT_MS = 10_000;
+/** A lone frame has no duration and does not play, so even a clip stopped at once runs this long. */
+const SHORTEST_CLIP_SEC = 0.3;
+const START_LIMIT_MS = 10_000;
 const WRITE_CHUNK_BYTES = 1024 * 1024;
 
 const openMicrophone = async (): Promise<MediaStreamAudioTrack | undefined> => {
@@ -50,7 +54,7 @@ const record = async (
   const toFile = new WritableStream<StreamTargetChunk>({
     write: (chunk) => {
       end = Math.max(end, chunk.position + chunk.data.length);
-      return file.write(chunk);
+      return betweenProbes(() => file.write(chunk));
     },
   });
   const output = new Output({
@@ -64,14 +68,14 @@ const record = async (
   });
 
   let durationSec = 0;
-  const onEncodedPacket = ({
-    timestamp,
-    duration,
-  }: {
-    timestamp: number;
-    duration: number;
-  }): void => {
+  let onLongEnough: () => void = () => undefined;
+  const longEnough = new Promise<void>((resolve) => (onLongEnough = resolve));
+  const onEncodedPacket = ({ timestamp, duration }: EncodedPacket): void => {
     durationSec = Math.max(durationSec, timestamp + duration);
+  };
+  const onVideoPacket = (packet: EncodedPacket): void => {
+    onEncodedPacket(packet);
+    if (packet.type === "delta" && packet.timestamp >= SHORTEST_CLIP_SEC) onLongEnough();
   };
   const burner = createBurner(job, camera, size, painter);
   const microphone = audioCodec ? await openMicrophone() : undefined;
@@ -81,7 +85,7 @@ const record = async (
       {
         codec: videoCodec,
         quality,
-        onEncodedPacket,
+        onEncodedPacket: onVideoPacket,
         sizeChangeBehavior: "passThrough",
         transform: { process: burner.process },
       },
@@ -101,15 +105,17 @@ const record = async (
     } else job.onSilent();
 
     await output.start();
-    const firstLines = withinTime(FIRST_FRAME_LIMIT_MS, burner.firstLines);
-    await Promise.race([Promise.all([firstLines, stopped]), ...failures]);
+    await Promise.race([
+      Promise.all([withinTime(START_LIMIT_MS, longEnough), stopped]),
+      ...failures,
+    ]);
     await output.finalize();
 
     const outcome = {
       widthPx: size.width,
       heightPx: size.height,
       durationSec: Math.round(durationSec * 1000) / 1000,
-      stampLines: await firstLines,
+      stampLines: burner.firstLines(),
     };
     const close = async (trailer: Bytes): Promise<void> => {
       await file.write({ type: "write", position: end, data: trailer });

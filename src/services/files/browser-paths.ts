@@ -1,6 +1,8 @@
 import type { FolderName } from "./types";
 
-export const browserDirectory = async (folder: FolderName): Promise<FileSystemDirectoryHandle> =>
+export const browserDirectory = async (
+  folder: FolderName | "scratch",
+): Promise<FileSystemDirectoryHandle> =>
   (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
 
 export const createWritable = async (
@@ -8,3 +10,6 @@ export const createWritable = async (
   name: string,
 ): Promise<FileSystemWritableFileStream> =>
   (await (await directory).getFileHandle(name, { create: true })).createWritable();
+
+export const isNamed = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name;

@@ -4,7 +4,7 @@ import type { DocumentPickerAsset } from "expo-document-picker";
 import { type Directory, File, FileMode, Paths } from "expo-file-system";
 
 import { captureSupport } from "../../../modules/capture-support";
-import { type Bytes, ONE_SHOT_HASH_BYTES } from "../../evidence";
+import { type Bytes, type HasRoom, ONE_SHOT_HASH_BYTES } from "../../evidence";
 import { phoneDirectory } from "./phone-paths";
 import type { AppFolder, FileLink, FileWriter, FolderName, StoredFile } from "./types";
 
@@ -106,10 +106,10 @@ export const takeTemporary = async (uri: string): Promise<Bytes> => {
   return bytes;
 };
 
-export const freeBytes = async (): Promise<number> => Paths.availableDiskSpace;
+export const hasRoom: HasRoom = async (bytes) => Paths.availableDiskSpace >= bytes;
 
 export const isOutOfSpace: (error: unknown) => Promise<boolean> = async () =>
-  (await freeBytes()) < NEARLY_FULL_BYTES;
+  !(await hasRoom(NEARLY_FULL_BYTES));
 
 /** Keeps the documents folder, which also holds MMKV's files, out of iOS backups. */
 export const protectStorage = async (): Promise<void> => {

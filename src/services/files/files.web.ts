@@ -1,15 +1,13 @@
 import { blobFile } from "../../evidence/verify/blob-file";
 import { once } from "../../utils";
-import { browserDirectory, createWritable } from "./browser-paths";
+import { browserDirectory, createWritable, isNamed } from "./browser-paths";
+import { probeRoom } from "./browser-room";
 import type * as Phone from "./files";
 
 /** Every current browser has `move` in its private file system; the DOM typings lack it. */
 type MovableHandle = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
-
-const isNamed = (error: unknown, name: string): boolean =>
-  error instanceof DOMException && error.name === name;
 
 const nullIfAbsent = (error: unknown): null => {
   if (isNamed(error, "NotFoundError")) return null;
@@ -61,10 +59,7 @@ export const readUri: typeof Phone.readUri = async (uri) =>
 export const takeTemporary: typeof Phone.takeTemporary = (uri) =>
   readUri(uri).finally(() => URL.revokeObjectURL(uri));
 
-export const freeBytes: typeof Phone.freeBytes = async () => {
-  const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-  return quota - usage;
-};
+export const hasRoom: typeof Phone.hasRoom = probeRoom;
 
 export const isOutOfSpace: typeof Phone.isOutOfSpace = async (error) =>
   isNamed(error, "QuotaExceededError");

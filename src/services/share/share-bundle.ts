@@ -8,7 +8,7 @@ import {
   writeBundle,
 } from "../../evidence";
 import type { Capture } from "../../validation";
-import { freeBytes } from "../files/files";
+import { hasRoom } from "../files/files";
 import { captureFolder, exportFolder } from "../files/folders";
 import { type Handover, handOver, ZIP_CHUNK_BYTES } from "./share";
 
@@ -23,7 +23,7 @@ export const shareBundle = async (
 ): Promise<Handover | "zipTooBig" | "zipNoSpace"> => {
   await clearExports();
   const bundle = await planBundle(captureFolder, captures);
-  const refusal = bundleRefusal(bundle, await freeBytes());
+  const refusal = await bundleRefusal(bundle, hasRoom);
   if (refusal) return refusal;
 
   const name = `evidence-${compactTime(new Date().toISOString())}.zip`;

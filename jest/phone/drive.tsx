@@ -1,0 +1,93 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+
+import { App } from "../../src/app/App";
+import { launch } from "../../src/app/launch";
+import { captureIndex, captureQueue } from "../../src/services";
+import {
+  changeSettings,
+  reloadSettings,
+  useCamera,
+  useNotices,
+  useSurroundings,
+} from "../../src/stores";
+import { plainImage } from "../fixtures";
+import { disk } from "./file-system";
+import { phone } from "./phone";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let launched = false;
+
+export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+export const press = async (testID) => {
+  await waitFor(() => expect(screen.getAllByTestId(testID)[0]).toBeEnabled());
+  fireEvent.press(screen.getAllByTestId(testID)[0]);
+};
+
+export const expectText = (testID, text) =>
+  waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
+
+export const stampOnScreen = () => screen.getByTestId("stamp-preview").props["aria-label"];
+
+/** Jest lays nothing out, so the viewfinder is given its size here. */
+export const cameraReady = async () => {
+  fireEvent(await screen.findByTestId("viewfinder"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 560 } },
+  });
+  await screen.findByTestId("stamp-preview");
+};
+
+export const openApp = async (settings = {}) => {
+  phone.sensor ??= () => plainImage(1200, 900, "#9db8d2").jpeg().toBuffer();
+  changeSettings({ onboarded: true, ...settings });
+  await (launched ? captureQueue.recover() : launch());
+  launched = true;
+  render(<App />);
+};
+
+export const openCamera = async (settings) => {
+  await openApp(settings);
+  await cameraReady();
+};
+
+export const storedNames = () => readdirSync(join(disk.root, "documents/captures")).sort();
+
+export const stored = ({ fileName }) => {
+  const path = join(disk.root, "documents/captures", fileName);
+  return { path, manifest: JSON.parse(readFileSync(`${path}.manifest.json`, "utf8")) };
+};
+
+/** Waits until `count` captures exist and none is being worked on, and gives the newest. */
+export const settled = async (count) => {
+  await waitFor(() =>
+    expect([captureIndex.all().length, captureQueue.pending()]).toEqual([count, 0]),
+  );
+  return captureIndex.all()[0];
+};
+
+export const shoot = async () => {
+  const before = captureIndex.all().length;
+  await press("shutter");
+  return stored(await settled(before + 1));
+};
+
+afterEach(async () => {
+  cleanup();
+  await pause(400);
+  Object.values(phone.stores).forEach((store) => store.clear());
+  reloadSettings();
+  captureIndex.refresh();
+  for (const store of [useCamera, useNotices, useSurroundings])
+    store.setState(store.getInitialState());
+});

@@ -1,0 +1,123 @@
+import fc from "fast-check";
+import sharp from "sharp";
+
+import { around, aSnapshot, clockAt, NOON, plainImage, SEED } from "../../../jest/fixtures";
+import { coordinatesIn, expectSamePlace, readStamp } from "../../../jest/judges";
+import { layoutStamp, overlaps } from "../../evidence";
+import { anchorSchema } from "../../validation";
+import { darkroom } from "../darkroom/darkroom";
+import { captureFolder } from "../files/folders";
+import { loadTypesetter } from "./typesetter";
+
+const FRAMES = [
+  [720, 1280],
+  [1280, 720],
+  [640, 480],
+  [3024, 4032],
+  [3840, 2160],
+].map(([width, height]) => ({ width, height }));
+const ADDRESS = {
+  text: "Long Street Name ".repeat(11),
+  lat: -89.999999,
+  lon: -179.999999,
+  unconfirmed: true,
+};
+
+const anchor = fc.constantFrom(...anchorSchema.options);
+const text = fc.record({
+  id: fc.uuid(),
+  enabled: fc.constant(true),
+  anchor,
+  text: fc.constantFrom("W".repeat(120), "word ".repeat(24), "Flat 4B"),
+});
+const brand = (role) =>
+  fc.record({
+    role: fc.constant(role),
+    fileName: fc.constant(role),
+    mime: fc.constant("image/png"),
+    opacity: fc.constant(1),
+    scale: fc.constantFrom(0.05, 0.3, 0.5),
+    anchor,
+  });
+const shape = fc.constantFrom(
+  { width: 500, height: 500 },
+  { width: 2000, height: 10 },
+  { width: 10, height: 2000 },
+);
+const style = fc.record({
+  ...Object.fromEntries(
+    ["time", "coords", "address", "map", "speed"].map((name) => [`${name}Anchor`, anchor]),
+  ),
+  textSize: fc.constantFrom("large", "large", "medium", "small"),
+  coordFormat: fc.constantFrom("dms", "decimal"),
+  texts: fc.array(text, { minLength: 5, maxLength: 5 }),
+  watermark: brand("watermark"),
+  logo: brand("logo"),
+});
+
+test("with everything on, nothing overlaps or leaves the frame, and no fact is wrapped or cut", async () => {
+  const { measure } = await loadTypesetter("");
+  fc.assert(
+    fc.property(
+      style,
+      fc.constantFrom(...FRAMES),
+      shape,
+      shape,
+      fc.constantFrom(0, -300_000),
+      (chosen, frame, watermark, logo, clockShift) => {
+        const reading = { lat: -89.999999, lon: -179.999999, accuracyM: 99.5, mocked: true };
+        const snapshot = aSnapshot({
+          surroundings: around(reading, { address: ADDRESS }),
+          clock: clockAt(NOON - clockShift, 0),
+          style: { ...chosen, showAddress: true, showMap: true, showSpeed: true, clock24h: false },
+        });
+        const { items, lines } = layoutStamp(
+          snapshot,
+          frame,
+          { watermark, logo, map: { width: 640, height: 640 } },
+          measure,
+        );
+        const texts = items.filter(({ kind }) => kind === "text");
+        expect(texts.map((item) => item.text).sort()).toEqual([...lines].sort());
+        expect(items.slice(-texts.length)).toEqual(texts);
+        items.forEach(({ rect }, at) => {
+          expect(
+            Math.min(
+              rect.x,
+              rect.y,
+              frame.width - rect.x - rect.width,
+              frame.height - rect.y - rect.height,
+            ),
+          ).toBeGreaterThan(0);
+          expect(items.slice(at + 1).some((other) => overlaps(rect, other.rect))).toBe(false);
+        });
+        for (const item of texts)
+          expect(measure(item, item.box.width).height).toBe(item.box.height);
+        for (const item of texts.filter(({ role }) => role === "fact")) {
+          expect(item.box.height).toBeLessThan(item.fontSize * 1.6);
+          expect(item.fontSize).toBeGreaterThanOrEqual(Math.min(frame.width, frame.height) * 0.025);
+        }
+      },
+    ),
+    { ...SEED, numRuns: 150 },
+  );
+});
+
+test.each([
+  ["white", "decimal"],
+  ["black", "dms"],
+])(
+  "on %s the stamp is still read after shrinking to 1,280 px at quality 60",
+  async (ground, coordFormat) => {
+    const snapshot = aSnapshot({ style: { coordFormat } });
+    await captureFolder.write(`${snapshot.shot.fileName}.raw`, [
+      await plainImage(3024, 4032, ground).jpeg().toBuffer(),
+    ]);
+    const { jpeg } = await darkroom.stampPhoto(snapshot, null);
+    const read = await readStamp(
+      await sharp(jpeg).resize({ height: 1280 }).jpeg({ quality: 60 }).toBuffer(),
+    );
+    expect(read).toContain("2027-01-06 12:00:01 +00:00");
+    expectSamePlace(coordinatesIn(read), snapshot.moment.location);
+  },
+);
