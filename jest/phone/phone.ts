@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { File, Paths } from "./file-system";
 
@@ -33,6 +33,7 @@ export const resetPhone = () =>
     locationServices: true,
     positions: emitter(),
     geocode: jest.fn(async () => [{ formattedAddress: "Blackheath Avenue, London" }]),
+    appState: emitter(),
     network: emitter(),
     motion: emitter(),
     screen: emitter(),
@@ -109,3 +110,5 @@ export const setLevel = (wanted) => {
 };
 
 export const pressVolume = (steps) => setLevel(phone.level + steps / VOLUME_STEPS);
+
+export const setAppState = (state) => phone.appState.emit((AppState.currentState = state));

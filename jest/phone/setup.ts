@@ -1,6 +1,8 @@
+import { AppState } from "react-native";
+
 import { scratchFolder } from "../judges";
 import { disk } from "./file-system";
-import { resetPhone } from "./phone";
+import { phone, resetPhone } from "./phone";
 
 // Every library with native code is replaced here, in the shapes that its source gives. Skia is real.
 
@@ -105,10 +107,14 @@ jest.mock("react-native-volume-manager", () => ({
     getVolume: async () => ({ volume: mockPhone().level }),
     setVolume: async (level) => require("./phone").setLevel(level),
     showNativeVolumeUI: async () => {},
+    setActive: async () => {},
   },
 }));
 
 jest.mock("expo-media-library", () => ({
+  getPermissionsAsync: async () => ({
+    granted: mockPhone().granted.photos && mockPhone().asked.includes("photos"),
+  }),
   requestPermissionsAsync: async (writeOnly) => ({
     ...(await mockAsk("photos")()),
     accessPrivileges: writeOnly ? "limited" : "all",
@@ -157,6 +163,10 @@ globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
 beforeEach(() => {
   resetPhone();
+  AppState.currentState = "active";
+  AppState.addEventListener.mockImplementation((event, listener) =>
+    event === "change" ? phone.appState.add(listener) : { remove: () => {} },
+  );
   Object.assign(disk, { root: scratchFolder(), freeBytes: 1e10, beforeWrite: () => {} });
   jest.spyOn(console, "error").mockImplementation((...message) => {
     throw new Error(require("node:util").format(...message));

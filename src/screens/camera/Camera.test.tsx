@@ -269,7 +269,7 @@ test("flash steps through its modes, and the strobe ends on the front lens and o
   changeSettings({ flashMode: "strobe" });
   await press("open-settings");
   await waitFor(() =>
-    expect([phone.camera, useSettings.getState().flashMode]).toEqual([null, "off"]),
+    expect([Boolean(phone.camera), useSettings.getState().flashMode]).toEqual([false, "off"]),
   );
 });
 
@@ -316,5 +316,6 @@ test("auto-save copies a ready capture to Photos, and its failure leaves the cap
   phone.addToPhotos.mockRejectedValue(new Error("Could not create asset"));
   await shoot();
   await expectText("toast", /Saved 0 of 1 to Photos/);
+  expect(phone.asked).toEqual(["photos"]);
   expect(captureIndex.all()).toMatchObject([{ status: "ready" }, { status: "ready" }]);
 });

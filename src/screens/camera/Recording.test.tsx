@@ -22,7 +22,7 @@ import {
   storedNames,
 } from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
-import { phone, pressVolume, sendFix } from "../../../jest/phone/phone";
+import { phone, pressVolume, sendFix, setAppState } from "../../../jest/phone/phone";
 import { createCaptureIndex, createCaptureQueue } from "../../evidence";
 import { captureIndex, openKeyValues, workshop } from "../../services";
 
@@ -187,4 +187,23 @@ test("a clip whose burn-in was killed is finished at the next launch, from its o
   const { path, manifest } = stored(index.all()[0]);
   expect(manifest.hash).toBe(sha256sum(path));
   expect(coordinatesIn(await readStamp(frameAt(path, 1)))).toEqual({ lat: 10, lon: 20 });
+});
+
+test("leaving the app ends the recording, whose burn-in waits for the app and outlasts leaving again", async () => {
+  await openVideoMode();
+  await press("shutter");
+  await screen.findByTestId("recording");
+  setAppState("background");
+  await waitFor(() => expect(Boolean(phone.camera)).toBe(false));
+  await pause(500);
+  expect(phone.burnIn).not.toHaveBeenCalled();
+
+  phone.burnIn.mockImplementationOnce(async () => {
+    setAppState("background");
+    setTimeout(() => setAppState("active"), 100);
+    throw new Error("Operation Interrupted");
+  });
+  setAppState("active");
+  expect(await settled(1)).toMatchObject({ status: "ready" });
+  expect(phone.burnIn).toHaveBeenCalledTimes(2);
 });

@@ -81,7 +81,7 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
       enableTorch={lampOn}
       mirror={false}
       mute={mute}
-      responsiveOrientationWhenOrientationLocked
+      responsiveOrientationWhenOrientationLocked={mode === "photo"}
       onCameraReady={describeLens}
       onMountError={() => onTrouble("failed")}
       onRecordingProgress={(progress) => recording.current?.onProgress(progress)}

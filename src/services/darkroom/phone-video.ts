@@ -19,6 +19,7 @@ import { captureFile } from "../files/phone-paths";
 import { mapPicture } from "../painter/map-picture";
 import { type Patch, rasterise } from "../painter/patch";
 import { loadStampPainter } from "../painter/stamp-painter";
+import { inForeground } from "./in-foreground";
 import { THUMBNAIL } from "./photo-thumbnail";
 
 const nativeModule = (): CaptureSupport => {
@@ -76,7 +77,10 @@ export const stampVideo: Darkroom["stampVideo"] = async (
     }
 
     const stamped = new File(scratch, "stamped.mp4");
-    await native.burnIn({ source, target: stamped.uri, spans, ...containerTags(moment) });
+    await inForeground(() => {
+      if (stamped.exists) stamped.delete();
+      return native.burnIn({ source, target: stamped.uri, spans, ...containerTags(moment) });
+    });
     const outcome = { ...(await native.inspectClip(stamped.uri)), stampLines: stampLines ?? [] };
     await stamped.write(trailer(outcome), { append: true });
     await stamped.move(captureFile(target), { overwrite: true });

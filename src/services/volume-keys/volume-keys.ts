@@ -1,3 +1,4 @@
+
 import { VolumeManager } from "react-native-volume-manager";
 
 import { createVolumePresses, PARKED_LEVEL } from "../../evidence";
@@ -26,6 +27,8 @@ export const takeVolumeKeys: ((onPress: () => void) => VolumeKeys) | null = (onP
   });
 
   const before = lastVisit.then(async () => {
+    // iOS reports the level only to an active audio session, and leaving the app ends that.
+    await VolumeManager.setActive(true);
     const { volume } = await VolumeManager.getVolume();
     await VolumeManager.showNativeVolumeUI({ enabled: false });
     await park();
@@ -41,7 +44,8 @@ export const takeVolumeKeys: ((onPress: () => void) => VolumeKeys) | null = (onP
       stopped = true;
       subscription.remove();
       lastVisit = before
-        .then((volume) => VolumeManager.setVolume(volume, { showUI: false }))
+        // Android rounds down, so a level that is a hair short would lose a whole step.
+        .then((volume) => VolumeManager.setVolume(Math.min(1, volume * 1.001), { showUI: false }))
         .then(() => new Promise((resolve) => setTimeout(resolve, SETTLE_MS)))
         .finally(() => VolumeManager.showNativeVolumeUI({ enabled: true }))
         .catch(report);
