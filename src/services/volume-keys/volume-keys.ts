@@ -1,4 +1,3 @@
-
 import { VolumeManager } from "react-native-volume-manager";
 
 import { createVolumePresses, PARKED_LEVEL } from "../../evidence";
