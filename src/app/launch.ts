@@ -1,4 +1,4 @@
-import { failWith, saveToPhotos } from "../hooks";
+import { failWith, LISTING_DELAY_MS, saveToPhotos } from "../hooks";
 import {
   captureIndex,
   captureQueue,
@@ -40,11 +40,16 @@ export const launch = async (): Promise<void> => {
   warnOnClose(() => captureQueue.pending() > 0);
   onOtherTabChange((store) => (store === "index" ? captureIndex.refresh() : reloadSettings()));
   protectStorage().catch(report);
+  clearExports().catch(report);
+
+  // An empty index may be a lost one, and that cannot wait.
+  if (captureIndex.all().length > 0)
+    await new Promise((resolve) => setTimeout(resolve, LISTING_DELAY_MS));
 
   await captureQueue
     .recover()
     .then(
-      () => Promise.all([removeUnusedBrands(isBrandInUse), clearExports()]).catch(report),
+      () => removeUnusedBrands(isBrandInUse).catch(report),
       failWith(i18n.t("common.storageUnreadable")),
     );
 };

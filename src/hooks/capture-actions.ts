@@ -78,6 +78,9 @@ export const deleteCaptures = async (captures: Capture[]): Promise<boolean> => {
   return done === total;
 };
 
+/** Listing thousands of files holds up every other read, so a screen gets its pictures first. */
+export const LISTING_DELAY_MS = 500;
+
 export const cleanUpGallery = (): Promise<void> =>
   removeMissing(workshop).then(
     (count) => (count > 0 ? notify(i18n.t("gallery.removed", { count })) : undefined),

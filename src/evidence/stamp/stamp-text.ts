@@ -8,7 +8,8 @@ export type Stamp = { moment: StampMoment; style: StampStyle };
 /** A fact stays on one line. Addresses and custom texts wrap. */
 export type TextBlock = { role: "fact" | "address" | "custom"; text: string; anchor: Anchor };
 
-const STARTS_RIGHT_TO_LEFT = /^\P{Letter}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+/** Hebrew or Arabic, after nothing but digits, punctuation, symbols and emoji. */
+const STARTS_RIGHT_TO_LEFT = /^[ -@[-`{-\u00bf\u2000-\u2bff\ud800-\udfff]*[\u05d0-\u08ff]/;
 const ARABIC_BEFORE_NUMBER = /([\u0621-\u0652]) (?=[\d+-])/g;
 
 export const readsRightToLeft = ({ role, text }: Pick<TextBlock, "role" | "text">): boolean =>

@@ -1,22 +1,41 @@
 import { toHex } from "@exodus/bytes/hex.js";
 import { createSHA256 } from "hash-wasm";
 
-import { type HashOptions, ONE_SHOT_HASH_BYTES, type ReadableFile } from "../ports";
+import { type Bytes, type HashOptions, ONE_SHOT_HASH_BYTES, type ReadableFile } from "../ports";
 
-const CHUNK_BYTES = 4 * 1024 * 1024;
+const BUFFER_BYTES = 1024 * 1024;
+const BYTES_PER_TURN = 8 * BUFFER_BYTES;
+
+type Reader = {
+  read(buffer: Bytes): Promise<{ value?: Bytes }>;
+  cancel(): Promise<void>;
+};
+
+/** Reading into one reused buffer is a fifth faster. Older Safari cannot, and ignores the buffer. */
+const readerOf = (blob: Blob): Reader => {
+  try {
+    return blob.stream().getReader({ mode: "byob" });
+  } catch {
+    return blob.stream().getReader();
+  }
+};
 
 const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): Promise<string> => {
   const hasher = await createSHA256();
-  const chunkAt = (offset: number): Promise<ArrayBuffer> =>
-    blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer();
-  // The next chunk is read while this one is hashed.
-  let next = chunkAt(0);
-  for (let offset = 0; offset < blob.size; offset += CHUNK_BYTES) {
-    const chunk = await next;
+  const reader = readerOf(blob);
+  let [buffer, done, reported] = [new ArrayBuffer(BUFFER_BYTES), 0, 0];
+  while (done < blob.size) {
+    const { value } = await reader.read(new Uint8Array(buffer));
+    if (!value?.length) throw new Error("The file ended early");
+    hasher.update(value);
+    [buffer, done] = [value.buffer, done + value.length];
+    if (done - reported < BYTES_PER_TURN) continue;
+    onProgress?.((reported = done));
+    // A stream that is always ready never lets the page draw. This read does, and unlike a
+    // timer it is not slowed in a hidden tab.
+    await blob.slice(0, 1).arrayBuffer();
+    if (signal?.aborted) await reader.cancel();
     signal?.throwIfAborted();
-    next = chunkAt(offset + CHUNK_BYTES);
-    hasher.update(new Uint8Array(chunk));
-    onProgress?.(offset + chunk.byteLength);
   }
   return hasher.digest("hex");
 };

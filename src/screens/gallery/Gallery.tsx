@@ -5,7 +5,7 @@ import { FlatList, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionRow, IconButton, MenuScreen, PanelButton, StateCard } from "../../components";
-import { cleanUpGallery, useCaptures } from "../../hooks";
+import { cleanUpGallery, LISTING_DELAY_MS, useCaptures } from "../../hooks";
 import type { Capture } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { CaptureTile } from "./CaptureTile";
@@ -26,7 +26,12 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
   const columns = Math.max(2, Math.floor(width / SMALLEST_TILE));
   const side = Math.floor(width / columns);
 
-  useFocusEffect(useCallback(() => void cleanUpGallery(), []));
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(cleanUpGallery, LISTING_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, []),
+  );
 
   const toggle = useCallback(({ fileName }: Capture) => {
     setSelection((before) => {

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } f
 import type { Size } from "../../evidence";
 import { report } from "../../utils";
 import { heldFrames } from "../darkroom/browser-photo";
+import { holdFrame } from "../darkroom/encoders";
 import { recordInBrowser } from "./browser-recording";
 import { type BrowserCamera, openBrowserCamera, troubleOf } from "./browser-stream";
 import type { ViewfinderProps } from "./types";
@@ -72,7 +73,9 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
     };
     return {
       expose: async () => {
-        const held = { crop: latestCrop.current, frame: await createImageBitmap(live().element) };
+        const grabbed = new VideoFrame(live().element);
+        const size = { width: grabbed.displayWidth, height: grabbed.displayHeight };
+        const held = await holdFrame(grabbed, size, latestCrop.current);
         return async (rawName) => void heldFrames.set(rawName, held);
       },
       record: (job) => recordInBrowser({ ...live(), crop: () => latestCrop.current }, job),

@@ -2,7 +2,7 @@ import type { VideoSample } from "mediabunny";
 
 import { fitInside, momentAt, type Size } from "../../evidence";
 import { readClock } from "../clock/clock";
-import { composeFrame, opaqueContext } from "../darkroom/compose-frame";
+import { drawFrame, opaqueContext } from "../darkroom/browser-canvas";
 import { createTiler, type Tile } from "../painter/browser-tiles";
 import { mapPicture } from "../painter/map-picture";
 import type { StampPainter, StampPicture } from "../painter/stamp-painter";
@@ -45,7 +45,8 @@ export const createBurner = (
       const fitted = fitInside({ width: sample.displayWidth, height: sample.displayHeight }, size);
       if (fitted.width < size.width || fitted.height < size.height)
         context.clearRect(0, 0, size.width, size.height);
-      composeFrame(context, sample.toCanvasImageSource(), fitted, camera.crop(), tiles);
+      drawFrame(context, sample.toCanvasImageSource(), fitted, camera.crop());
+      for (const { pixels, x, y } of tiles) context.drawImage(pixels, x, y);
       return context.canvas;
     },
     dispose: () => void mapLoaded.then(() => map?.image.dispose()),

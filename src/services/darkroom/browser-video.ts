@@ -3,7 +3,7 @@ import { BlobSource, CanvasSink, Input, MP4 } from "mediabunny";
 import { type Bytes, type Darkroom, namesOf, openExisting } from "../../evidence";
 import type { Outcome } from "../../validation";
 import { captureFolder } from "../files/folders";
-import { opaqueContext, toJpeg } from "./compose-frame";
+import { opaqueContext, toJpeg } from "./browser-canvas";
 import { THUMBNAIL } from "./photo-thumbnail";
 
 /** A recording that is already stamped and written, all but its last box. */

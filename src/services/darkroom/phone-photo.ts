@@ -1,7 +1,9 @@
 import {
   AlphaType,
   ColorType,
+  FilterMode,
   ImageFormat,
+  MipmapMode,
   Skia,
   type SkImage,
   type SkPicture,
@@ -17,8 +19,9 @@ import { captureFolder } from "../files/folders";
 import { mapPicture } from "../painter/map-picture";
 import { decodeImage, recordPatches } from "../painter/patch";
 import { loadStampPainter } from "../painter/stamp-painter";
+import { THUMBNAIL } from "./photo-thumbnail";
 
-const JPEG = ImageFormat.JPEG;
+const [JPEG, SMOOTH, NO_MIPMAPS] = [ImageFormat.JPEG, FilterMode.Linear, MipmapMode.None];
 const ONE_PIXEL = {
   width: 1,
   height: 1,
@@ -26,8 +29,28 @@ const ONE_PIXEL = {
   alphaType: AlphaType.Premul,
 };
 
+type Encoded = { jpeg: Bytes; thumbnail: Bytes | undefined };
+
+const encodeThumbnail = (stamped: SkImage): Bytes | undefined => {
+  "worklet";
+  const scale = THUMBNAIL.width / stamped.width();
+  const surface = Skia.Surface.Make(
+    THUMBNAIL.width,
+    Math.max(1, Math.floor(stamped.height() * scale)),
+  );
+  if (!surface) return undefined;
+  const canvas = surface.getCanvas();
+  canvas.scale(scale, scale);
+  canvas.drawImageOptions(stamped, 0, 0, SMOOTH, NO_MIPMAPS);
+  const small = surface.makeImageSnapshot();
+  const jpeg = small.encodeToBytes(JPEG, THUMBNAIL.quality * 100);
+  small.dispose();
+  surface.dispose();
+  return (jpeg as Bytes | null) ?? undefined;
+};
+
 /** Decodes, draws and encodes: the slow part, which runs off the JS thread. */
-const composite = (photo: SkImage, stamp: SkPicture, quality: number): Uint8Array | null => {
+const composite = (photo: SkImage, stamp: SkPicture, quality: number): Encoded | null => {
   "worklet";
   const surface = Skia.Surface.Make(photo.width(), photo.height());
   if (!surface) return null;
@@ -38,9 +61,10 @@ const composite = (photo: SkImage, stamp: SkPicture, quality: number): Uint8Arra
   canvas.drawPicture(stamp);
   const stamped = surface.makeImageSnapshot();
   const jpeg = decoded ? stamped.encodeToBytes(JPEG, quality) : null;
+  const encoded = jpeg && { jpeg: jpeg as Bytes, thumbnail: encodeThumbnail(stamped) };
   stamped.dispose();
   surface.dispose();
-  return jpeg;
+  return encoded;
 };
 
 let runtime: WorkletRuntime | undefined;
@@ -62,16 +86,16 @@ export const stampPhoto: Darkroom["stampPhoto"] = async (
   const stamp = recordPatches(patches, frame);
   try {
     runtime ??= createWorkletRuntime({ name: "darkroom" });
-    const jpeg = await runOnRuntimeAsync(
+    const encoded = await runOnRuntimeAsync(
       runtime,
       composite,
       photo,
       stamp,
       Math.round(photoQuality * 100),
     );
-    if (!jpeg) throw new Error("The picture could not be stamped");
+    if (!encoded) throw new Error("The picture could not be stamped");
     return {
-      jpeg: jpeg as Bytes,
+      ...encoded,
       sourceHead: raw,
       widthPx: frame.width,
       heightPx: frame.height,

@@ -1,14 +1,11 @@
 import type { Size } from "../../evidence";
 
-export type PlacedImage = { x: number; y: number; pixels: CanvasImageSource };
-
-/** Centres `frame` on the canvas at the given size, enlarged by `crop`, and lays the stamp over it. */
-export const composeFrame = (
+/** Centres `frame` on the canvas at the given size, enlarged by `crop`. */
+export const drawFrame = (
   context: OffscreenCanvasRenderingContext2D,
   frame: CanvasImageSource,
   { width, height }: Size,
   crop: number,
-  tiles: PlacedImage[],
 ): void => {
   const { canvas } = context;
   context.drawImage(
@@ -18,7 +15,6 @@ export const composeFrame = (
     width * crop,
     height * crop,
   );
-  for (const { pixels, x, y } of tiles) context.drawImage(pixels, x, y);
 };
 
 export const opaqueContext = ({ width, height }: Size): OffscreenCanvasRenderingContext2D => {
