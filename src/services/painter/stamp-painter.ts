@@ -14,7 +14,6 @@ import { brandFolder } from "../files/folders";
 import { decodeImage, type Patch, skRect, withPaint } from "./patch";
 import { loadTypesetter } from "./typesetter";
 
-const PLATE_OPACITY = 0.85;
 const INKS = {
   white: palette.white,
   yellow: palette.caution,
@@ -87,7 +86,8 @@ export const loadStampPainter = async (style: StampStyle): Promise<StampPainter>
     key: JSON.stringify([ink, item]),
     rect: item.rect,
     paint: (canvas) => {
-      withPaint(palette.black, PLATE_OPACITY, (paint) => {
+      // An opaque plate reads the same on any scene, and is filled far faster than it is blended.
+      withPaint(palette.black, 1, (paint) => {
         paint.setAntiAlias(false);
         canvas.drawRect(skRect(item.rect), paint);
       });
