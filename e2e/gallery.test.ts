@@ -46,6 +46,14 @@ test("check 3: one changed byte in the exported file gives Mismatch", async () =
 
 test("check 8: select all, delete and confirm leaves the empty state", async () => {
   const app = await withPhotos(3);
+  // What Chromium leaves of a write when it crashes.
+  await app.page.evaluate(
+    async (name) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("captures");
+      await folder.getFileHandle(`${name}.part.crswap`, { create: true });
+    },
+    (await app.storage.names())[0],
+  );
   await selectAll(app);
   await app.press("delete-selected");
   await app.expectText("dialog", /Delete 3 captures/);

@@ -69,7 +69,9 @@ export const readStamp = async (picture) => {
 };
 
 /** The coordinates in a line of text, in either format. */
-export const coordinatesIn = (text) => {
+export const coordinatesIn = (line) => {
+  // Tesseract now and then takes the white around a full stop for a space.
+  const text = line.replace(/ ?\. ?/g, ".");
   const decimal = /(-?\d+\.\d{6}), ?(-?\d+\.\d{6})/.exec(text);
   if (decimal) return { lat: Number(decimal[1]), lon: Number(decimal[2]) };
   const angles = [...text.matchAll(/(\d+)° ?(\d\d)\D{1,2}(\d\d\.\d\d)[^\dNSEW]{1,3}([NSEW])/g)].map(

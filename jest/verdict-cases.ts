@@ -30,7 +30,9 @@ const resaved = (change) => async () => {
   const capture = await aCapture({
     surroundings: around(
       {},
-      { address: { text: "Straße 5, 東京", lat: 51.47788, lon: -0.00147, unconfirmed: false } },
+      {
+        address: { text: "Königstraße 5, 東京", lat: 51.47788, lon: -0.00147, unconfirmed: false },
+      },
     ),
   });
   return { ...capture, manifestText: change(capture.manifestText) };
@@ -123,6 +125,18 @@ const table = [
     PROVEN,
     resaved((text) => JSON.stringify(reversed(JSON.parse(text)))),
   ],
+  [
+    "the same instant in another spelling",
+    "match",
+    PROVEN,
+    edited(() => ({ createdAt: "2027-01-06T17:45:01+05:45" })),
+  ],
+  [
+    "decomposed accents",
+    "match",
+    PROVEN,
+    resaved((text) => JSON.stringify(JSON.parse(text)).normalize("NFD")),
+  ],
   ["upper-case hex", "match", PROVEN, edited(({ hash }) => ({ hash: hash.toUpperCase() }))],
   [
     "the ending .json.txt",
@@ -148,6 +162,12 @@ const table = [
     "mismatch",
     /intact.*: location\./,
     edited(({ location }) => ({ location: { ...location, lon: 2 } }), VIDEO),
+  ],
+  [
+    "the same clock time in another zone",
+    "mismatch",
+    /intact.*: createdAt\./,
+    edited(() => ({ createdAt: "2027-01-06T12:00:01.000+01:00" })),
   ],
   [
     "another time and device",

@@ -17,10 +17,15 @@
       #root {
         display: flex;
       }
+      #start-up {
+        margin: auto;
+        padding: 16px;
+        font: 20px monospace;
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="start-up" role="status">Loading…</p></div>
   </body>
 </html>

@@ -30,9 +30,15 @@ let launched = false;
 
 export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-export const press = async (testID) => {
-  await waitFor(() => expect(screen.getAllByTestId(testID)[0]).toBeEnabled());
-  fireEvent.press(screen.getAllByTestId(testID)[0]);
+/** Stops the monotonic clock for the length of `act`, so that a slow machine cannot spread it out. */
+export const atOneInstant = async (act) => {
+  const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now());
+  await act().finally(() => clock.mockRestore());
+};
+
+export const press = async (testID, at = 0) => {
+  await waitFor(() => expect(screen.getAllByTestId(testID)[at]).toBeEnabled());
+  fireEvent.press(screen.getAllByTestId(testID)[at]);
 };
 
 export const expectText = (testID, text) =>

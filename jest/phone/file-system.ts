@@ -6,7 +6,7 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 // expo-file-system's File, Directory and Paths over a real folder. Like the library, it throws
 // when a file to be deleted, moved or opened is not there.
 
-export const disk = { root: "", freeBytes: 1e10, beforeWrite: (_name) => {} };
+export const disk = { root: "", freeBytes: 1e10, beforeWrite: () => {} };
 
 class Entry {
   constructor(first, ...rest) {

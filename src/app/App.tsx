@@ -5,7 +5,6 @@ import vt323 from "@expo-google-fonts/vt323/400Regular/VT323_400Regular.ttf";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -16,13 +15,12 @@ import { Navigation } from "./Navigation";
 const ROOT = { flex: 1, backgroundColor: palette.ground };
 
 export const App = (): ReactElement | null => {
-  const { i18n } = useTranslation();
   const [fontsLoaded, fontError] = useFonts({ VT323: vt323, IBMPlexMono: plexMono });
   if (!fontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView style={ROOT}>
       <SafeAreaProvider>
-        <Flow direction={i18n.dir()}>
+        <Flow>
           <Navigation />
           <Toast />
           <ConfirmDialog />

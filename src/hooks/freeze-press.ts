@@ -9,12 +9,12 @@ import type { CaptureKind, Snapshot } from "../validation";
 export const freezePress = (kind: CaptureKind): Snapshot => {
   const clock = readClock();
   const settings = useSettings.getState();
-  const { lens, zoom, deviceTurns, screenTurns } = useCamera.getState();
+  const { info, lens, zoom, deviceTurns, screenTurns } = useCamera.getState();
   // A photo is turned by gravity, and a video by the interface.
   const orientation = orientationOf(kind === "photo" ? (deviceTurns ?? screenTurns) : screenTurns);
   return freeze({
     clock,
-    shot: { captureId: randomUUID(), kind, lens, zoom, orientation },
+    shot: { captureId: randomUUID(), kind, lens: info?.facing ?? lens, zoom, orientation },
     surroundings: currentSurroundings(),
     style: stampStyleOf(settings),
     device: thisDevice,

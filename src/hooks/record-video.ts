@@ -1,6 +1,6 @@
 import { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording, type Secure } from "../evidence";
 import { type CameraHandle, captureQueue, hasRoom, i18n, type Recording } from "../services";
-import { ask, currentSurroundings, useCamera, warn } from "../stores";
+import { ask, currentSurroundings, notify, useCamera, warn } from "../stores";
 import { once, report } from "../utils";
 import { fetchMapFor, freezePress } from "./freeze-press";
 
@@ -42,7 +42,7 @@ const supervise = (recording: Recording): Promise<Secure> => {
 export const startRecording = (camera: CameraHandle): boolean => {
   const snapshot = freezePress("video");
   const map = once(() => fetchMapFor(snapshot));
-  const onSilent = (): void => warn(i18n.t("camera.silent"));
+  const onSilent = (): void => notify(i18n.t("camera.silent"));
   const expose = (): Promise<Secure> =>
     supervise(camera.record({ snapshot, surroundings: currentSurroundings, map: map(), onSilent }));
   return captureQueue.take(snapshot, expose, map) !== null;

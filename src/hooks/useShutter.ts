@@ -2,7 +2,7 @@ import { type RefObject, useCallback, useEffect, useRef, useSyncExternalStore } 
 
 import type { ShutterState } from "../evidence";
 import { type CameraHandle, captureQueue, i18n, playShutterSound } from "../services";
-import { useCamera, useSettings, warn } from "../stores";
+import { mention, useCamera, useSettings, warn } from "../stores";
 import { report } from "../utils";
 import { fetchMapFor, freezePress } from "./freeze-press";
 import { hasRoomToRecord, startRecording } from "./record-video";
@@ -36,7 +36,7 @@ export const useShutter = (
     const attempt = (start: (handle: CameraHandle) => boolean): void => {
       const state = useCamera.getState();
       if (!state.info || state.mode !== mode || !camera.current || !start(camera.current))
-        warn(i18n.t("camera.refused"));
+        mention(i18n.t("camera.refused"));
     };
     if (mode === "photo") return attempt(takePhoto);
     if (preparing.current) return;

@@ -19,7 +19,7 @@ export const notify = (text: string): void =>
 export const warn = (text: string, action?: Notice["action"]): void =>
   useNotices.setState({ notice: { text, tone: "problem", action } });
 
-/** Good news that can wait: it never pushes a problem off the screen. */
+/** News that can wait: it never pushes a problem off the screen. */
 export const mention = (text: string): void => {
   if (useNotices.getState().notice?.tone !== "problem") notify(text);
 };

@@ -9,13 +9,13 @@ import { PanelButton } from "../panel-button/PanelButton";
 import { Readout } from "../readout/Readout";
 
 export const ConfirmDialog = (): ReactElement | null => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const question = useNotices((state) => state.question);
   if (!question) return null;
   const decline = (): void => question.answer(false);
   return (
     <Modal transparent supportedOrientations={["portrait", "landscape"]} onRequestClose={decline}>
-      <Flow direction={i18n.dir()}>
+      <Flow>
         <View className="flex-1 items-center justify-center bg-black/80 p-4">
           <View
             role="alertdialog"

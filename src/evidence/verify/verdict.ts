@@ -19,9 +19,18 @@ export type Finding =
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === "object" && value !== null;
 
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,3}0*)?(Z|[+-]\d\d:\d\d)$/;
+
+/** Tools that re-save JSON respell instants and recompose accents. Neither changes a fact. */
+const meaning = (value: unknown): unknown => {
+  if (typeof value !== "string") return value;
+  const instant = INSTANT.test(value) ? Date.parse(value) : NaN;
+  return Number.isNaN(instant) ? value.normalize() : new Date(instant).toISOString();
+};
+
 /** Deep equality in which the order of keys does not count. */
 const same = (truth: unknown, claim: unknown): boolean => {
-  if (!isObject(truth) || !isObject(claim)) return truth === claim;
+  if (!isObject(truth) || !isObject(claim)) return meaning(truth) === meaning(claim);
   const keys = Object.keys(truth);
   return (
     Array.isArray(truth) === Array.isArray(claim) &&

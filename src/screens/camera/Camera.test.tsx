@@ -16,6 +16,7 @@ import {
   sha256sum,
 } from "../../../jest/judges";
 import {
+  atOneInstant,
   expectText,
   openCamera,
   pause,
@@ -297,9 +298,11 @@ test.each([0, 1])(
     await settled(1);
     await pause(700);
 
-    phone.screen.emit({ orientationInfo: { orientation: 4 } });
-    pressVolume(1);
-    await pause(700);
+    await atOneInstant(async () => {
+      phone.screen.emit({ orientationInfo: { orientation: 4 } });
+      pressVolume(1);
+      await pause(200);
+    });
     await press("open-settings");
     await waitFor(() => expect(phone.level).toBe(level));
     pressVolume(level === 1 ? -1 : 1);

@@ -62,7 +62,11 @@ export const CameraTools = (): ReactElement => {
           // A front lens that would not start can always be left.
           disabled={recording || (lens === "back" && !info?.hasOtherLens)}
           onPress={() =>
-            useCamera.setState({ lens: lens === "back" ? "front" : "back", zoom: MIN_ZOOM })
+            useCamera.setState({
+              lens: lens === "back" ? "front" : "back",
+              zoom: MIN_ZOOM,
+              info: null,
+            })
           }
         />
       </View>

@@ -18,7 +18,8 @@ const describe = (moment: StampMoment, t: TFunction): [Look, string] => {
   if (!location) return ["bg-caution", t("stamp.noFix")];
   if (locationStatus === "stale")
     return ["bg-caution", stalenessText(moment, t("stamp", { returnObjects: true }))];
-  const accuracy = formatAccuracy(location.accuracyM).replace(" ", "\u00a0");
+  // Kept on one line, and in order after an Arabic word.
+  const accuracy = `\u200e${formatAccuracy(location.accuracyM).replace(" ", "\u00a0")}`;
   if (mocked) return ["bg-caution", `${t("stamp.simulated")} ${accuracy}`];
   return isCoarse(location)
     ? ["bg-caution", `${t("camera.coarse")} ${accuracy}`]

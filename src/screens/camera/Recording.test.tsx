@@ -13,6 +13,7 @@ import {
   sha256sum,
 } from "../../../jest/judges";
 import {
+  atOneInstant,
   expectText,
   openCamera,
   pause,
@@ -73,12 +74,13 @@ test.each([1, 2])(
   async (events) => {
     await openVideoMode();
     await pause(500);
-    const pressKey = async () => {
-      for (let event = 0; event < events; event += 1) {
-        pressVolume(1);
-        await pause(120);
-      }
-    };
+    const pressKey = () =>
+      atOneInstant(async () => {
+        for (let event = 0; event < events; event += 1) {
+          pressVolume(1);
+          await pause(120);
+        }
+      });
     await pressKey();
     await screen.findByTestId("recording");
     expect(

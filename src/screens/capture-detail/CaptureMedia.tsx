@@ -9,7 +9,7 @@ import { useFileUri } from "../../hooks";
 import { captureFolder } from "../../services";
 import type { Capture } from "../../validation";
 
-const TALLEST_SHARE = 0.6;
+const TALLEST_SHARE = 0.5;
 
 type Props = { capture: Capture };
 

@@ -39,6 +39,7 @@ export const openBrowserCamera = async (
   const { zoom, torch, width, height }: Capabilities = track.getCapabilities();
   // Webcams report zoom in units of their own, from 100 up, which are no magnification.
   const zoomsItself = zoom !== undefined && zoom.min <= 1 && zoom.max > 1;
+  const { facingMode } = track.getSettings();
   const devices = await navigator.mediaDevices.enumerateDevices();
   return {
     stream,
@@ -49,6 +50,7 @@ export const openBrowserCamera = async (
       flashModes: torch ? ["off", "torch", "strobe"] : ["off"],
       videoResolutions: resolutionsUpTo(Math.min(width?.max ?? 0, height?.max ?? 0)),
       hasOtherLens: devices.filter(({ kind }) => kind === "videoinput").length > 1,
+      facing: facingMode === "user" ? "front" : facingMode === "environment" ? "back" : undefined,
     },
     adjust: (controls) =>
       track.applyConstraints({ advanced: [controls as MediaTrackConstraintSet] }),

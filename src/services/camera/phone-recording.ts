@@ -17,6 +17,7 @@ export const recordOnPhone = (
 ): PhoneRecording => {
   const timeline = captureFile(namesOf(snapshot.shot.fileName).timeline);
   let [recordedBytes, stopping, reported] = [0, false, false];
+  let lateStop: ReturnType<typeof setTimeout> | undefined;
 
   const log = (recordedMs: number | null): void =>
     timeline.writeSync(
@@ -44,6 +45,7 @@ export const recordOnPhone = (
       return (rawName) => adoptCameraFile(clip.uri, rawName);
     } finally {
       clearInterval(timer);
+      clearTimeout(lateStop);
     }
   };
 
@@ -53,7 +55,7 @@ export const recordOnPhone = (
       stopping = true;
       // A clip stopped before its first frame is an error, so an early stop waits for a report.
       if (recordedBytes > 0) camera.stopRecording();
-      else setTimeout(() => recordedBytes === 0 && camera.stopRecording(), 2 * LOG_EVERY_MS);
+      else lateStop = setTimeout(() => camera.stopRecording(), 2 * LOG_EVERY_MS);
     },
     bytesToCopy: () => recordedBytes,
     onProgress: ({ duration, fileSize }) => {

@@ -26,6 +26,8 @@ export type CameraInfo = {
   /** Empty when this camera cannot record. */
   videoResolutions: VideoRes[];
   hasOtherLens: boolean;
+  /** Which way the camera says that it faces. A browser may not give the lens that was asked for. */
+  facing?: Lens;
 };
 
 export type CameraTrouble = "denied" | "absent" | "failed";

@@ -1,3 +1,4 @@
+import { partialName } from "../../evidence";
 import { blobFile } from "../../evidence/verify/blob-file";
 import { once } from "../../utils";
 import { browserDirectory, createWritable, isNamed } from "./browser-paths";
@@ -36,7 +37,12 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
     },
     rename: async (from, to) =>
       ((await handleOf(from)) as MovableHandle).move(await directory(), to),
-    remove: async (name) => void (await (await directory()).removeEntry(name).catch(nullIfAbsent)),
+    remove: async (name) => {
+      const handle = await directory();
+      // When Chromium dies during a write, the bytes so far stay behind under a second name.
+      const names = name.endsWith(partialName("")) ? [name, `${name}.crswap`] : [name];
+      for (const each of names) await handle.removeEntry(each).catch(nullIfAbsent);
+    },
   };
 };
 
