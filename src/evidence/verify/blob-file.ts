@@ -4,7 +4,7 @@ import { createSHA256 } from "hash-wasm";
 import { type Bytes, type HashOptions, ONE_SHOT_HASH_BYTES, type ReadableFile } from "../ports";
 
 const BUFFER_BYTES = 1024 * 1024;
-const BYTES_PER_TURN = 8 * BUFFER_BYTES;
+const BYTES_PER_TURN = 24 * BUFFER_BYTES;
 
 type Reader = {
   read(buffer: Bytes): Promise<{ value?: Bytes }>;

@@ -140,7 +140,7 @@ test("picks that make no pair name the cause, and wait for their other half", as
 });
 
 test("a large file is hashed in chunks, with progress, and can be left", async () => {
-  const bytes = Buffer.alloc(33 * 1024 * 1024 + 7, "evidence");
+  const bytes = Buffer.alloc(80 * 1024 * 1024 + 7, "evidence");
   const file = blobFile(new File([bytes], "large.mp4"));
   const onProgress = jest.fn();
   expect(await file.sha256({ onProgress })).toBe(sha256(bytes));
