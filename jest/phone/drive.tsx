@@ -32,8 +32,9 @@ export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Stops the monotonic clock for the length of `act`, so that a slow machine cannot spread it out. */
 export const atOneInstant = async (act) => {
-  const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now());
-  await act().finally(() => clock.mockRestore());
+  const [running, instant] = [performance.now, performance.now()];
+  performance.now = () => instant;
+  await act().finally(() => (performance.now = running));
 };
 
 export const press = async (testID, at = 0) => {
