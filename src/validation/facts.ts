@@ -65,7 +65,7 @@ export const manifestSchema = factsSchema.extend({
 export type LocationFix = z.infer<typeof locationFixSchema>;
 export type AltitudeDatum = z.infer<typeof altitudeDatumSchema>;
 export type Moment = z.infer<typeof momentSchema>;
-export type LocationStatus = Moment["locationStatus"];
+
 export type Shot = z.infer<typeof shotSchema>;
 export type CaptureKind = Shot["kind"];
 export type Lens = Shot["lens"];

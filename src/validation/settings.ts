@@ -52,7 +52,6 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type Language = (typeof LANGUAGES)[number];
 export type FlashMode = Settings["flashMode"];
 export type VideoRes = Settings["videoRes"];
-export type Corner = Settings["minimapCorner"];
 
 const MPH_REGIONS = [
   "US",

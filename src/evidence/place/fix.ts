@@ -1,4 +1,4 @@
-import type { AltitudeDatum, Clock, HeldFix, LocationFix } from "../../validation";
+import type { AltitudeDatum, Clock, HeldFix, LocationFix, Moment } from "../../validation";
 
 const FRESH_FOR_MS = 10_000;
 const KEPT_FOR_MS = 3_600_000;
@@ -22,7 +22,12 @@ export type FixState = { status: "fresh" | "stale" | "none"; ageMs: number; cloc
 
 export const isCoarse = ({ accuracyM }: LocationFix): boolean => accuracyM > COARSE_OVER_M;
 
-export const isFreshAge = (ageMs: number): boolean => ageMs <= FRESH_FOR_MS;
+/** Stored facts lack the flag, but a young fix is stale only when it was dated ahead of the clock. */
+export const isStaleByClock = ({
+  locationStatus,
+  fixAgeMs,
+}: Pick<Moment, "locationStatus" | "fixAgeMs">): boolean =>
+  locationStatus === "stale" && (fixAgeMs ?? 0) <= FRESH_FOR_MS;
 
 export const judgeFix = ({ location, arrival }: HeldFix, now: Clock): FixState => {
   const fixAtMs = Date.parse(location.fixAt);
@@ -34,7 +39,7 @@ export const judgeFix = ({ location, arrival }: HeldFix, now: Clock): FixState =
     ),
   );
   const clockDiffers = fixAtMs - arrival.wallMs > CLOCK_TOLERANCE_MS;
-  const isStale = clockDiffers || !isFreshAge(ageMs);
+  const isStale = clockDiffers || ageMs > FRESH_FOR_MS;
   return {
     status: ageMs > KEPT_FOR_MS ? "none" : isStale ? "stale" : "fresh",
     ageMs,

@@ -44,3 +44,7 @@ export const formatDuration = (seconds: number): string => {
   const whole = Math.floor(seconds);
   return `${twoDigits(Math.floor(whole / 60))}:${twoDigits(whole % 60)}`;
 };
+
+/** A finished clip's length, to the nearest second and never 00:00. */
+export const formatClipLength = (seconds: number): string =>
+  formatDuration(Math.max(1, Math.round(seconds)));

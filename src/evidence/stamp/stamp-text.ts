@@ -26,6 +26,9 @@ const oneParagraph = (text: string): string =>
 export const stalenessText = ({ clockDiffers, fixAgeMs }: StampMoment, words: StampWords): string =>
   `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(fixAgeMs ?? 0)}`;
 
+export const addressText = (address: string, cached: boolean, words: StampWords): string =>
+  cached ? `${address} (${words.cached})` : address;
+
 const coordinatesText = ({ moment, style }: Stamp): string => {
   const { location, locationStatus } = moment;
   if (!location) return locationStatus === "off" ? style.words.locationOff : style.words.noFix;
@@ -60,8 +63,7 @@ export const stampBlocks = (stamp: Stamp, mapDrawn: boolean): TextBlock[] => {
   }
   if (style.showAddress && off) add("fact", style.addressAnchor, words.locationOff);
   if (style.showAddress && moment.address) {
-    const mark = moment.addressCached ? ` (${words.cached})` : "";
-    add("address", style.addressAnchor, moment.address + mark);
+    add("address", style.addressAnchor, addressText(moment.address, moment.addressCached, words));
   }
   for (const { enabled, anchor, text } of style.texts) if (enabled) add("custom", anchor, text);
   return blocks;

@@ -1,6 +1,6 @@
 import type { Facts } from "../../validation";
 import { formatAccuracy, formatCoordinates } from "../place/coordinates";
-import { isFreshAge } from "../place/fix";
+import { isStaleByClock } from "../place/fix";
 import { formatAge, formatTime } from "../place/time";
 import type { ReadableFile } from "../ports";
 import type { CheckRow } from "./check-files";
@@ -16,14 +16,10 @@ export const sayInEnglish: Say = (key, values) =>
   verdictWording[key].replace(/\{\{(\w+)\}\}/g, (_whole, name: string) => String(values?.[name]));
 
 /** The state of a capture's fix, as a sentence. */
-const explainFix = (
-  { locationStatus, fixAgeMs }: Pick<Facts, "locationStatus" | "fixAgeMs">,
-  say: Say,
-): string =>
-  // A young fix is stale only when it was dated ahead of the clock.
-  locationStatus === "stale" && isFreshAge(fixAgeMs ?? 0)
+const explainFix = (facts: Facts, say: Say): string =>
+  isStaleByClock(facts)
     ? say("clockDiffers")
-    : say(locationStatus, { age: formatAge(fixAgeMs ?? 0) });
+    : say(facts.locationStatus, { age: formatAge(facts.fixAgeMs ?? 0) });
 
 const explainFacts = (facts: Facts | undefined, say: Say): string[] => {
   if (!facts) return [];

@@ -4,15 +4,16 @@ import { View } from "react-native";
 
 import { FactRow } from "../../components";
 import {
+  addressText,
   formatAccuracy,
   formatAge,
   formatCoordinates,
-  formatDuration,
+  formatClipLength,
   formatOffset,
   formatSpeed,
   formatTime,
   formatZoom,
-  isFreshAge,
+  isStaleByClock,
   NO_READING,
 } from "../../evidence";
 import { stampStyleOf } from "../../services";
@@ -35,7 +36,7 @@ export const CaptureFacts = ({ capture }: Props): ReactElement => {
     durationSec,
     sha256,
   } = capture;
-  const stale = isFreshAge(fixAgeMs ?? 0) ? `${words.stale} (${words.clockDiffers})` : words.stale;
+  const stale = isStaleByClock(capture) ? `${words.stale} (${words.clockDiffers})` : words.stale;
   const fix = { fresh: t("detail.fresh"), stale, none: words.noFix, off: words.locationOff }[
     locationStatus
   ];
@@ -68,16 +69,13 @@ export const CaptureFacts = ({ capture }: Props): ReactElement => {
       <FactRow label={t("detail.speed")} value={formatSpeed(capture.speedMps, style.speedUnit)} />
       <FactRow
         label={t("detail.address")}
-        value={address && addressCached ? `${address} (${words.cached})` : (address ?? NO_READING)}
+        value={address ? addressText(address, addressCached, words) : NO_READING}
       />
       <FactRow label={t("detail.device")} value={capture.device} />
       <FactRow label={t("detail.lens")} value={t(`detail.${capture.lens}`)} />
       <FactRow label={t("camera.zoom")} value={formatZoom(capture.zoom)} />
       {durationSec ? (
-        <FactRow
-          label={t("detail.duration")}
-          value={formatDuration(Math.max(1, Math.round(durationSec)))}
-        />
+        <FactRow label={t("detail.duration")} value={formatClipLength(durationSec)} />
       ) : null}
       <FactRow exact label={t("detail.file")} value={capture.fileName} />
       {sha256 ? <FactRow exact label="SHA-256" value={sha256} /> : null}

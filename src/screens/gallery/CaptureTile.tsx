@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, Readout, Thumbnail } from "../../components";
-import { formatDuration, formatTime } from "../../evidence";
+import { formatClipLength, formatTime } from "../../evidence";
 import type { Capture } from "../../validation";
 
 type Props = {
@@ -19,9 +19,7 @@ const Tile = ({ capture, side, selected, onPress, onLongPress }: Props): ReactEl
   const { t } = useTranslation();
   const { kind, status, durationSec } = capture;
   const state = status === "processing" || status === "failed" ? t(`gallery.${status}`) : undefined;
-  const badge =
-    state ??
-    (durationSec ? formatDuration(Math.max(1, Math.round(durationSec))) : t(`camera.${kind}`));
+  const badge = state ?? (durationSec ? formatClipLength(durationSec) : t(`camera.${kind}`));
   return (
     <Pressable
       testID="capture-tile"
