@@ -7,9 +7,9 @@ const globals = require("globals");
 const typescript = require("typescript-eslint");
 
 const TESTS = ["**/*.test.{ts,tsx}", "jest/**", "e2e/**"];
-const PLATFORM = "^(react|expo|@expo|@shopify|@react|nativewind|zustand)";
+const PLATFORM = "^(react|expo|@expo|@shopify|@react|nativewind|zustand$)";
 
-/** Imports run one way: screens → hooks and stores → services → evidence → validation. */
+/** Imports run one way: screens → hooks → actions → stores → services → evidence → validation. */
 const layer = (files, above, ...banned) => ({
   files,
   ignores: TESTS,
@@ -21,7 +21,22 @@ const layer = (files, above, ...banned) => ({
   },
 });
 const INTERFACE = ["app", "screens", "components"];
-const GLUE = [...INTERFACE, "hooks", "stores"];
+const GLUE = [...INTERFACE, "hooks", "actions", "stores"];
+const BROWSER_ONLY = ["window", "document", "navigator", "Blob", "File", "crypto", "Worker"];
+const TIMERS = ["setTimeout", "setInterval", "performance"];
+
+/** `rules` are pairs of a selector and the reason that it is not allowed. */
+const banSyntax = (files, ...rules) => ({
+  files,
+  ignores: TESTS,
+  rules: {
+    "no-restricted-syntax": [
+      "error",
+      { selector: "ExportAllDeclaration", message: "A barrel names its exports." },
+      ...rules.map(([selector, message]) => ({ selector, message })),
+    ],
+  },
+});
 
 module.exports = typescript.config(
   { ignores: ["dist", "ios", "android", ".expo"] },
@@ -56,13 +71,25 @@ module.exports = typescript.config(
     },
   },
   layer(["src/components/**"], ["app", "screens"]),
-  layer(["src/hooks/**", "src/stores/**"], INTERFACE),
+  layer(["src/hooks/**"], INTERFACE),
+  layer(["src/actions/**"], [...INTERFACE, "hooks"], "^react$"),
+  layer(["src/stores/**"], [...INTERFACE, "hooks", "actions"]),
   layer(["src/services/**"], GLUE),
-  layer(["src/evidence/**", "verifier/**"], [...GLUE, "services", "utils"], PLATFORM),
-  layer(["src/validation/**"], [...GLUE, "services", "utils", "evidence"], PLATFORM),
+  layer(["src/browser/**", "verifier/**"], [...GLUE, "services", "utils"], PLATFORM),
+  layer(["src/evidence/**"], [...GLUE, "services", "utils", "browser"], PLATFORM),
+  layer(["src/validation/**"], [...GLUE, "services", "utils", "browser", "evidence"], PLATFORM),
   {
     files: ["src/evidence/**", "src/validation/**"],
     ignores: TESTS,
-    rules: { "no-restricted-globals": ["error", "window", "document", "navigator", "process"] },
+    rules: { "no-restricted-globals": ["error", "process", ...BROWSER_ONLY, ...TIMERS] },
   },
+  banSyntax(["src/**"]),
+  banSyntax(
+    ["src/screens/**", "src/components/**"],
+    ["MemberExpression[property.name='setState']", "Change a store through an action."],
+  ),
+  banSyntax(
+    ["src/hooks/**"],
+    ["ExportNamedDeclaration > VariableDeclaration > [id.name!=/^use/]", "Only hooks live here."],
+  ),
 );

@@ -1,7 +1,7 @@
 const plainTypeScript = {
   testEnvironment: "node",
   transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
-  transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
+  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|p-limit|yocto-queue)/)"],
 };
 
 /** The phone's own code with real Skia. Only the native boundary is replaced. */
@@ -10,7 +10,9 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: "<rootDir>/jest/skia-environment.js",
   resolver: "react-native-reanimated/jest/resolver.js",
-  testMatch: ["<rootDir>/src/{app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}"],
+  testMatch: [
+    "<rootDir>/src/{actions,app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}",
+  ],
   setupFiles: [
     "@shopify/react-native-skia/jestSetup.js",
     "react-native-gesture-handler/jestSetup.js",
@@ -18,7 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/jest/phone/setup.ts"],
   transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|p-limit|yocto-queue|react-error-boundary))",
     "/node_modules/@react-native/babel-preset/",
   ],
   moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },
@@ -30,7 +32,7 @@ module.exports = {
     {
       ...plainTypeScript,
       displayName: "rules",
-      testMatch: ["<rootDir>/{src/evidence,src/locales,verifier}/**/*.test.ts"],
+      testMatch: ["<rootDir>/{src/browser,src/evidence,src/locales,verifier}/**/*.test.ts"],
     },
     phone("ios"),
     phone("android"),

@@ -65,7 +65,7 @@ test("nothing is uploaded without consent, and then the stand-in really verifies
   expect(uploads).toBe(1);
 });
 
-test("whatever the server says or fails to say, the local verdict stays", async () => {
+test("whatever the server says or fails to t, the local verdict stays", async () => {
   const app = await openVerdict();
   const reply = (status, body) => (_request, response) =>
     response.writeHead(status, { "Access-Control-Allow-Origin": "*" }).end(body);

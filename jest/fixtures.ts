@@ -5,7 +5,7 @@ import sharp from "sharp";
 import {
   factsBox,
   factsOf,
-  freeze,
+  createSnapshot,
   holdFix,
   manifestBytes,
   manifestOf,
@@ -38,8 +38,8 @@ export const aReading = (changes = {}) => ({
   ...changes,
 });
 
-/** Surroundings in which this reading has just arrived. */
-export const around = (changes = {}, others = {}) => {
+/** The sensors just after this reading has arrived. */
+export const sensorsWith = (changes = {}, others = {}) => {
   const reading = aReading(changes);
   return {
     locationOn: true,
@@ -58,16 +58,16 @@ export const aStyle = (changes = {}) => ({
 });
 
 export const aSnapshot = ({
-  surroundings = around(),
+  sensors = sensorsWith(),
   clock = clockAt(NOON + 1000),
   style = {},
   kind = "photo",
   device = DEVICE,
 } = {}) =>
-  freeze({
+  createSnapshot({
     shot: { captureId: randomUUID(), kind, lens: "back", zoom: 1, orientation: "portrait" },
     clock,
-    surroundings,
+    sensors,
     style: aStyle(style),
     device,
     photoQuality: 0.9,

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { aCapture, around, clockAt, NOON, sha256, tinyJpeg } from "./fixtures";
+import { aCapture, sensorsWith, clockAt, NOON, sha256, tinyJpeg } from "./fixtures";
 
 // Every way that a pair of files can stand, with the answer that the app, the verifier page and
 // the stand-in must all give. Each case makes { name, bytes, manifestText }.
@@ -28,7 +28,7 @@ const edited = (change, options) => async () => {
 };
 const resaved = (change) => async () => {
   const capture = await aCapture({
-    surroundings: around(
+    sensors: sensorsWith(
       {},
       {
         address: { text: "Königstraße 5, 東京", lat: 51.47788, lon: -0.00147, unconfirmed: false },
@@ -85,13 +85,13 @@ const table = [
     "a simulated fix",
     "match",
     /simulated/,
-    () => aCapture({ surroundings: around({ mocked: true }) }),
+    () => aCapture({ sensors: sensorsWith({ mocked: true }) }),
   ],
   [
     "location off",
     "match",
     /Location off/,
-    () => aCapture({ surroundings: around({}, { locationOn: false }) }),
+    () => aCapture({ sensors: sensorsWith({}, { locationOn: false }) }),
   ],
   [
     "a renamed file",

@@ -1,6 +1,7 @@
 import type { ReadableFile } from "../src/evidence/ports";
 import type { CheckRow } from "../src/evidence/verify/check-files";
-import { explain, sayInEnglish as say } from "../src/evidence/verify/explain";
+import { describeResult } from "../src/evidence/verify/describe-result";
+import { englishText as t } from "../src/evidence/verify/explain";
 
 type Traits = { className?: string; testId?: string };
 
@@ -24,19 +25,18 @@ export const rowElement = (row: CheckRow<ReadableFile>): HTMLElement => {
       "article",
       {},
       name,
-      element("p", { className: "problem", testId: "verify-problem" }, say(row.problem)),
+      element("p", { className: "problem", testId: "verify-problem" }, t(row.problem)),
     );
   }
-  const { finding } = row;
-  const reasons = explain(finding, say).map(({ text, hash }) =>
+  const result = describeResult(row.finding, t);
+  const reasons = result.reasons.map(({ text, hash }) =>
     element("p", {}, `${text} `, ...(hash ? [element("code", {}, hash)] : [])),
   );
-  if (finding.verdict === "match")
-    reasons.push(element("p", { className: "proves" }, say("proves")));
+  if (result.note) reasons.push(element("p", { className: "proves" }, result.note));
   return element(
     "article",
-    { className: finding.verdict },
-    element("h2", { testId: "verdict" }, say(finding.verdict)),
+    { className: result.verdict },
+    element("h2", { testId: "verdict" }, result.title),
     name,
     element("div", { testId: "verdict-reason" }, ...reasons),
   );

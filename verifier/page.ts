@@ -1,7 +1,7 @@
+import { blobFile } from "../src/browser/blob-file";
 import type { ReadableFile } from "../src/evidence/ports";
-import { blobFile } from "../src/evidence/verify/blob-file";
 import { checkFiles, type CheckRow, withWaiting } from "../src/evidence/verify/check-files";
-import { sayInEnglish, summarise, worstFirst } from "../src/evidence/verify/explain";
+import { englishText, summarise, worstFirst } from "../src/evidence/verify/explain";
 import { rowElement } from "./page-rows";
 
 const byId = <Kind extends HTMLElement>(id: string): Kind => document.getElementById(id) as Kind;
@@ -13,7 +13,7 @@ let running = new AbortController();
 const show = (found: typeof rows, working: boolean, message = ""): void => {
   rows = found;
   byId("working").hidden = !working;
-  byId("summary").textContent = found.length > 1 ? summarise(found, sayInEnglish) : message;
+  byId("summary").textContent = found.length > 1 ? summarise(found, englishText) : message;
   byId("rows").replaceChildren(...worstFirst(found).map(rowElement));
 };
 

@@ -18,7 +18,7 @@ import {
   reloadSettings,
   useCamera,
   useNotices,
-  useSurroundings,
+  useSensors,
 } from "../../src/stores";
 import { plainImage } from "../fixtures";
 import { disk } from "./file-system";
@@ -95,6 +95,5 @@ afterEach(async () => {
   Object.values(phone.stores).forEach((store) => store.clear());
   reloadSettings();
   captureIndex.refresh();
-  for (const store of [useCamera, useNotices, useSurroundings])
-    store.setState(store.getInitialState());
+  for (const store of [useCamera, useNotices, useSensors]) store.setState(store.getInitialState());
 });

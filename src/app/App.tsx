@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ConfirmDialog, Flow, Toast } from "../components";
+import { ConfirmDialog, DirectionView, Toast } from "../components";
 import { palette } from "../utils";
 import { Navigation } from "./Navigation";
 
@@ -20,11 +20,11 @@ export const App = (): ReactElement | null => {
   return (
     <GestureHandlerRootView style={ROOT}>
       <SafeAreaProvider>
-        <Flow>
+        <DirectionView>
           <Navigation />
           <Toast />
           <ConfirmDialog />
-        </Flow>
+        </DirectionView>
         <StatusBar style="light" />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ScreenErrorBoundary } from "../components";
 import {
   Camera,
   CaptureDetail,
@@ -52,10 +53,21 @@ export const Navigation = (): ReactElement => {
       direction={i18n.dir()}
       documentTitle={{ formatter: () => t("onboarding.title") }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <ScreenErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </ScreenErrorBoundary>
+        )}
+      >
         <Stack.Screen name="Camera" component={Home} />
         <Stack.Screen name="Gallery" component={Gallery} />
-        <Stack.Screen name="CaptureDetail" component={CaptureDetail} initialParams={{ id: "" }} />
+        <Stack.Screen
+          name="CaptureDetail"
+          component={CaptureDetail}
+          initialParams={{ fileName: "" }}
+        />
         <Stack.Screen name="Verify" component={Verify} />
         <Stack.Screen name="Settings" component={Settings} />
         <Stack.Screen name="OverlayEditor" component={OverlayEditor} />

@@ -1,4 +1,4 @@
-import { failWith, LISTING_DELAY_MS, saveToPhotos } from "../hooks";
+import { LISTING_DELAY_MS, removeUnusedBrandFiles, saveToPhotos, showError } from "../actions";
 import {
   captureIndex,
   captureQueue,
@@ -8,17 +8,15 @@ import {
   onCaptureSettled,
   onOtherTabChange,
   protectStorage,
-  removeUnusedBrands,
   warnOnClose,
 } from "../services";
-import { mention, reloadSettings, useSettings, warn } from "../stores";
-import { report } from "../utils";
-import type { Capture, Settings } from "../validation";
+import { reloadSettings, showMinorToast, showWarning, useSettings } from "../stores";
+import { logError } from "../utils";
+import type { FailedCapture, ReadyCapture, Settings } from "../validation";
 
-const announce = (capture: Capture): void => {
-  if (capture.status !== "ready")
-    return warn(i18n.t(`failure.${capture.failure ?? "interrupted"}`));
-  mention(i18n.t(`camera.${capture.kind}Saved`));
+const showOutcome = (capture: ReadyCapture | FailedCapture): void => {
+  if (capture.status === "failed") return showWarning(i18n.t(`failure.${capture.failure}`));
+  showMinorToast(i18n.t(`camera.${capture.kind}Saved`));
   if (useSettings.getState().autoSaveToPhotos) void saveToPhotos([capture]);
 };
 
@@ -26,21 +24,15 @@ const followLanguage = ({ locale }: Settings): void => {
   if (languageOf(locale) !== i18n.language) void i18n.changeLanguage(languageOf(locale));
 };
 
-const isBrandInUse = (fileName: string): boolean => {
-  const { watermark, logo } = useSettings.getState();
-  const unfinished = captureIndex.all().some(({ status }) => status !== "ready");
-  return unfinished || [watermark, logo].some((brand) => brand?.fileName === fileName);
-};
-
 /** Connects the services to the stores and notices, and finishes what the last run left. */
 export const launch = async (): Promise<void> => {
   followLanguage(useSettings.getState());
   useSettings.subscribe(followLanguage);
-  onCaptureSettled(announce);
+  onCaptureSettled(showOutcome);
   warnOnClose(() => captureQueue.pending() > 0);
   onOtherTabChange((store) => (store === "index" ? captureIndex.refresh() : reloadSettings()));
-  protectStorage().catch(report);
-  clearExports().catch(report);
+  protectStorage().catch(logError("protecting the storage"));
+  clearExports().catch(logError("removing old ZIPs"));
 
   // An empty index may be a lost one, and that cannot wait.
   if (captureIndex.all().length > 0)
@@ -49,7 +41,7 @@ export const launch = async (): Promise<void> => {
   await captureQueue
     .recover()
     .then(
-      () => removeUnusedBrands(isBrandInUse).catch(report),
-      failWith(i18n.t("common.storageUnreadable")),
+      removeUnusedBrandFiles,
+      showError("recovering captures", i18n.t("common.storageUnreadable")),
     );
 };

@@ -1,42 +1,61 @@
-export * from "./capture/capture-index";
-export * from "./capture/capture-queue";
-export * from "./capture/folder-io";
-export * from "./capture/freeze";
-export * from "./capture/names";
-export * from "./capture/removal";
-export * from "./capture/workshop";
-export * from "./controls/attitude";
-export * from "./controls/flash";
-export * from "./controls/volume-presses";
-export * from "./controls/zoom";
-export * from "./export/bundle";
-export * from "./file/brand-file";
-export * from "./file/embedded-facts";
-export * from "./file/facts-box";
-export * from "./file/jpeg-segments";
-export * from "./file/manifest";
-export * from "./file/photo-file";
-export * from "./file/text";
-export * from "./place/address";
-export * from "./place/coordinates";
-export * from "./place/distance";
-export * from "./place/fix";
-export * from "./place/moment";
-export * from "./place/practice-route";
-export * from "./place/speed";
-export * from "./place/time";
-export * from "./place/tracker";
-export * from "./ports";
-export * from "./stamp/geometry";
-export * from "./stamp/stamp-layout";
-export * from "./stamp/stamp-text";
-export * from "./time-limit";
-export * from "./verify/check-files";
-export * from "./verify/explain";
-export * from "./verify/online-reply";
-export * from "./verify/read-manifest";
-export * from "./verify/verdict";
-export * from "./verify/wording";
-export * from "./video/container-tags";
-export * from "./video/recording-room";
-export * from "./video/timeline";
+export type { CaptureDeps } from "./capture/capture-deps";
+export { createCaptureIndex } from "./capture/capture-index";
+export { createCaptureQueue, type ShutterState } from "./capture/capture-queue";
+export { openExisting, readWhole, writeWhole } from "./capture/folder-io";
+export { compactTime, MIME_TYPES, namesOf, partialName } from "./capture/names";
+export { removeCaptures, removeMissing } from "./capture/removal";
+export { createSnapshot } from "./capture/snapshot";
+export { type BundleOutput, bundleRefusal, planBundle, writeBundle } from "./export/bundle";
+export {
+  type BrandRefusal,
+  judgeBrandFile,
+  MAX_BRAND_MEGABYTES,
+  MAX_BRAND_MEGAPIXELS,
+} from "./file/brand-file";
+export { factsBox } from "./file/facts-box";
+export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
+export { photoFile } from "./file/photo-file";
+export { formatAccuracy, formatCoordinates } from "./place/coordinates";
+export { metresBetween, type Point } from "./place/distance";
+export { holdFix, isCoarse, judgeFix, type Reading } from "./place/fix";
+export { fixStateOf } from "./place/fix-state";
+export { practiceReading } from "./place/practice-route";
+export { formatSpeed, NO_READING } from "./place/speed";
+export {
+  formatAge,
+  formatClipLength,
+  formatDuration,
+  formatOffset,
+  formatTime,
+} from "./place/time";
+export { timeAndPlaceAt } from "./place/time-and-place";
+export {
+  type Bytes,
+  type Exposure,
+  type Folder,
+  type HasRoom,
+  type KeyValues,
+  type MediaStamper,
+  ONE_SHOT_HASH_BYTES,
+  type ReadableFile,
+  type StampedPhoto,
+  type TaskOptions,
+} from "./ports";
+export { fitInside, overlaps, placeAtAnchor, type Rect, type Size } from "./stamp/geometry";
+export {
+  layoutStamp,
+  type MeasureText,
+  type PictureItem,
+  type PictureRole,
+  type TextItem,
+  type TextRun,
+} from "./stamp/stamp-layout";
+export { addressText, readsRightToLeft, stalenessText, wantsMap } from "./stamp/stamp-text";
+export { checkFiles, checkPair, type CheckRow, withWaiting } from "./verify/check-files";
+export { describeResult } from "./verify/describe-result";
+export { summarise, type VerdictText, worstFirst } from "./verify/explain";
+export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
+export type { Verdict } from "./verify/verdict";
+export { containerTags } from "./video/container-tags";
+export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";
+export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";

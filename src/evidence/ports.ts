@@ -5,6 +5,12 @@ export type Bytes = Uint8Array<ArrayBuffer>;
 /** Up to this size a file is hashed in one call. A larger one is streamed. */
 export const ONE_SHOT_HASH_BYTES = 32 * 1024 * 1024;
 
+/** For work that can take long. `fraction` runs from 0 to 1. */
+export type TaskOptions = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
+
+/** Gives a handler that logs an error with what was being done. */
+export type LogError = (doing: string) => (error: unknown) => undefined;
+
 export type HashOptions = { onProgress?: (bytesDone: number) => void; signal?: AbortSignal };
 
 export type ReadableFile = {
@@ -46,8 +52,17 @@ export type StampedPhoto = Omit<Outcome, "durationSec"> & {
   thumbnail?: Bytes;
 };
 
-/** Everything that touches pixels. It finds the raw frame by the snapshot's file name. */
-export type Darkroom = {
+/** What a camera delivers for one press. */
+export type Exposure =
+  /** A photo or clip without its stamp, which can be stored in the capture folder. */
+  | { type: "file"; saveAs(name: string): Promise<void> }
+  /** A photo held in memory, since storing it would take longer than finishing it. */
+  | { type: "frame"; stamp: MediaStamper["stampPhoto"] }
+  /** A clip stamped while it was recorded, written under its partial name but for its last box. */
+  | { type: "clip"; outcome: Outcome; close(trailer: Bytes): Promise<void> };
+
+/** Draws the stamp on the raw file that is stored under the snapshot's name. */
+export type MediaStamper = {
   stampPhoto(snapshot: Snapshot, map: Bytes | null): Promise<StampedPhoto>;
   /** Writes the stamped clip as `target`, ending with the bytes that `trailer` gives. */
   stampVideo(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { type AppFolder, type FileLink, linkTo } from "../services";
-import { report } from "../utils";
+import { logError } from "../utils";
 
 /** Resolves a stored name to an address for an image or video view. Null: there is no such file. */
 export const useFileUri = (
@@ -17,7 +17,7 @@ export const useFileUri = (
       if (!current) return;
       link = file && linkTo(file);
       setFound({ name, uri: link?.uri ?? null });
-    }, report);
+    }, logError("opening a stored file"));
     return () => {
       current = false;
       link?.release();

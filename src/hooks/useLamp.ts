@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { flashInUse, STROBE_HALF_PERIOD_MS } from "../evidence";
+import { flashInUse, STROBE_HALF_PERIOD_MS } from "../services";
 import { changeSettings, useCamera, useSettings } from "../stores";
 import type { FlashMode } from "../validation";
 

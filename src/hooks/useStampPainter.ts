@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { loadStampPainter, type StampPainter, stampStyleOf } from "../services";
 import { useSettings } from "../stores";
-import { report } from "../utils";
+import { logError } from "../utils";
 
 /** The painter for the current settings, once its fonts and images have loaded. */
 export const useStampPainter = (): StampPainter | undefined => {
@@ -12,7 +12,7 @@ export const useStampPainter = (): StampPainter | undefined => {
     let current = true;
     loadStampPainter(stampStyleOf(settings)).then(
       (loaded) => current && setPainter(() => loaded),
-      report,
+      logError("loading the stamp"),
     );
     return () => {
       current = false;

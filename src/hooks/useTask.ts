@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
-import type { CheckOptions } from "../evidence";
+import type { TaskOptions } from "../evidence";
 
 export type Task = {
   /** From 0 to 1 while it runs, and null otherwise. */
   progress: number | null;
   /** Starts `work` in place of any that is running. An error after cancelling is dropped. */
   run(
-    work: (options: Required<CheckOptions>) => Promise<void>,
+    work: (options: Required<TaskOptions>) => Promise<void>,
     onError: (error: unknown) => void,
   ): void;
   cancel(): void;

@@ -1,48 +1,55 @@
 import { useEffect } from "react";
 
-import { createAddressFinder, trackPosition } from "../evidence";
-import { addressSource, positionSource, practiceSource, readClock, watchOnline } from "../services";
-import { useSettings, useSurroundings } from "../stores";
+import {
+  addressSource,
+  createAddressFinder,
+  positionSource,
+  practiceSource,
+  readClock,
+  trackPosition,
+  watchOnline,
+} from "../services";
+import { useSensors, useSettings } from "../stores";
 
 const ADDRESS_CHECK_MS = 1000;
 
 // One for the whole run, so that leaving the screen does not reset its limits.
 const findAddress =
   addressSource &&
-  createAddressFinder(addressSource, (address) => useSurroundings.setState({ address }));
+  createAddressFinder(addressSource, (address) => useSensors.setState({ address }));
 
 /** Follows the position, the network and the address while `active`. */
 export const useTracking = (active: boolean): void => {
-  const practice = useSurroundings((live) => live.practice);
+  const practice = useSensors((live) => live.practice);
   const showAddress = useSettings((settings) => settings.showAddress);
 
   useEffect(() => {
     if (!active) return;
-    const { access, held } = useSurroundings.getState();
+    const { access, held } = useSensors.getState();
     return trackPosition(
       practice ? practiceSource : positionSource,
       readClock,
       { access, held },
       (position) => {
         // Between a change of mode and this effect's cleanup, the old source can still report.
-        if (useSurroundings.getState().practice === practice) useSurroundings.setState(position);
+        if (useSensors.getState().practice === practice) useSensors.setState(position);
       },
     );
   }, [active, practice]);
 
   useEffect(
-    () => (active ? watchOnline((online) => useSurroundings.setState({ online })) : undefined),
+    () => (active ? watchOnline((online) => useSensors.setState({ online })) : undefined),
     [active],
   );
 
   useEffect(() => {
     if (!active || !showAddress || !findAddress) return;
     const check = (): void => {
-      const { held, online } = useSurroundings.getState();
+      const { held, online } = useSensors.getState();
       void findAddress(held, online, readClock());
     };
     const timer = setInterval(check, ADDRESS_CHECK_MS);
-    const unsubscribe = useSurroundings.subscribe(check);
+    const unsubscribe = useSensors.subscribe(check);
     return () => {
       clearInterval(timer);
       unsubscribe();

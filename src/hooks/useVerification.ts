@@ -1,56 +1,45 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
+import { showError } from "../actions";
 import {
   checkFiles,
-  type CheckOptions,
   checkPair,
   type CheckRow,
   namesOf,
   openExisting,
+  type TaskOptions,
   withWaiting,
 } from "../evidence";
-import {
-  captureFolder,
-  captureIndex,
-  discardPicked,
-  i18n,
-  pickFiles,
-  type StoredFile,
-} from "../services";
-import { failWith } from "./capture-actions";
+import { captureFolder, discardPicked, i18n, pickFiles, type StoredFile } from "../services";
 import { type Task, useTask } from "./useTask";
 
 export type Row = CheckRow<StoredFile>;
 
 export type Verification = Pick<Task, "progress" | "cancel"> & { rows: Row[]; pick(): void };
 
-/** Checks the capture with this id if one is given, and then whatever is picked. */
-export const useVerification = (captureId: string | undefined): Verification => {
+/** Checks the capture with this name if one is given, and then whatever is picked. */
+export const useVerification = (fileName: string | undefined): Verification => {
   const [rows, setRows] = useState<Row[]>([]);
   const { progress, run, cancel } = useTask();
   const picked = useRef<StoredFile[]>([]);
 
   const check = useCallback(
-    (work: (options: CheckOptions) => Promise<Row[]>) => {
+    (work: (options: TaskOptions) => Promise<Row[]>) => {
       setRows([]);
       run(
         async (options) => {
           const found = await work(options);
           if (!options.signal.aborted) setRows(found);
         },
-        failWith(i18n.t("verify.cannotRead")),
+        showError("checking files", i18n.t("verify.cannotRead")),
       );
     },
     [run],
   );
 
   useEffect(() => {
-    if (captureId === undefined) return;
+    if (fileName === undefined) return;
     check(async (options) => {
-      const fileName = captureIndex
-        .all()
-        .find((capture) => capture.captureId === captureId)?.fileName;
-      if (!fileName) throw new Error("No such capture");
       const file = await openExisting(captureFolder, fileName);
       return [
         await checkPair(
@@ -60,7 +49,7 @@ export const useVerification = (captureId: string | undefined): Verification => 
         ),
       ];
     });
-  }, [captureId, check]);
+  }, [fileName, check]);
 
   useEffect(() => {
     const copies = picked.current;
@@ -74,7 +63,7 @@ export const useVerification = (captureId: string | undefined): Verification => 
         picked.current.push(...files);
         check((options) => checkFiles(withWaiting(rows, files), options));
       },
-      failWith(i18n.t("verify.cannotRead")),
+      showError("checking files", i18n.t("verify.cannotRead")),
     );
 
   return { rows, progress, cancel, pick };

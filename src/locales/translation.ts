@@ -1,4 +1,4 @@
-import type { en } from "./en";
+import { en } from "./en";
 
 type English = typeof en;
 type Plurals<Key> = Key extends `${infer Base}_other`

@@ -1,8 +1,8 @@
-export * from "./camera/Camera";
-export * from "./capture-detail/CaptureDetail";
-export * from "./gallery/Gallery";
-export * from "./onboarding/Onboarding";
-export * from "./overlay-editor/OverlayEditor";
-export * from "./routes";
-export * from "./settings/Settings";
-export * from "./verify/Verify";
+export { Camera } from "./camera/Camera";
+export { CaptureDetail } from "./capture-detail/CaptureDetail";
+export { Gallery } from "./gallery/Gallery";
+export { Onboarding } from "./onboarding/Onboarding";
+export { OverlayEditor } from "./overlay-editor/OverlayEditor";
+export type { Routes, ScreenProps } from "./routes";
+export { Settings } from "./settings/Settings";
+export { Verify } from "./verify/Verify";

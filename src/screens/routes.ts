@@ -3,8 +3,8 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type Routes = {
   Camera: undefined;
   Gallery: undefined;
-  CaptureDetail: { id: string };
-  Verify: { id: string } | undefined;
+  CaptureDetail: { fileName: string };
+  Verify: { fileName: string } | undefined;
   Settings: undefined;
   OverlayEditor: undefined;
 };

@@ -1,7 +1,6 @@
 import { create } from "zustand";
 
-import { clampZoom, MIN_ZOOM, type Turns } from "../evidence";
-import type { CameraInfo } from "../services";
+import { type CameraInfo, clampZoom, MIN_ZOOM, type Turns } from "../services";
 import type { CaptureKind, Lens } from "../validation";
 
 type CameraState = {

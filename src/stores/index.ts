@@ -1,4 +1,11 @@
-export * from "./camera";
-export * from "./notices";
-export * from "./settings";
-export * from "./surroundings";
+export { setCameraInfo, setZoom, useCamera } from "./camera";
+export {
+  askToConfirm,
+  dismissNotice,
+  showMinorToast,
+  showToast,
+  showWarning,
+  useNotices,
+} from "./notices";
+export { currentSensors, setPractice, useSensors } from "./sensors";
+export { changeSettings, reloadSettings, useSettings } from "./settings";

@@ -13,21 +13,21 @@ export const useNotices = create<{ notice: Notice | null; question: Question | n
   question: null,
 }));
 
-export const notify = (text: string): void =>
+export const showToast = (text: string): void =>
   useNotices.setState({ notice: { text, tone: "info" } });
 
-export const warn = (text: string, action?: Notice["action"]): void =>
+export const showWarning = (text: string, action?: Notice["action"]): void =>
   useNotices.setState({ notice: { text, tone: "problem", action } });
 
 /** News that can wait: it never pushes a problem off the screen. */
-export const mention = (text: string): void => {
-  if (useNotices.getState().notice?.tone !== "problem") notify(text);
+export const showMinorToast = (text: string): void => {
+  if (useNotices.getState().notice?.tone !== "problem") showToast(text);
 };
 
 export const dismissNotice = (): void => useNotices.setState({ notice: null });
 
 /** Opens the confirmation dialog, and gives true if its accepting button is pressed. */
-export const ask = (text: string, accept: string): Promise<boolean> =>
+export const askToConfirm = (text: string, accept: string): Promise<boolean> =>
   new Promise((resolve) => {
     useNotices.getState().question?.answer(false);
     const answer = (accepted: boolean): void => {

@@ -3,9 +3,9 @@ import { create } from "zustand";
 
 import type { KeyValues } from "../evidence";
 import { deviceRegion, i18n, openKeyValues } from "../services";
-import { report } from "../utils";
+import { logError } from "../utils";
 import { defaultSettings, parseStored, type Settings, settingsSchema } from "../validation";
-import { warn } from "./notices";
+import { showWarning } from "./notices";
 
 /** Each setting has a key of its own, so a damaged one falls back alone. */
 export const readSettings = (store: KeyValues, region: string | null): Settings => {
@@ -28,7 +28,7 @@ export const changeSettings = (change: Partial<Settings>): void => {
   try {
     for (const [key, value] of Object.entries(change)) store.set(key, JSON.stringify(value));
   } catch (error) {
-    report(error);
-    warn(i18n.t("common.settingNotSaved"));
+    logError("storing a setting")(error);
+    showWarning(i18n.t("common.settingNotSaved"));
   }
 };

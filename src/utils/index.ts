@@ -1,4 +1,5 @@
-export * from "./next-in-cycle";
-export * from "./once";
-export * from "./palette";
-export * from "./report";
+export { logError } from "./log-error";
+export { nextInCycle } from "./next-in-cycle";
+export { once } from "./once";
+export { type Colour, palette } from "./palette";
+export { withinTime } from "./time-limit";

@@ -13,7 +13,7 @@ export const locationFixSchema = z.object({
 export const altitudeDatumSchema = z.enum(["sea-level", "unknown"]);
 
 /** What the device knew about time and place at one instant. */
-export const momentSchema = z.object({
+export const timeAndPlaceSchema = z.object({
   createdAt: instant,
   tzOffsetMin: z.int(),
   location: locationFixSchema.nullable(),
@@ -49,7 +49,7 @@ export const factsSchema = z.object({
   version: z.literal(1),
   algorithm: z.literal("SHA-256"),
   ...shotSchema.shape,
-  ...momentSchema.shape,
+  ...timeAndPlaceSchema.shape,
   ...outcomeSchema.shape,
   device: z.string(),
   appVersion: z.string(),
@@ -64,7 +64,7 @@ export const manifestSchema = factsSchema.extend({
 
 export type LocationFix = z.infer<typeof locationFixSchema>;
 export type AltitudeDatum = z.infer<typeof altitudeDatumSchema>;
-export type Moment = z.infer<typeof momentSchema>;
+export type TimeAndPlace = z.infer<typeof timeAndPlaceSchema>;
 
 export type Shot = z.infer<typeof shotSchema>;
 export type CaptureKind = Shot["kind"];

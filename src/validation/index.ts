@@ -1,7 +1,69 @@
-export * from "./capture";
-export * from "./facts";
-export * from "./overlays";
-export * from "./parse-stored";
-export * from "./settings";
-export * from "./snapshot";
-export * from "./surroundings";
+export {
+  type Capture,
+  type CaptureFacts,
+  captureFactsSchema,
+  type CaptureFailure,
+  type CaptureName,
+  captureSchema,
+  type FailedCapture,
+  hasFacts,
+  isReady,
+  type ProcessingCapture,
+  type ReadyCapture,
+  readyCaptureSchema,
+} from "./capture";
+export {
+  type AltitudeDatum,
+  type CaptureKind,
+  type Facts,
+  factsSchema,
+  type Lens,
+  type LocationFix,
+  type Manifest,
+  manifestSchema,
+  type Orientation,
+  type Outcome,
+  type Shot,
+  type TimeAndPlace,
+} from "./facts";
+export {
+  type Anchor,
+  anchorSchema,
+  BRAND_OPACITY,
+  BRAND_SCALE,
+  type BrandImage,
+  type BrandRole,
+  characterCount,
+  MAX_OVERLAY_TEXT_LENGTH,
+  MAX_OVERLAY_TEXTS,
+  type OverlayText,
+  overlayTextSchema,
+} from "./overlays";
+export { parseStored } from "./parse-stored";
+export {
+  type Clock,
+  type HeldFix,
+  type KnownAddress,
+  type SensorState,
+  type TimelineEntry,
+  timelineEntrySchema,
+} from "./sensors";
+export {
+  defaultSettings,
+  type FlashMode,
+  type Language,
+  LANGUAGES,
+  overlaySettingsSchema,
+  type Settings,
+  settingsSchema,
+  type VideoRes,
+} from "./settings";
+export {
+  type Device,
+  type Snapshot,
+  type StampStyle,
+  type StampTimeAndPlace,
+  type StampWords,
+  storedSnapshotSchema,
+  toStoredSnapshot,
+} from "./snapshot";

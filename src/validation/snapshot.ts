@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { momentSchema, shotSchema } from "./facts";
+import { timeAndPlaceSchema, shotSchema } from "./facts";
 import { overlaySettingsSchema } from "./settings";
 
 const stampWordsSchema = z.object({
@@ -21,19 +21,30 @@ export const stampStyleSchema = overlaySettingsSchema.extend({
   words: stampWordsSchema,
 });
 
-const stampMomentSchema = momentSchema.extend({ clockDiffers: z.boolean() });
+const stampTimeAndPlaceSchema = timeAndPlaceSchema.extend({ clockDiffers: z.boolean() });
 
 /** Everything frozen at the press. The stamp, the EXIF and the manifest come from this alone. */
-export const snapshotSchema = z.object({
+const snapshotSchema = z.object({
   shot: shotSchema,
-  moment: stampMomentSchema,
+  timeAndPlace: stampTimeAndPlaceSchema,
   style: stampStyleSchema,
   device: z.object({ make: z.string(), model: z.string(), appVersion: z.string() }),
   photoQuality: z.number(),
 });
 
+/** In a `.snapshot` file, the time and place are under the key `moment`. */
+export const storedSnapshotSchema = snapshotSchema
+  .omit({ timeAndPlace: true })
+  .extend({ moment: snapshotSchema.shape.timeAndPlace })
+  .transform(({ moment, ...rest }): Snapshot => ({ ...rest, timeAndPlace: moment }));
+
+export const toStoredSnapshot = ({
+  timeAndPlace,
+  ...rest
+}: Snapshot): z.input<typeof storedSnapshotSchema> => ({ ...rest, moment: timeAndPlace });
+
 export type StampWords = z.infer<typeof stampWordsSchema>;
 export type StampStyle = z.infer<typeof stampStyleSchema>;
-export type StampMoment = z.infer<typeof stampMomentSchema>;
+export type StampTimeAndPlace = z.infer<typeof stampTimeAndPlaceSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type Device = Snapshot["device"];

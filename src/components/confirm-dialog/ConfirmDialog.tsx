@@ -4,7 +4,7 @@ import { Modal, View } from "react-native";
 
 import { useNotices } from "../../stores";
 import { ActionRow } from "../action-row/ActionRow";
-import { Flow } from "../flow/Flow";
+import { DirectionView } from "../direction-view/DirectionView";
 import { PanelButton } from "../panel-button/PanelButton";
 import { Readout } from "../readout/Readout";
 
@@ -15,7 +15,7 @@ export const ConfirmDialog = (): ReactElement | null => {
   const decline = (): void => question.answer(false);
   return (
     <Modal transparent supportedOrientations={["portrait", "landscape"]} onRequestClose={decline}>
-      <Flow>
+      <DirectionView>
         <View className="flex-1 items-center justify-center bg-black/80 p-4">
           <View
             role="alertdialog"
@@ -34,7 +34,7 @@ export const ConfirmDialog = (): ReactElement | null => {
             </ActionRow>
           </View>
         </View>
-      </Flow>
+      </DirectionView>
     </Modal>
   );
 };

@@ -2,20 +2,20 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import type { Size } from "../../evidence";
-import { useMoment, useStampPainter } from "../../hooks";
-import { hasMapsKey, mapOutline, PatchView } from "../../services";
-import { useSurroundings } from "../../stores";
+import { useTimeAndPlace, useStampPainter } from "../../hooks";
+import { hasMapsKey, mapOutline, LayerView } from "../../services";
+import { useSensors } from "../../stores";
 
 type Props = { frame: Size; size: Size; testID: string };
 
 /** The stamp laid out for a file of size `frame`, and shown at `size` over its parent. */
 export const StampPreview = ({ frame, size, testID }: Props): ReactElement | null => {
-  const moment = useMoment();
+  const timeAndPlace = useTimeAndPlace();
   const painter = useStampPainter();
-  const mapReachable = useSurroundings(({ online }) => online) && hasMapsKey();
+  const mapReachable = useSensors(({ online }) => online) && hasMapsKey();
   const stamp = useMemo(
-    () => painter?.(moment, frame, mapReachable ? mapOutline() : undefined),
-    [painter, moment, frame, mapReachable],
+    () => painter?.(timeAndPlace, frame, mapReachable ? mapOutline() : undefined),
+    [painter, timeAndPlace, frame, mapReachable],
   );
   if (!stamp) return null;
   return (
@@ -26,7 +26,7 @@ export const StampPreview = ({ frame, size, testID }: Props): ReactElement | nul
       testID={testID}
       className="pointer-events-none absolute inset-0"
     >
-      <PatchView patches={stamp.patches} frame={frame} size={size} />
+      <LayerView layers={stamp.layers} frame={frame} size={size} />
     </View>
   );
 };

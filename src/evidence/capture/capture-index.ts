@@ -1,5 +1,7 @@
+import { createStore } from "zustand/vanilla";
+
 import { type Capture, captureSchema, parseStored } from "../../validation";
-import type { KeyValues } from "../ports";
+import type { KeyValues, LogError } from "../ports";
 
 const PREFIX = "capture.";
 
@@ -18,11 +20,11 @@ export type CaptureIndex = {
  * One key for each capture. The folder is the record and this is its cache: a damaged entry reads
  * as absent, one that cannot be stored is kept in memory, and recovery rebuilds both.
  */
-export const createCaptureIndex = (store: KeyValues): CaptureIndex => {
+export const createCaptureIndex = (store: KeyValues, logError: LogError): CaptureIndex => {
   const parsed = new Map<string, { text: string | undefined; capture: Capture | undefined }>();
   const unsaved = new Map<string, Capture>();
-  const listeners = new Set<() => void>();
-  let sorted: Capture[] | undefined;
+  // Undefined until the list is asked for.
+  const list = createStore<{ sorted?: Capture[] }>(() => ({}));
 
   const get = (fileName: string): Capture | undefined => {
     if (unsaved.has(fileName)) return unsaved.get(fileName);
@@ -39,34 +41,30 @@ export const createCaptureIndex = (store: KeyValues): CaptureIndex => {
     captures.sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0));
 
   const all = (): Capture[] => {
-    if (sorted) return sorted;
+    const state = list.getState();
+    if (state.sorted) return state.sorted;
     const stored = store
       .keys()
       .flatMap((key) => (key.startsWith(PREFIX) ? [key.slice(PREFIX.length)] : []));
     const names = new Set([...stored, ...unsaved.keys()]);
-    return (sorted = newestFirst(Array.from(names).flatMap((name) => get(name) ?? [])));
-  };
-
-  const refresh = (): void => {
-    sorted = undefined;
-    listeners.forEach((listener) => listener());
+    return (state.sorted = newestFirst(Array.from(names).flatMap((name) => get(name) ?? [])));
   };
 
   const changed = (fileName: string, capture?: Capture): void => {
-    const others = sorted?.filter((other) => other.fileName !== fileName);
-    sorted = others && capture ? newestFirst([capture, ...others]) : others;
-    listeners.forEach((listener) => listener());
+    const others = list.getState().sorted?.filter((other) => other.fileName !== fileName);
+    list.setState({ sorted: others && capture ? newestFirst([capture, ...others]) : others });
   };
 
   return {
     all,
     get,
-    refresh,
+    refresh: () => list.setState({ sorted: undefined }),
     put: (capture) => {
       try {
         store.set(PREFIX + capture.fileName, JSON.stringify(capture));
         unsaved.delete(capture.fileName);
-      } catch {
+      } catch (error) {
+        logError("storing an index entry")(error);
         unsaved.set(capture.fileName, capture);
       }
       changed(capture.fileName, capture);
@@ -77,9 +75,6 @@ export const createCaptureIndex = (store: KeyValues): CaptureIndex => {
       parsed.delete(fileName);
       changed(fileName);
     },
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: list.subscribe,
   };
 };

@@ -1,5 +1,5 @@
-import { around, aSnapshot, deferred, memoryFile, sha256 } from "../../../jest/fixtures";
-import { emptyDisk, startRun } from "../../../jest/memory-workshop";
+import { aSnapshot, deferred, memoryFile, sensorsWith, sha256 } from "../../../jest/fixtures";
+import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
 import { checkPair } from "../verify/check-files";
 import { removeCaptures, removeMissing } from "./removal";
 
@@ -9,7 +9,7 @@ const turn = () => new Promise((resolve) => setImmediate(resolve));
 const expectReadyAndCorrect = async (disk, run, snapshot, frame) => {
   const { fileName } = snapshot.shot;
   const bytes = disk.files.get(fileName);
-  const { clockDiffers, ...moment } = snapshot.moment;
+  const { clockDiffers, ...timeAndPlace } = snapshot.timeAndPlace;
   expect(run.index.get(fileName)).toMatchObject({
     status: "ready",
     sha256: sha256(bytes),
@@ -17,7 +17,7 @@ const expectReadyAndCorrect = async (disk, run, snapshot, frame) => {
   });
   expect(manifestIn(disk, snapshot)).toMatchObject({
     ...snapshot.shot,
-    ...moment,
+    ...timeAndPlace,
     stampLines: [frame],
   });
   const row = await checkPair(
@@ -49,7 +49,7 @@ test("the steps come in order, and the hash is of the bytes read back", async ()
   expect(steps).toEqual([
     "index processing",
     "write X.snapshot",
-    "secure",
+    "save raw",
     "draw",
     "write X.part",
     "rename X",
@@ -69,7 +69,7 @@ describe.each(["photo", "video"])("a %s", (kind) => {
     async (blow) => {
       const rehearsal = startRun(emptyDisk());
       await rehearsal.queue.take(aSnapshot({ kind }), rehearsal.camera("frame"));
-      const secured = rehearsal.steps.indexOf("secure");
+      const rawSaved = rehearsal.steps.indexOf("save raw");
       const endings = new Set();
 
       // A kill before the first step has left nothing to recover.
@@ -88,11 +88,11 @@ describe.each(["photo", "video"])("a %s", (kind) => {
           const { status } = last.index.get(fileName);
           endings.add(status);
           const notices = [first, second, last].flatMap((run) =>
-            run.announced.map((capture) => capture.status),
+            run.settled.map((capture) => capture.status),
           );
           expect(status === "ready" || notices.includes("failed")).toBe(true);
           expect(status === "ready" || !notices.includes("ready")).toBe(true);
-          if (at <= secured && status === "failed") continue;
+          if (at <= rawSaved && status === "failed") continue;
 
           // Once the raw frame is safe, nothing is lost: a failed clip needs only its retry.
           if (kind === "video") await last.queue.retry(fileName);
@@ -127,7 +127,7 @@ test("a camera that never answers fails its capture and frees the shutter", asyn
   await jest.advanceTimersByTimeAsync(10_000);
   await taking;
   jest.useRealTimers();
-  expect(run.announced).toMatchObject([{ status: "failed", failure: "camera" }]);
+  expect(run.settled).toMatchObject([{ status: "failed", failure: "camera" }]);
   expect(run.queue.shutter()).toBe("free");
 });
 
@@ -135,19 +135,19 @@ test("of twenty quick presses, ten wait behind the first, and none swaps its fac
   const disk = emptyDisk();
   const run = startRun(disk);
   const gate = deferred();
-  const { darkroom } = run.workshop;
-  const { stampPhoto } = darkroom;
-  darkroom.stampPhoto = jest.fn((...args) => gate.promise.then(() => stampPhoto(...args)));
+  const { stamper } = run.deps;
+  const { stampPhoto } = stamper;
+  stamper.stampPhoto = jest.fn((...args) => gate.promise.then(() => stampPhoto(...args)));
 
   const accepted = [];
   for (let press = 0; press < 20; press += 1) {
-    const snapshot = aSnapshot({ surroundings: around({ lat: press }) });
+    const snapshot = aSnapshot({ sensors: sensorsWith({ lat: press }) });
     const done = run.queue.take(snapshot, run.camera(`frame ${press}`));
     if (done) accepted.push({ snapshot, done, press });
     await turn();
   }
   expect([accepted.length, run.queue.shutter()]).toEqual([11, "busy"]);
-  expect(darkroom.stampPhoto).toHaveBeenCalledTimes(1);
+  expect(stamper.stampPhoto).toHaveBeenCalledTimes(1);
   gate.resolve();
   for (const { snapshot, done, press } of accepted) {
     await done;
@@ -174,7 +174,7 @@ test("a full disk is named as the cause, and damages no earlier capture", async 
   disk.full = true;
   const run = startRun(disk, (step) => (step.startsWith("write") ? "fail" : undefined));
   await run.queue.take(aSnapshot(), run.camera("frame"));
-  expect(run.announced).toMatchObject([{ status: "failed", failure: "no-space" }]);
+  expect(run.settled).toMatchObject([{ status: "failed", failure: "no-space" }]);
   await expectReadyAndCorrect(disk, run, snapshots[0], "frame");
 });
 
@@ -200,11 +200,11 @@ test("a second tab leaves the first tab's work alone", async () => {
   const taking = first.queue.take(snapshot, () => sensor.promise);
   await turn();
   const second = await restart(disk);
-  expect(await removeMissing(second.workshop)).toBe(0);
-  expect(await removeCaptures(second.workshop, [snapshot.shot.fileName])).toBe(0);
+  expect(await removeMissing(second.deps)).toBe(0);
+  expect(await removeCaptures(second.deps, [snapshot.shot.fileName])).toBe(0);
   sensor.resolve(await first.camera("frame")());
   await taking;
-  expect(second.announced).toEqual([]);
+  expect(second.settled).toEqual([]);
   await expectReadyAndCorrect(disk, second, snapshot, "frame");
 });
 
@@ -222,7 +222,7 @@ test.each([
   const after = await restart(disk);
   expect(names.map(after.index.get)).toEqual(before);
   expect(after.index.all()).toHaveLength(3);
-  expect(after.announced).toEqual([]);
+  expect(after.settled).toEqual([]);
 });
 
 test("a ready file that was altered is never hashed into its manifest", async () => {
@@ -247,7 +247,7 @@ test("a ready file that was altered is never hashed into its manifest", async ()
 
 test("deleting removes the file, its manifest and its thumbnail, and no other", async () => {
   const { disk, run, names } = await withCaptures(2);
-  expect(await removeCaptures(run.workshop, [names[0]])).toBe(1);
+  expect(await removeCaptures(run.deps, [names[0]])).toBe(1);
   expect([...disk.files.keys()].map((name) => name.startsWith(names[1]))).toEqual([
     true,
     true,
@@ -260,11 +260,11 @@ test("cleanup marks a vanished capture missing and then removes it, but not on a
   const { disk, names } = await withCaptures(2);
   disk.files.delete(names[0]);
   const failing = startRun(disk, (step) => (step === "list" ? "fail" : undefined));
-  await expect(removeMissing(failing.workshop)).rejects.toThrow("list failed");
+  await expect(removeMissing(failing.deps)).rejects.toThrow("list failed");
 
   const run = await restart(disk);
   expect(run.index.all()).toHaveLength(2);
-  expect(await removeMissing(run.workshop)).toBe(1);
+  expect(await removeMissing(run.deps)).toBe(1);
   expect(run.steps).toContain("index missing");
   expect(run.index.all()).toMatchObject([{ fileName: names[1] }]);
 });

@@ -1,21 +1,23 @@
-import type { CaptureKind, Snapshot } from "../../validation";
+import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
+
+import { type CaptureKind, type Snapshot, toStoredSnapshot } from "../../validation";
 import { asciiJson, utf8 } from "../file/text";
-import type { Bytes } from "../ports";
-import { withinTime } from "../time-limit";
+import type { Bytes, Exposure } from "../ports";
+import type { CaptureDeps } from "./capture-deps";
 import { entryFromSnapshot } from "./entries";
-import { finishCapture, markError } from "./finish";
+import { finishCapture, type FinishJob } from "./finish";
 import { writeWhole } from "./folder-io";
+import { capturesToRecover } from "./inspect";
 import { kindOf, namesOf } from "./names";
-import { capturesToMend, type Finish, mendCapture } from "./recovery";
-import type { Workshop } from "./workshop";
+import { recoverCapture } from "./recovery";
+import type { RecoveryTrigger } from "./recovery-plan";
+import { markError } from "./status";
 
 export const MAX_WAITING = 10;
 
 /** A picture taken later than this is refused rather than given the time of the press. */
 const EXPOSURE_LIMIT_MS = 10_000;
-
-/** Puts the frame or clip that the camera has delivered where the darkroom will look for it. */
-export type Secure = (rawName: string) => Promise<void>;
 
 export type ShutterState = "free" | "exposing" | "busy";
 
@@ -29,7 +31,7 @@ export type CaptureQueue = {
    */
   take(
     snapshot: Snapshot,
-    expose: () => Promise<Secure>,
+    startCamera: () => Promise<Exposure>,
     fetchMap?: () => Promise<Bytes | null>,
   ): Promise<void> | null;
   /** Finishes or fails whatever an earlier run left, and rebuilds the index where it lacks entries. */
@@ -38,86 +40,80 @@ export type CaptureQueue = {
   subscribe(listener: () => void): () => void;
 };
 
-export const createCaptureQueue = (workshop: Workshop): CaptureQueue => {
-  const { folder, index, claim, log } = workshop;
-  const listeners = new Set<() => void>();
-  const notify = (): void => listeners.forEach((listener) => listener());
-  let exposing = false;
-  let pending = 0;
+export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
+  const { folder, index, withLock, withinTime, logError } = deps;
+  const state = createStore(() => ({ exposing: false, pending: 0 }));
 
   // One at a time, but a photo does not wait the minutes that a long clip takes.
-  const lanes: Record<CaptureKind, Promise<void>> = {
-    photo: Promise.resolve(),
-    video: Promise.resolve(),
+  const lanes = { photo: pLimit(1), video: pLimit(1) };
+  const finishInTurn = (job: FinishJob): Promise<void> =>
+    lanes[job.entry.kind](() => finishCapture(deps, job));
+
+  const shutter = (): ShutterState => {
+    const { exposing, pending } = state.getState();
+    return exposing ? "exposing" : pending > MAX_WAITING ? "busy" : "free";
   };
-  const finishInTurn: Finish = (snapshot, entry) =>
-    (lanes[entry.kind] = lanes[entry.kind]
-      .then(() => finishCapture(workshop, snapshot, entry))
-      .catch(log));
 
-  const shutter = (): ShutterState =>
-    exposing ? "exposing" : pending > MAX_WAITING ? "busy" : "free";
-
-  const take: CaptureQueue["take"] = (snapshot, expose, fetchMap) => {
-    if (shutter() !== "free") return null;
+  /** Stores what recovery would need after a kill, then finishes the capture. */
+  const storeAndFinish = async (
+    snapshot: Snapshot,
+    exposing: Promise<Exposure>,
+    map: Promise<Bytes | null | undefined> | undefined,
+  ): Promise<void> => {
     const entry = entryFromSnapshot(snapshot);
     const names = namesOf(entry.fileName);
-    exposing = true;
-    pending += 1;
-    const started = new Promise<Secure>((resolve) => resolve(expose()));
-    const exposure = entry.kind === "photo" ? withinTime(EXPOSURE_LIMIT_MS, started) : started;
-    const map = fetchMap?.().catch(() => null);
-    const release = (): void => {
-      exposing = false;
-      notify();
-    };
-    exposure.then(release, release);
-    notify();
+    index.put(entry);
+    // Without its snapshot on disk a capture cannot survive a kill, but it can still succeed.
+    await folder
+      .write(names.snapshot, [utf8(asciiJson(toStoredSnapshot(snapshot)))])
+      .catch(logError("storing a snapshot"));
+    const mapStored = map
+      ?.then((bytes) => (bytes ? writeWhole(folder, names.map, [bytes]) : undefined))
+      .catch(logError("storing a map"));
 
-    const work = async (): Promise<void> => {
-      index.put(entry);
-      // Without its snapshot on disk a capture cannot survive a kill, but it can still succeed.
-      await folder.write(names.snapshot, [utf8(asciiJson(snapshot))]).catch(log);
-      const mapKept = map
-        ?.then((bytes) => (bytes ? writeWhole(folder, names.map, [bytes]) : undefined))
-        .catch(log);
-      try {
-        await (
-          await exposure
-        )(names.raw);
-      } catch (error) {
-        await mapKept;
-        return markError(workshop, entry, error, "camera");
-      }
-      await mapKept;
-      return finishInTurn(snapshot, entry);
-    };
-    return claim(entry.fileName, work)
-      .catch(log)
-      .finally(() => {
-        pending -= 1;
-        notify();
-      });
+    let exposure: Exposure;
+    try {
+      exposure = await exposing;
+      if (exposure.type === "file") await exposure.saveAs(names.raw);
+    } catch (error) {
+      await mapStored;
+      return markError(deps, entry, error, "camera");
+    }
+    await mapStored;
+    return finishInTurn({ snapshot, entry, exposure });
   };
 
-  const mend = (fileName: string, trigger: "launch" | "retry"): Promise<void> =>
-    claim(fileName, () => mendCapture(workshop, fileName, finishInTurn, trigger));
+  const take: CaptureQueue["take"] = (snapshot, startCamera, fetchMap) => {
+    if (shutter() !== "free") return null;
+    const { fileName, kind } = snapshot.shot;
+    state.setState(({ pending }) => ({ exposing: true, pending: pending + 1 }));
+    const started = new Promise<Exposure>((resolve) => resolve(startCamera()));
+    const exposing = kind === "photo" ? withinTime(EXPOSURE_LIMIT_MS, started) : started;
+    const map = fetchMap?.().catch(logError("fetching a map"));
+    const freeShutter = (): void => state.setState({ exposing: false });
+    exposing.then(freeShutter, freeShutter);
+
+    return withLock(fileName, () => storeAndFinish(snapshot, exposing, map))
+      .catch(logError("saving a capture"))
+      .finally(() => state.setState(({ pending }) => ({ pending: pending - 1 })));
+  };
+
+  const recoverOne = (fileName: string, trigger: RecoveryTrigger): Promise<void> =>
+    withLock(fileName, () => recoverCapture(deps, fileName, trigger, finishInTurn));
 
   return {
     shutter,
-    pending: () => pending,
+    pending: () => state.getState().pending,
     take,
     recover: async () => {
-      const names = await capturesToMend(workshop);
-      const mendAll = async (kind: CaptureKind): Promise<void> => {
-        for (const name of names) if (kindOf(name) === kind) await mend(name, "launch").catch(log);
+      const names = await capturesToRecover(deps);
+      const recoverAll = async (kind: CaptureKind): Promise<void> => {
+        for (const name of names.filter((each) => kindOf(each) === kind))
+          await recoverOne(name, "launch").catch(logError("recovering a capture"));
       };
-      await Promise.all([mendAll("photo"), mendAll("video")]);
+      await Promise.all([recoverAll("photo"), recoverAll("video")]);
     },
-    retry: (fileName) => mend(fileName, "retry"),
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    retry: (fileName) => recoverOne(fileName, "retry"),
+    subscribe: state.subscribe,
   };
 };

@@ -1,43 +1,26 @@
 import {
-  type Capture,
-  captureSchema,
-  type Facts,
+  captureFactsSchema,
+  type CaptureName,
   type Manifest,
+  type ProcessingCapture,
+  type ReadyCapture,
+  readyCaptureSchema,
   type Snapshot,
 } from "../../validation";
 import { deviceName } from "../file/manifest";
-import { momentAt } from "../place/moment";
 import { kindOf, timeInName } from "./names";
 
-export const entryFromSnapshot = ({ shot, moment, device }: Snapshot): Capture => {
-  const { clockDiffers, ...known } = moment;
-  return { ...shot, ...known, device: deviceName(device), status: "processing" };
-};
-
-export const entryFromFacts = (facts: Facts): Capture =>
-  captureSchema.parse({ ...facts, status: "processing" });
-
-export const entryFromManifest = (manifest: Manifest): Capture => ({
-  ...entryFromFacts(manifest),
-  sha256: manifest.hash,
-  sizeBytes: manifest.sizeBytes,
-  status: "ready",
+export const entryFromSnapshot = ({ shot, timeAndPlace, device }: Snapshot): ProcessingCapture => ({
+  ...captureFactsSchema.parse({ ...shot, ...timeAndPlace, device: deviceName(device) }),
+  status: "processing",
 });
 
-/** For files whose facts are all lost. It keeps them in sight, dated by their name. */
-export const entryFromName = (fileName: string): Capture => {
-  const wallMs = Date.parse(timeInName(fileName)) || 0;
-  const nothing = { locationOn: true, held: null, address: null, practice: false };
-  const { clockDiffers, ...moment } = momentAt(nothing, { wallMs, monotonicMs: 0, tzOffsetMin: 0 });
-  return {
-    ...moment,
-    captureId: fileName,
-    fileName,
-    kind: kindOf(fileName),
-    lens: "back",
-    zoom: 1,
-    orientation: "portrait",
-    device: "",
-    status: "processing",
-  };
-};
+export const entryFromManifest = (manifest: Manifest): ReadyCapture =>
+  readyCaptureSchema.parse({ ...manifest, sha256: manifest.hash, status: "ready" });
+
+/** For files whose facts are all lost. It keeps them in the gallery, dated by their name. */
+export const entryFromName = (fileName: string): CaptureName => ({
+  fileName,
+  kind: kindOf(fileName),
+  createdAt: new Date(Date.parse(timeInName(fileName)) || 0).toISOString(),
+});

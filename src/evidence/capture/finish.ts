@@ -1,122 +1,70 @@
-import type { Capture, CaptureFailure, Facts, Manifest, Outcome, Snapshot } from "../../validation";
+import type { Facts, Outcome, ProcessingCapture, Snapshot } from "../../validation";
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import { factsBox } from "../file/facts-box";
 import { factsOf, manifestBytes, manifestOf } from "../file/manifest";
 import { photoFile } from "../file/photo-file";
-import type { Bytes } from "../ports";
+import type { Bytes, Exposure } from "../ports";
 import { wantsMap } from "../stamp/stamp-text";
+import type { CaptureDeps } from "./capture-deps";
 import { entryFromManifest } from "./entries";
 import { openExisting, readWhole, writeWhole } from "./folder-io";
-import { namesOf, partialName, workFilesOf } from "./names";
-import type { Workshop } from "./workshop";
+import { namesOf, partialName } from "./names";
+import { markError, markReady } from "./status";
+
+/** A capture that is being recovered has no exposure: its raw file is in the folder. */
+export type FinishJob = { snapshot: Snapshot; entry: ProcessingCapture; exposure?: Exposure };
 
 type Stamped = { facts: Facts; thumbnail?: Bytes };
 
-const writeStamped = async (
-  { folder, darkroom }: Workshop,
-  snapshot: Snapshot,
+const writePhoto = async (
+  { folder, stamper }: CaptureDeps,
+  { snapshot, exposure }: FinishJob,
+  map: Bytes | null,
 ): Promise<Stamped> => {
-  const { fileName, kind } = snapshot.shot;
-  const map = wantsMap(snapshot) ? await readWhole(folder, namesOf(fileName).map) : null;
-  if (kind === "video") {
-    const trailer = (outcome: Outcome): Bytes => factsBox(factsOf(snapshot, outcome));
-    const outcome = await darkroom.stampVideo(snapshot, map, partialName(fileName), trailer);
-    await folder.rename(partialName(fileName), fileName);
-    return { facts: factsOf(snapshot, outcome) };
-  }
-  const photo = await darkroom.stampPhoto(snapshot, map);
+  const stamp = exposure?.type === "frame" ? exposure.stamp : stamper.stampPhoto;
+  const photo = await stamp(snapshot, map);
   const facts = factsOf(snapshot, { ...photo, durationSec: null });
-  await writeWhole(folder, fileName, photoFile(photo, facts, snapshot.device));
+  await writeWhole(folder, facts.fileName, photoFile(photo, facts, snapshot.device));
   return { facts, thumbnail: photo.thumbnail };
 };
 
-/** A file under its final name was written whole, so its own facts complete the capture. */
-const alreadyStamped = async (
-  { folder }: Workshop,
-  fileName: string,
-): Promise<Stamped | undefined> => {
-  const file = await folder.open(fileName);
-  const facts = file && embeddedFacts(await readEdges(file)).facts;
-  return facts ? { facts } : undefined;
+const writeVideo = async (
+  { folder, stamper }: CaptureDeps,
+  { snapshot, exposure }: FinishJob,
+  map: Bytes | null,
+): Promise<Stamped> => {
+  const { fileName } = snapshot.shot;
+  const trailer = (outcome: Outcome): Bytes => factsBox(factsOf(snapshot, outcome));
+  const outcome =
+    exposure?.type === "clip"
+      ? await exposure.close(trailer(exposure.outcome)).then(() => exposure.outcome)
+      : await stamper.stampVideo(snapshot, map, partialName(fileName), trailer);
+  await folder.rename(partialName(fileName), fileName);
+  return { facts: factsOf(snapshot, outcome) };
 };
 
-/** A capture is evidence without its thumbnail, so a failure here is only logged. */
-export const ensureThumbnail = async (
-  workshop: Workshop,
-  capture: Capture,
-  given?: Bytes,
-): Promise<void> => {
-  const { folder, darkroom, log } = workshop;
-  const name = namesOf(capture.fileName).thumbnail;
-  try {
-    if (!given && (await folder.open(name))) return;
-    await writeWhole(folder, name, [given ?? (await darkroom.thumbnail(capture))]);
-  } catch (error) {
-    log(error);
-  }
-};
+const writeStamped = async (deps: CaptureDeps, job: FinishJob): Promise<Stamped> => {
+  const { fileName, kind } = job.snapshot.shot;
+  // A file under its final name was written whole, so its own facts complete the capture.
+  const written = await deps.folder.open(fileName);
+  const facts = written && embeddedFacts(await readEdges(written)).facts;
+  if (facts) return { facts };
 
-export const removeWorkFiles = async (
-  { folder, log }: Workshop,
-  fileName: string,
-): Promise<void> => {
-  try {
-    for (const name of workFilesOf(fileName)) await folder.remove(name);
-  } catch (error) {
-    log(error);
-  }
-};
-
-export const markReady = async (
-  workshop: Workshop,
-  manifest: Manifest,
-  thumbnail?: Bytes,
-): Promise<void> => {
-  const capture = entryFromManifest(manifest);
-  await ensureThumbnail(workshop, capture, thumbnail);
-  workshop.index.put(capture);
-  workshop.announce(capture);
-  await removeWorkFiles(workshop, capture.fileName);
-};
-
-export const markFailed = async (
-  workshop: Workshop,
-  entry: Capture,
-  failure: CaptureFailure,
-): Promise<void> => {
-  const capture: Capture = { ...entry, status: "failed", failure };
-  await workshop.folder.remove(partialName(entry.fileName)).catch(workshop.log);
-  workshop.index.put(capture);
-  workshop.announce(capture);
-};
-
-export const markError = async (
-  workshop: Workshop,
-  entry: Capture,
-  error: unknown,
-  otherwise: CaptureFailure,
-): Promise<void> => {
-  workshop.log(error);
-  const full = await workshop.isOutOfSpace(error).catch(() => false);
-  await markFailed(workshop, entry, full ? "no-space" : otherwise);
+  const map = wantsMap(job.snapshot) ? await readWhole(deps.folder, namesOf(fileName).map) : null;
+  return (kind === "photo" ? writePhoto : writeVideo)(deps, job, map);
 };
 
 /** Draw, write, hash the bytes read back, write the manifest, and only then say ready. */
-export const finishCapture = async (
-  workshop: Workshop,
-  snapshot: Snapshot,
-  entry: Capture,
-): Promise<void> => {
-  const { folder } = workshop;
-  const { fileName } = snapshot.shot;
+export const finishCapture = async (deps: CaptureDeps, job: FinishJob): Promise<void> => {
+  const { folder } = deps;
+  const { fileName } = job.entry;
   try {
-    const { facts, thumbnail } =
-      (await alreadyStamped(workshop, fileName)) ?? (await writeStamped(workshop, snapshot));
+    const { facts, thumbnail } = await writeStamped(deps, job);
     const stored = await openExisting(folder, fileName);
     const manifest = manifestOf(facts, await stored.sha256(), stored.size);
     await writeWhole(folder, namesOf(fileName).manifest, [manifestBytes(manifest)]);
-    await markReady(workshop, manifest, thumbnail);
+    await markReady(deps, entryFromManifest(manifest), thumbnail);
   } catch (error) {
-    await markError(workshop, entry, error, "processing");
+    await markError(deps, job.entry, error, "processing");
   }
 };

@@ -1,27 +1,28 @@
+import type { CaptureDeps } from "./capture-deps";
+import { wasFinished } from "./inspect";
 import { allFilesOf } from "./names";
-import type { Workshop } from "./workshop";
 
 /** Removes captures with all their files, and counts them. One being worked on is left alone. */
-export const removeCaptures = async (workshop: Workshop, fileNames: string[]): Promise<number> => {
-  const { folder, index, claim, log } = workshop;
+export const removeCaptures = async (deps: CaptureDeps, fileNames: string[]): Promise<number> => {
+  const { folder, index, withLock, logError } = deps;
   let removed = 0;
   for (const fileName of fileNames) {
-    await claim(fileName, async () => {
+    await withLock(fileName, async () => {
       for (const name of allFilesOf(fileName)) await folder.remove(name);
       index.drop(fileName);
       removed += 1;
-    }).catch(log);
+    }).catch(logError("deleting a capture"));
   }
   return removed;
 };
 
 /** Marks the captures whose files are gone, then removes them. It throws if the listing fails. */
-export const removeMissing = async (workshop: Workshop): Promise<number> => {
-  const { folder, index } = workshop;
+export const removeMissing = async (deps: CaptureDeps): Promise<number> => {
+  const { folder, index } = deps;
   // Read before listing: a capture that becomes ready meanwhile may be absent from the listing.
-  const settled = index.all().filter(({ status }) => status === "ready" || status === "missing");
+  const finished = index.all().filter(wasFinished);
   const listed = new Set(await folder.list());
-  const gone = settled.filter(({ fileName }) => !listed.has(fileName));
+  const gone = finished.filter(({ fileName }) => !listed.has(fileName));
   const missing: string[] = [];
   for (const capture of gone) {
     // A listing taken while other files come and go can skip an entry.
@@ -29,5 +30,5 @@ export const removeMissing = async (workshop: Workshop): Promise<number> => {
     index.put({ ...capture, status: "missing" });
     missing.push(capture.fileName);
   }
-  return removeCaptures(workshop, missing);
+  return removeCaptures(deps, missing);
 };

@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { aSnapshot } from "../../../jest/fixtures";
 import { checkSums, scratchFile, unzip } from "../../../jest/judges";
-import { emptyDisk, startRun } from "../../../jest/memory-workshop";
+import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
 import { bundleRefusal, planBundle, writeBundle } from "./bundle";
 
 let disk, run;
@@ -13,7 +13,7 @@ beforeEach(async () => {
     await run.queue.take(aSnapshot({ kind }), run.camera("frame"));
 });
 
-const plan = () => planBundle(run.workshop.folder, run.index.all());
+const plan = () => planBundle(run.deps.folder, run.index.all());
 
 const zip = async (onWrite = () => {}, signal = new AbortController().signal) => {
   const chunks = [];

@@ -1,6 +1,6 @@
 import { Zip, ZipPassThrough } from "fflate";
 
-import type { Capture } from "../../validation";
+import type { ReadyCapture } from "../../validation";
 import { openExisting } from "../capture/folder-io";
 import { namesOf } from "../capture/names";
 import { utf8 } from "../file/text";
@@ -37,7 +37,7 @@ const textEntry = (name: string, text: string): Entry => {
 };
 
 /** Lists what goes into the ZIP of some ready captures. It throws when one lacks a file. */
-export const planBundle = async (folder: Folder, captures: Capture[]): Promise<Bundle> => {
+export const planBundle = async (folder: Folder, captures: ReadyCapture[]): Promise<Bundle> => {
   const entries: Entry[] = [];
   for (const { fileName } of captures) {
     entries.push(

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import cases from "../../../jest/capture-cases.json";
 import {
   aCapture,
-  around,
+  sensorsWith,
   aSnapshot,
   clockAt,
   NOON,
@@ -33,7 +33,7 @@ test.each(cases.times)(
   async ({ why, createdAt, tzOffsetMin, fixAt, stamp, SubSecTimeOriginal, ...tags }) => {
     const wallMs = Date.parse(createdAt);
     const { bytes } = await aCapture({
-      surroundings: around({ fixAtMs: Date.parse(fixAt) }),
+      sensors: sensorsWith({ fixAtMs: Date.parse(fixAt) }),
       clock: clockAt(wallMs, wallMs - NOON, tzOffsetMin),
     });
     expect(exiftool(scratchFile("photo.jpg", bytes))).toMatchObject(tags);
@@ -42,7 +42,7 @@ test.each(cases.times)(
 );
 
 test.each(cases.speeds)("a speed of $speedMps m/s", async ({ speedMps, GPSSpeed }) => {
-  const tags = await tagsOf({ surroundings: around({ speedMps }) });
+  const tags = await tagsOf({ sensors: sensorsWith({ speedMps }) });
   expect([tags.GPSSpeed ?? null, tags.GPSSpeedRef]).toEqual([
     GPSSpeed,
     GPSSpeed === null ? undefined : "K",
@@ -52,7 +52,7 @@ test.each(cases.speeds)("a speed of $speedMps m/s", async ({ speedMps, GPSSpeed 
 test.each(cases.altitudes)(
   "an altitude of $altitudeM m",
   async ({ altitudeM, GPSAltitude, GPSAltitudeRef }) => {
-    const { bytes } = await aCapture({ surroundings: around({ altitudeM }) });
+    const { bytes } = await aCapture({ sensors: sensorsWith({ altitudeM }) });
     const tags = await exifr.parse(bytes, { translateValues: false });
     expect([tags.GPSAltitude ?? null, tags.GPSAltitudeRef?.[0] ?? null]).toEqual([
       GPSAltitude,
@@ -98,7 +98,7 @@ test("a stale fix is marked void and has no speed", async () => {
 test.each([{ locationOn: false }, { held: null }])(
   "with %o there is no GPS tag",
   async (change) => {
-    const tags = await tagsOf({ surroundings: around({}, change) });
+    const tags = await tagsOf({ sensors: sensorsWith({}, change) });
     expect(Object.keys(tags).filter((tag) => tag.startsWith("GPS"))).toEqual([]);
     expect(tags.Validate).toBe("0 0 0");
   },
@@ -125,7 +125,7 @@ test("ExifTool and exifr read back every place and every UTC offset", async () =
   for (const [at, reading] of readings.entries()) {
     const wallMs = reading.fixAtMs + 1234;
     const { bytes } = await aCapture({
-      surroundings: around(reading),
+      sensors: sensorsWith(reading),
       clock: clockAt(wallMs, wallMs - NOON, offsets[at % offsets.length]),
     });
     const { latitude, longitude } = await exifr.gps(bytes);
@@ -153,7 +153,7 @@ test("nothing of the source's metadata survives, and its pixels do", async () =>
     .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">secret</x:xmpmeta>')
     .jpeg()
     .toBuffer();
-  const snapshot = aSnapshot({ surroundings: around({}, { locationOn: false }) });
+  const snapshot = aSnapshot({ sensors: sensorsWith({}, { locationOn: false }) });
   const bytes = Buffer.concat(photoFile({ jpeg }, factsOf(snapshot, OUTCOME), snapshot.device));
   expect([jpeg.includes("secret"), bytes.includes("secret")]).toEqual([true, false]);
   expect(await exifr.gps(bytes)).toBeUndefined();
@@ -177,7 +177,7 @@ test("pixels left in Display P3 get the camera's profile back", async () => {
 test("any text leaves the manifest pure ASCII and the EXIF valid", async () => {
   const address = { text: 'شارع "5"\n東京 🏠', lat: 51.47788, lon: -0.00147, unconfirmed: false };
   const { bytes, manifestText } = await aCapture({
-    surroundings: around({}, { address }),
+    sensors: sensorsWith({}, { address }),
     device: { make: "华为", model: "Mate", appVersion: "1.0.0" },
   });
   expect(manifestText).toMatch(/^[ -~\n]+$/);

@@ -9,8 +9,8 @@ const NOTICE =
 export const deviceName = ({ make, model }: Snapshot["device"]): string =>
   model.toLowerCase().startsWith(make.toLowerCase()) ? model : `${make} ${model}`;
 
-export const factsOf = ({ shot, moment, device }: Snapshot, outcome: Outcome): Facts => {
-  const { clockDiffers, ...known } = moment;
+export const factsOf = ({ shot, timeAndPlace, device }: Snapshot, outcome: Outcome): Facts => {
+  const { clockDiffers, ...known } = timeAndPlace;
   const { widthPx, heightPx, durationSec, stampLines } = outcome;
   return {
     version: 1,

@@ -1,18 +1,11 @@
-import type { Clock, HeldFix, KnownAddress, LocationFix, Moment } from "../../validation";
-import { withinTime } from "../time-limit";
-import { metresBetween, type Point } from "./distance";
-import { isCoarse, judgeFix } from "./fix";
+import type { KnownAddress, LocationFix, TimeAndPlace } from "../../validation";
+import { metresBetween } from "./distance";
+import { isCoarse } from "./fix";
 
-const DUE_AFTER_MS = 15_000;
-const DUE_AFTER_M = 50;
-const LOOKUP_LIMIT_MS = 8_000;
 const USABLE_WITHIN_M = 100;
 const CURRENT_WITHIN_M = 25;
-const MAX_LENGTH = 200;
 
-export type AddressSource = { lookup(lat: number, lon: number): Promise<string | null> };
-
-type AddressFacts = Pick<Moment, "address" | "addressCached">;
+type AddressFacts = Pick<TimeAndPlace, "address" | "addressCached">;
 
 export const NO_ADDRESS: AddressFacts = { address: null, addressCached: false };
 
@@ -22,42 +15,4 @@ export const addressAt = (known: KnownAddress | null, fix: LocationFix): Address
   const metres = metresBetween(known, fix);
   if (metres > USABLE_WITHIN_M) return NO_ADDRESS;
   return { address: known.text, addressCached: known.unconfirmed || metres > CURRENT_WITHIN_M };
-};
-
-export type AddressFinder = (held: HeldFix | null, online: boolean, now: Clock) => Promise<void>;
-
-/** Call the result as often as you like: it asks `source` only when a lookup is due. */
-export const createAddressFinder = (
-  source: AddressSource,
-  onChange: (known: KnownAddress | null) => void,
-): AddressFinder => {
-  let known: KnownAddress | null = null;
-  let lastAsked: (Point & { monotonicMs: number }) | null = null;
-  let asking = false;
-
-  const doubt = (): void => {
-    if (known && !known.unconfirmed) onChange((known = { ...known, unconfirmed: true }));
-  };
-
-  return async (held, online, now) => {
-    if (!online) return doubt();
-    if (asking || !held || isCoarse(held.location) || judgeFix(held, now).status !== "fresh")
-      return;
-    const { lat, lon } = held.location;
-    const due =
-      !lastAsked ||
-      now.monotonicMs - lastAsked.monotonicMs >= DUE_AFTER_MS ||
-      metresBetween(lastAsked, held.location) > DUE_AFTER_M;
-    if (!due) return;
-
-    asking = true;
-    lastAsked = { lat, lon, monotonicMs: now.monotonicMs };
-    const found = await withinTime(LOOKUP_LIMIT_MS, source.lookup(lat, lon)).catch(() => null);
-    asking = false;
-    const text = Array.from(found?.trim() ?? "")
-      .slice(0, MAX_LENGTH)
-      .join("");
-    if (text) onChange((known = { text, lat, lon, unconfirmed: false }));
-    else doubt();
-  };
 };

@@ -1,8 +1,8 @@
 import cases from "../../../jest/capture-cases.json";
-import { aReading, around, aSnapshot, clockAt, NOON } from "../../../jest/fixtures";
+import { aReading, aSnapshot, clockAt, NOON, sensorsWith } from "../../../jest/fixtures";
 import { stampBlocks } from "../stamp/stamp-text";
 import { holdFix } from "./fix";
-import { momentAt } from "./moment";
+import { timeAndPlaceAt } from "./time-and-place";
 
 const PLACE = "51.477880, -0.001470 ±5 m";
 const ALL_ON = { showTime: false, showSpeed: true, showAddress: true, showMap: true };
@@ -17,10 +17,10 @@ test.each(cases.ages)("age: $why", (row) => {
     clockAt(row.clockAtArrivalMs, 500),
   );
   const options = {
-    surroundings: around({}, { held }),
+    sensors: sensorsWith({}, { held }),
     clock: clockAt(row.clockAtPressMs, 500 + row.monotonicElapsedMs),
   };
-  expect(aSnapshot(options).moment).toMatchObject({
+  expect(aSnapshot(options).timeAndPlace).toMatchObject({
     locationStatus: row.locationStatus,
     fixAgeMs: row.fixAgeMs,
   });
@@ -39,22 +39,22 @@ test.each([
   { accuracyM: NaN },
   { fixAtMs: NaN },
 ])("a reading with %o is not a fix, and does not displace one", (change) => {
-  const { held } = around();
+  const { held } = sensorsWith();
   const reading = aReading({ fixAtMs: NOON + 1, ...change });
   expect(holdFix(null, reading, clockAt(NOON))).toBeNull();
   expect(holdFix(held, reading, clockAt(NOON + 1))).toBe(held);
 });
 
 test("real zeros are kept", () => {
-  const { location, speedMps } = momentAt(
-    around({ lat: 0, lon: 0, altitudeM: 0, speedMps: 0 }),
+  const { location, speedMps } = timeAndPlaceAt(
+    sensorsWith({ lat: 0, lon: 0, altitudeM: 0, speedMps: 0 }),
     clockAt(NOON),
   );
   expect({ ...location, speedMps }).toMatchObject({ lat: 0, lon: 0, altitudeM: 0, speedMps: 0 });
 });
 
 test("an older fix is ignored only while the held one is fresh", () => {
-  const { held } = around();
+  const { held } = sensorsWith();
   const older = aReading({ lat: 1, fixAtMs: NOON - 3_000 });
   expect(holdFix(held, older, clockAt(NOON + 10_000))).toBe(held);
   expect(holdFix(held, older, clockAt(NOON + 10_001)).location.lat).toBe(1);
@@ -62,26 +62,26 @@ test("an older fix is ignored only while the held one is fresh", () => {
 
 test("a cached fix handed out again after the clock was set back stays old", () => {
   const setBack = clockAt(NOON, 60_000);
-  const held = holdFix(around().held, aReading(), setBack);
-  expect(momentAt(around({}, { held }), setBack)).toMatchObject({
+  const held = holdFix(sensorsWith().held, aReading(), setBack);
+  expect(timeAndPlaceAt(sensorsWith({}, { held }), setBack)).toMatchObject({
     locationStatus: "stale",
     fixAgeMs: 60_000,
   });
 });
 
 test("a stale fix gives no speed and no address", () => {
-  const surroundings = around({}, { address: HERE });
-  expect(linesOf({ surroundings, style: ALL_ON })).toEqual([PLACE, "36 km/h", HERE.text]);
-  expect(linesOf({ surroundings, style: ALL_ON, clock: clockAt(NOON + 11_000) })).toEqual([
+  const sensors = sensorsWith({}, { address: HERE });
+  expect(linesOf({ sensors, style: ALL_ON })).toEqual([PLACE, "36 km/h", HERE.text]);
+  expect(linesOf({ sensors, style: ALL_ON, clock: clockAt(NOON + 11_000) })).toEqual([
     `${PLACE} stale 11 s`,
     "—",
   ]);
 });
 
 test("with location off, all four overlays say so, whatever fix was held", () => {
-  const surroundings = around({}, { locationOn: false, address: HERE });
-  expect(linesOf({ surroundings, style: ALL_ON })).toEqual(Array(4).fill("Location off"));
-  expect(aSnapshot({ surroundings }).moment).toMatchObject({
+  const sensors = sensorsWith({}, { locationOn: false, address: HERE });
+  expect(linesOf({ sensors, style: ALL_ON })).toEqual(Array(4).fill("Location off"));
+  expect(aSnapshot({ sensors }).timeAndPlace).toMatchObject({
     location: null,
     address: null,
     speedMps: null,
@@ -94,10 +94,10 @@ test("a map that could not be fetched falls back to coordinates", () => {
   ]);
 });
 
-test.each([around({ mocked: true }), around({}, { practice: true, held: null })])(
+test.each([sensorsWith({ mocked: true }), sensorsWith({}, { practice: true, held: null })])(
   "no setting hides the word simulated",
-  (surroundings) => {
-    expect(linesOf({ surroundings, style: { showTime: false, showCoords: false } })).toEqual([
+  (sensors) => {
+    expect(linesOf({ sensors, style: { showTime: false, showCoords: false } })).toEqual([
       "simulated",
     ]);
   },
@@ -112,21 +112,21 @@ test.each([
   ["with a coarse fix", { accuracyM: 101 }, HERE, undefined],
 ])("the address %s", (_where, reading, address, text) => {
   expect(
-    linesOf({ surroundings: around(reading, { address }), style: { showAddress: true } })[2],
+    linesOf({ sensors: sensorsWith(reading, { address }), style: { showAddress: true } })[2],
   ).toBe(text);
 });
 
 test("a snapshot shares nothing with the live inputs", () => {
-  const [surroundings, texts] = [
-    around(),
+  const [sensors, texts] = [
+    sensorsWith(),
     [{ id: "a", text: "before", anchor: "TL", enabled: true }],
   ];
-  const snapshot = aSnapshot({ surroundings, style: { texts } });
-  surroundings.held.location.lat = 0;
+  const snapshot = aSnapshot({ sensors, style: { texts } });
+  sensors.held.location.lat = 0;
   texts[0].text = "after";
-  expect([snapshot.moment.location.lat, snapshot.style.texts[0].text]).toEqual([
+  expect([snapshot.timeAndPlace.location.lat, snapshot.style.texts[0].text]).toEqual([
     51.47788,
     "before",
   ]);
-  expect(Object.isFrozen(snapshot.moment.location)).toBe(true);
+  expect(Object.isFrozen(snapshot.timeAndPlace.location)).toBe(true);
 });

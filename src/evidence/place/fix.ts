@@ -1,6 +1,6 @@
-import type { AltitudeDatum, Clock, HeldFix, LocationFix, Moment } from "../../validation";
+import type { AltitudeDatum, Clock, HeldFix, LocationFix } from "../../validation";
 
-const FRESH_FOR_MS = 10_000;
+export const FRESH_FOR_MS = 10_000;
 const KEPT_FOR_MS = 3_600_000;
 const CLOCK_TOLERANCE_MS = 10_000;
 const COARSE_OVER_M = 100;
@@ -18,18 +18,11 @@ export type Reading = {
   mocked: boolean;
 };
 
-export type FixState = { status: "fresh" | "stale" | "none"; ageMs: number; clockDiffers: boolean };
+export type FixAge = { status: "fresh" | "stale" | "none"; ageMs: number; clockDiffers: boolean };
 
 export const isCoarse = ({ accuracyM }: LocationFix): boolean => accuracyM > COARSE_OVER_M;
 
-/** Stored facts lack the flag, but a young fix is stale only when it was dated ahead of the clock. */
-export const isStaleByClock = ({
-  locationStatus,
-  fixAgeMs,
-}: Pick<Moment, "locationStatus" | "fixAgeMs">): boolean =>
-  locationStatus === "stale" && (fixAgeMs ?? 0) <= FRESH_FOR_MS;
-
-export const judgeFix = ({ location, arrival }: HeldFix, now: Clock): FixState => {
+export const judgeFix = ({ location, arrival }: HeldFix, now: Clock): FixAge => {
   const fixAtMs = Date.parse(location.fixAt);
   // The first term catches a phone that slept, the second a clock that was set back.
   const ageMs = Math.ceil(

@@ -1,8 +1,8 @@
 import { lightFormat } from "date-fns/lightFormat";
 
-import type { Moment, StampStyle } from "../../validation";
+import type { TimeAndPlace, StampStyle } from "../../validation";
 
-type When = Pick<Moment, "createdAt" | "tzOffsetMin">;
+type When = Pick<TimeAndPlace, "createdAt" | "tzOffsetMin">;
 type TimeStyle = Pick<StampStyle, "clock24h" | "datePattern"> & {
   words: Pick<StampStyle["words"], "am" | "pm">;
 };

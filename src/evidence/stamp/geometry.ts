@@ -16,7 +16,7 @@ export const fitInside = (shape: Size, room: Size): Size => {
 };
 
 /** Puts a box at its anchor in `area`, then moves it inward until it is clear of `taken`. */
-export const settle = (
+export const placeAtAnchor = (
   size: Size,
   anchor: Anchor,
   area: Rect,

@@ -1,5 +1,5 @@
 import type { Anchor, BrandRole } from "../../validation";
-import { type Rect, settle, type Size } from "./geometry";
+import { type Rect, placeAtAnchor, type Size } from "./geometry";
 import { type Stamp, stampBlocks, type TextBlock, wantsMap } from "./stamp-text";
 
 /** Shares of the frame's short side. */
@@ -80,7 +80,7 @@ export const layoutStamp = (
   const arrange = (squeeze: Squeeze): StampLayout["items"] => {
     const taken: Rect[] = [];
     const place = (size: Size, anchor: Anchor): Rect => {
-      const rect = settle(size, anchor, area, taken, gap);
+      const rect = placeAtAnchor(size, anchor, area, taken, gap);
       taken.push(rect);
       return rect;
     };

@@ -1,9 +1,10 @@
-import type { Anchor, StampMoment, StampStyle, StampWords } from "../../validation";
+import type { Anchor, StampStyle, StampTimeAndPlace, StampWords } from "../../validation";
 import { formatAccuracy, formatCoordinates } from "../place/coordinates";
+import { type FixState, fixStateOf } from "../place/fix-state";
 import { formatSpeed } from "../place/speed";
 import { formatAge, formatTime } from "../place/time";
 
-export type Stamp = { moment: StampMoment; style: StampStyle };
+export type Stamp = { timeAndPlace: StampTimeAndPlace; style: StampStyle };
 
 /** A fact stays on one line. Addresses and custom texts wrap. */
 export type TextBlock = { role: "fact" | "address" | "custom"; text: string; anchor: Anchor };
@@ -23,47 +24,52 @@ const oneParagraph = (text: string): string =>
   // eslint-disable-next-line no-control-regex
   text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ").trim();
 
-export const stalenessText = ({ clockDiffers, fixAgeMs }: StampMoment, words: StampWords): string =>
-  `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(fixAgeMs ?? 0)}`;
+export const stalenessText = ({ clockDiffers, ageMs }: FixState, words: StampWords): string =>
+  `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(ageMs)}`;
 
 export const addressText = (address: string, cached: boolean, words: StampWords): string =>
   cached ? `${address} (${words.cached})` : address;
 
-const coordinatesText = ({ moment, style }: Stamp): string => {
-  const { location, locationStatus } = moment;
-  if (!location) return locationStatus === "off" ? style.words.locationOff : style.words.noFix;
+const coordinatesText = ({ timeAndPlace, style }: Stamp): string => {
+  const { location } = timeAndPlace;
+  const fix = fixStateOf(timeAndPlace);
+  if (!location) return fix.quality === "off" ? style.words.locationOff : style.words.noFix;
   const place = `${formatCoordinates(location, style.coordFormat)} ${formatAccuracy(location.accuracyM)}`;
-  return locationStatus === "stale" ? `${place} ${stalenessText(moment, style.words)}` : place;
+  return fix.quality === "stale" ? `${place} ${stalenessText(fix, style.words)}` : place;
 };
 
 /** Whether a map belongs on this stamp at all. */
-export const wantsMap = ({ moment, style }: Stamp): boolean =>
-  style.showMap && moment.locationStatus === "fresh";
+export const wantsMap = ({ timeAndPlace, style }: Stamp): boolean =>
+  style.showMap && timeAndPlace.locationStatus === "fresh";
 
 /** The words of the stamp, in reading order. */
 export const stampBlocks = (stamp: Stamp, mapDrawn: boolean): TextBlock[] => {
-  const { moment, style } = stamp;
+  const { timeAndPlace, style } = stamp;
   const { words } = style;
-  const off = moment.locationStatus === "off";
+  const off = timeAndPlace.locationStatus === "off";
   const blocks: TextBlock[] = [];
   const add = (role: TextBlock["role"], anchor: Anchor, text: string): void => {
     const clean = role === "fact" ? keepNumbersInOrder(text) : oneParagraph(text);
     if (clean) blocks.push({ role, anchor, text: clean });
   };
 
-  if (moment.mocked) add("fact", style.coordsAnchor, words.simulated);
-  if (style.showTime) add("fact", style.timeAnchor, formatTime(moment, style));
+  if (timeAndPlace.mocked) add("fact", style.coordsAnchor, words.simulated);
+  if (style.showTime) add("fact", style.timeAnchor, formatTime(timeAndPlace, style));
   if (style.showCoords) add("fact", style.coordsAnchor, coordinatesText(stamp));
   if (style.showMap && !mapDrawn && (off || !style.showCoords)) {
     add("fact", style.mapAnchor, coordinatesText(stamp));
   }
   if (style.showSpeed) {
-    const speed = formatSpeed(moment.speedMps, style.speedUnit);
+    const speed = formatSpeed(timeAndPlace.speedMps, style.speedUnit);
     add("fact", style.speedAnchor, off ? words.locationOff : speed);
   }
   if (style.showAddress && off) add("fact", style.addressAnchor, words.locationOff);
-  if (style.showAddress && moment.address) {
-    add("address", style.addressAnchor, addressText(moment.address, moment.addressCached, words));
+  if (style.showAddress && timeAndPlace.address) {
+    add(
+      "address",
+      style.addressAnchor,
+      addressText(timeAndPlace.address, timeAndPlace.addressCached, words),
+    );
   }
   for (const { enabled, anchor, text } of style.texts) if (enabled) add("custom", anchor, text);
   return blocks;

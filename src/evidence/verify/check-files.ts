@@ -1,9 +1,8 @@
-import { BUNDLE_EXTRAS } from "../export/bundle-notes";
-import { embeddedFacts, isMovie, readEdges } from "../file/embedded-facts";
-import { isJpeg, startsWithText } from "../file/jpeg-segments";
-import { decodeText } from "../file/text";
-import type { HashOptions, ReadableFile } from "../ports";
-import { type ManifestReading, MAX_MANIFEST_BYTES, readManifest } from "./read-manifest";
+import { embeddedFacts, readEdges } from "../file/embedded-facts";
+import type { HashOptions, ReadableFile, TaskOptions } from "../ports";
+import { manifestFinder, type PickedManifest } from "./pair-files";
+import { MAX_MANIFEST_BYTES, readManifest } from "./read-manifest";
+import { sortFiles } from "./sort-files";
 import { type ExaminedFile, type Finding, judge, unreadable } from "./verdict";
 
 export type Problem = "needsManifest" | "needsFile" | "emptyFile" | "archive" | "cannotRead";
@@ -11,23 +10,6 @@ export type Problem = "needsManifest" | "needsFile" | "emptyFile" | "archive" | 
 export type CheckRow<File extends ReadableFile> =
   | { name: string; finding: Finding; file?: File; manifest: File }
   | { name: string; problem: Problem; picked: File };
-
-export type CheckOptions = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
-
-type Look = "media" | "manifest" | "archive" | "other" | "unreadable";
-type PickedManifest<File> = { picked: File; reading: ManifestReading };
-
-const SNIFF_BYTES = 256;
-
-const lookOf = async (file: ReadableFile): Promise<Look> => {
-  const head = await file.read(0, SNIFF_BYTES).catch(() => undefined);
-  if (!head) return "unreadable";
-  if (isJpeg(head) || isMovie(head)) return "media";
-  if (startsWithText(head, "PK\x03\x04")) return "archive";
-  return /^\s*\{/.test(decodeText(head)) || /\.json(\.txt)?$/i.test(file.name)
-    ? "manifest"
-    : "other";
-};
 
 const examine = async (file: ReadableFile, options: HashOptions): Promise<ExaminedFile> => ({
   name: file.name,
@@ -47,7 +29,7 @@ const openManifest = async <File extends ReadableFile>(
 export const checkPair = async <File extends ReadableFile>(
   file: File,
   manifest: File,
-  { onProgress, signal }: CheckOptions = {},
+  { onProgress, signal }: TaskOptions = {},
 ): Promise<CheckRow<File>> => {
   const { reading } = await openManifest(manifest);
   const finding =
@@ -60,60 +42,21 @@ export const checkPair = async <File extends ReadableFile>(
   return { name: file.name, finding, file, manifest };
 };
 
-/** Finds manifests by what they say of a file's content and, failing that, by name. */
-const manifestFinder = <File extends ReadableFile>(
-  manifests: PickedManifest<File>[],
-): ((file: ExaminedFile) => PickedManifest<File>[]) => {
-  const byKey = new Map<string, PickedManifest<File>[]>();
-  for (const manifest of manifests) {
-    const { picked, reading } = manifest;
-    const keys = [`name ${picked.name.replace(/\.manifest.*$/i, "")}`];
-    if ("claims" in reading)
-      keys.push(
-        `hash ${reading.claims.hash}`,
-        `id ${reading.claims.captureId}`,
-        `name ${reading.claims.fileName}`,
-      );
-    for (const key of keys) byKey.set(key, [...(byKey.get(key) ?? []), manifest]);
-  }
-  return ({ name, sha256, facts }) => {
-    const found = (...keys: string[]): PickedManifest<File>[] =>
-      Array.from(new Set(keys.flatMap((key) => byKey.get(key) ?? [])));
-    const byContent = found(`hash ${sha256}`, ...(facts ? [`id ${facts.captureId}`] : []));
-    return byContent.length > 0 ? byContent : found(`name ${name}`);
-  };
-};
-
 /** Sorts picked files into captures and manifests, pairs them, and gives every one a row. */
 export const checkFiles = async <File extends ReadableFile>(
   picks: File[],
-  { onProgress, signal }: CheckOptions = {},
+  { onProgress, signal }: TaskOptions = {},
 ): Promise<CheckRow<File>[]> => {
-  const looks = new Map<File, Look>();
-  for (const pick of picks) {
-    if (picks.length <= 2 || !BUNDLE_EXTRAS.includes(pick.name))
-      looks.set(pick, await lookOf(pick));
-  }
-  const having = (...wanted: Look[]): File[] =>
-    Array.from(looks).flatMap(([pick, look]) => (wanted.includes(look) ? [pick] : []));
+  const sorted = await sortFiles(picks);
   const problem = (picked: File, cause: Problem): CheckRow<File> => ({
     name: picked.name,
     picked,
-    problem:
-      picked.size === 0 && cause !== "cannotRead"
-        ? "emptyFile"
-        : looks.get(picked) === "archive"
-          ? "archive"
-          : cause,
+    problem: picked.size === 0 && cause !== "cannotRead" ? "emptyFile" : cause,
   });
 
-  // Beside a single photo or video, the one other file is meant as its manifest, whatever it holds.
-  const [stranger] = having("other");
-  if (stranger && looks.size === 2 && having("media").length === 1) looks.set(stranger, "manifest");
-
-  const files = having("media", "archive", "other");
-  const manifests = await Promise.all(having("manifest").map(openManifest));
-  const rows = having("unreadable").map((pick) => problem(pick, "cannotRead"));
+  const files = [...sorted.media, ...sorted.archive, ...sorted.other];
+  const manifests = await Promise.all(sorted.manifest.map(openManifest));
+  const rows = sorted.unreadable.map((pick) => problem(pick, "cannotRead"));
   const [onlyFile, onlyManifest] = [files[0], manifests[0]];
   if (onlyFile && onlyManifest && files.length === 1 && manifests.length === 1) {
     return [await checkPair(onlyFile, onlyManifest.picked, { onProgress, signal }), ...rows];
@@ -129,7 +72,8 @@ export const checkFiles = async <File extends ReadableFile>(
       manifests.length > 0 ? await examine(file, { signal, onProgress: report }) : undefined;
     before += file.size;
     const own = examined ? manifestsOf(examined) : [];
-    if (!examined || own.length === 0) rows.push(problem(file, "needsManifest"));
+    if (!examined || own.length === 0)
+      rows.push(problem(file, sorted.archive.includes(file) ? "archive" : "needsManifest"));
     else {
       for (const manifest of own) {
         unpaired.delete(manifest);

@@ -1,74 +1,71 @@
 import type { Facts } from "../../validation";
 import { formatAccuracy, formatCoordinates } from "../place/coordinates";
-import { isStaleByClock } from "../place/fix";
+import { type FixState, fixStateOf } from "../place/fix-state";
 import { formatAge, formatTime } from "../place/time";
 import type { ReadableFile } from "../ports";
 import type { CheckRow } from "./check-files";
+import type { ReasonLine } from "./describe-result";
 import type { Finding, Verdict } from "./verdict";
 import { verdictWording } from "./wording";
 
-export type Say = (
+export type VerdictText = (
   key: keyof typeof verdictWording,
   values?: Record<string, string | number>,
 ) => string;
 
-export const sayInEnglish: Say = (key, values) =>
+export const englishText: VerdictText = (key, values) =>
   verdictWording[key].replace(/\{\{(\w+)\}\}/g, (_whole, name: string) => String(values?.[name]));
 
-/** The state of a capture's fix, as a sentence. */
-const explainFix = (facts: Facts, say: Say): string =>
-  isStaleByClock(facts)
-    ? say("clockDiffers")
-    : say(facts.locationStatus, { age: formatAge(facts.fixAgeMs ?? 0) });
+const explainFix = ({ quality, clockDiffers, ageMs }: FixState, t: VerdictText): string =>
+  clockDiffers
+    ? t("clockDiffers")
+    : t(quality === "coarse" ? "fresh" : quality, { age: formatAge(ageMs) });
 
-const explainFacts = (facts: Facts | undefined, say: Say): string[] => {
+const explainFacts = (facts: Facts | undefined, t: VerdictText): string[] => {
   if (!facts) return [];
   const { location } = facts;
   const place =
     location && `${formatCoordinates(location, "decimal")} ${formatAccuracy(location.accuracyM)}`;
   return [
-    say("time", { time: formatTime(facts) }),
-    ...(place ? [say("place", { place })] : []),
-    explainFix(facts, say),
-    ...(facts.mocked ? [say("simulated")] : []),
+    t("time", { time: formatTime(facts) }),
+    ...(place ? [t("place", { place })] : []),
+    explainFix(fixStateOf(facts), t),
+    ...(facts.mocked ? [t("simulated")] : []),
   ];
 };
-
-/** A sentence, and the hash that it introduces. */
-export type ReasonLine = { text: string; hash?: string };
 
 const lines = (...texts: string[]): ReasonLine[] => texts.map((text) => ({ text }));
 
 /** The reason beneath a verdict. The facts in it are the file's own. */
-export const explain = (finding: Finding, say: Say): ReasonLine[] => {
+export const explain = (finding: Finding, t: VerdictText): ReasonLine[] => {
   if (finding.verdict === "match") {
     const { facts, originalName, hash } = finding;
-    const renamed = originalName === undefined ? [] : [say("renamed", { name: originalName })];
+    const renamed = originalName === undefined ? [] : [t("renamed", { name: originalName })];
     return [
-      ...lines(say(facts ? "intact" : "noFacts"), ...explainFacts(facts, say), ...renamed),
-      { text: say("actual"), hash },
+      ...lines(t(facts ? "intact" : "noFacts"), ...explainFacts(facts, t), ...renamed),
+      { text: t("actual"), hash },
     ];
   }
   if ("expected" in finding) {
     return [
-      { text: say(finding.reason, { name: finding.describes }) },
-      { text: say("expected"), hash: finding.expected },
-      { text: say("actual"), hash: finding.actual },
+      { text: t(finding.reason, { name: finding.describes }) },
+      { text: t("expected"), hash: finding.expected },
+      { text: t("actual"), hash: finding.actual },
     ];
   }
   const fields = "fields" in finding ? finding.fields.join(", ") : "";
   const found = "found" in finding ? finding.found : "";
   return lines(
-    say(finding.reason, { fields, found }),
-    ...explainFacts("facts" in finding ? finding.facts : undefined, say),
+    t(finding.reason, { fields, found }),
+    ...explainFacts("facts" in finding ? finding.facts : undefined, t),
   );
 };
 
-export const summarise = (rows: CheckRow<ReadableFile>[], say: Say): string => {
+export const summarise = (rows: CheckRow<ReadableFile>[], t: VerdictText): string => {
   const count = (verdict: Verdict): number =>
     rows.filter((row) => "finding" in row && row.finding.verdict === verdict).length;
   const [match, mismatch] = [count("match"), count("mismatch")];
-  return say("summary", { match, mismatch, other: rows.length - match - mismatch });
+  return t("summary", { match, mismatch, other: rows.length - match - mismatch });
 };
 
 /** One mismatch among eighty matches should not have to be searched for. */

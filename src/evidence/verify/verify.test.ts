@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
-import { aCapture, around, memoryFile, SEED, sha256 } from "../../../jest/fixtures";
+import { aCapture, memoryFile, SEED, sensorsWith } from "../../../jest/fixtures";
 import { VERDICT_CASES } from "../../../jest/verdict-cases";
-import { blobFile } from "./blob-file";
 import { checkFiles, checkPair, withWaiting } from "./check-files";
-import { explain, sayInEnglish } from "./explain";
+import { describeResult, reasonText } from "./describe-result";
+import { englishText } from "./explain";
 import { isSafeVerifierUrl } from "./online-reply";
 
 const filesOf = ({ name, bytes, manifestText }) => [
@@ -20,10 +20,7 @@ test.each(VERDICT_CASES)(
     for (const order of [picks, picks.toReversed()]) {
       const rows = await checkFiles(order);
       expect(rows).toMatchObject([{ finding: { verdict } }]);
-      const lines = explain(rows[0].finding, sayInEnglish).map(
-        ({ text, hash }) => `${text} ${hash ?? ""}`,
-      );
-      expect([...lines, sayInEnglish("proves")].join("\n")).toMatch(reason);
+      expect(reasonText(describeResult(rows[0].finding, englishText))).toMatch(reason);
     }
   },
 );
@@ -83,7 +80,7 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
 
 test("several pairs are paired by content, whatever they are called", async () => {
   const [a, b, c, d, e] = await Promise.all(
-    [1, 2, 3, 4, 5].map((lat) => aCapture({ surroundings: around({ lat }) })),
+    [1, 2, 3, 4, 5].map((lat) => aCapture({ sensors: sensorsWith({ lat }) })),
   );
   const rows = await checkFiles([
     memoryFile("1.json", c.manifestText),
@@ -137,18 +134,6 @@ test("picks that make no pair name the cause, and wait for their other half", as
   const paired = await checkFiles(withWaiting(alone, [manifest]));
   expect(outcomes(paired)).toEqual([[photo.name, "match"]]);
   expect(withWaiting(paired, [manifest])).toEqual([manifest]);
-});
-
-test("a large file is hashed in chunks, with progress, and can be left", async () => {
-  const bytes = Buffer.alloc(80 * 1024 * 1024 + 7, "evidence");
-  const file = blobFile(new File([bytes], "large.mp4"));
-  const onProgress = jest.fn();
-  expect(await file.sha256({ onProgress })).toBe(sha256(bytes));
-  expect(onProgress.mock.calls.length).toBeGreaterThan(2);
-  const leaving = new AbortController();
-  await expect(
-    file.sha256({ signal: leaving.signal, onProgress: () => leaving.abort() }),
-  ).rejects.toMatchObject({ name: "AbortError" });
 });
 
 test.each([

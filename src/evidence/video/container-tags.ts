@@ -1,4 +1,4 @@
-import type { LocationFix, Moment } from "../../validation";
+import type { LocationFix, TimeAndPlace } from "../../validation";
 
 export type ContainerTags = {
   createdAt: string;
@@ -15,7 +15,11 @@ const signed = (angle: number, wholeDigits: number): string =>
 const iso6709 = ({ lat, lon }: LocationFix): string => `${signed(lat, 2)}${signed(lon, 3)}/`;
 
 /** The MP4 position tag has no way to say "stale", so only a fresh fix goes into it. */
-export const containerTags = ({ createdAt, location, locationStatus }: Moment): ContainerTags => ({
+export const containerTags = ({
+  createdAt,
+  location,
+  locationStatus,
+}: TimeAndPlace): ContainerTags => ({
   createdAt,
   createdAtMs: Date.parse(createdAt),
   position:

@@ -1,15 +1,16 @@
 import {
   parseStored,
-  type StampMoment,
+  type StampTimeAndPlace,
   type TimelineEntry,
   timelineEntrySchema,
 } from "../../validation";
-import { momentAt } from "../place/moment";
+import { timeAndPlaceAt } from "../place/time-and-place";
 
 /** What the stamp says from `startSec` until the next span starts. */
-export type Span = { startSec: number; moment: StampMoment };
+export type Span = { startSec: number; timeAndPlace: StampTimeAndPlace };
 
-export const timelineLine = (entry: TimelineEntry): string => `${JSON.stringify(entry)}\n`;
+export const timelineLine = ({ sensors, ...rest }: TimelineEntry): string =>
+  `${JSON.stringify({ ...rest, surroundings: sensors })}\n`;
 
 /** A line that a kill cut short is passed over. */
 export const parseTimeline = (text: string): TimelineEntry[] =>
@@ -44,8 +45,8 @@ export const timelineSpans = (entries: TimelineEntry[], durationSec: number): Sp
       latest = entry;
     }
     const wallMs = Math.round(latest.clock.wallMs + monotonicMs - latest.clock.monotonicMs);
-    const moment = momentAt(latest.surroundings, { ...latest.clock, wallMs, monotonicMs });
-    spans.push({ startSec: elapsedMs / 1000, moment });
+    const timeAndPlace = timeAndPlaceAt(latest.sensors, { ...latest.clock, wallMs, monotonicMs });
+    spans.push({ startSec: elapsedMs / 1000, timeAndPlace });
     elapsedMs += 1000 - (wallMs % 1000);
   }
   return spans;

@@ -1,4 +1,4 @@
-import { around, aSnapshot, clockAt, NOON } from "../../../jest/fixtures";
+import { sensorsWith, aSnapshot, clockAt, NOON } from "../../../jest/fixtures";
 import { containerTags } from "./container-tags";
 import { canKeepRecording, roomBeforeRecording } from "./recording-room";
 import { parseTimeline, timelineLine, timelineSpans } from "./timeline";
@@ -7,7 +7,7 @@ const MB = 1024 * 1024;
 const entry = (ms, recordedMs, reading = {}) => ({
   clock: clockAt(NOON + ms),
   recordedMs,
-  surroundings: around({ fixAtMs: NOON + ms, ...reading }),
+  sensors: sensorsWith({ fixAtMs: NOON + ms, ...reading }),
 });
 
 test("spans start at the first frame and change on the clock's own seconds", () => {
@@ -16,10 +16,10 @@ test("spans start at the first frame and change on the clock's own seconds", () 
     2.5,
   );
   expect(
-    spans.map(({ startSec, moment }) => [
+    spans.map(({ startSec, timeAndPlace }) => [
       startSec,
-      moment.createdAt.slice(17),
-      moment.location.lat,
+      timeAndPlace.createdAt.slice(17),
+      timeAndPlace.location.lat,
     ]),
   ).toEqual([
     [0, "00.400Z", 1],
@@ -30,7 +30,7 @@ test("spans start at the first frame and change on the clock's own seconds", () 
 
 test("over a gap in the log the time goes on and the fix turns stale", () => {
   const spans = timelineSpans([entry(0, null)], 13);
-  expect(spans.map(({ moment }) => moment.locationStatus)).toEqual([
+  expect(spans.map(({ timeAndPlace }) => timeAndPlace.locationStatus)).toEqual([
     ...Array(11).fill("fresh"),
     "stale",
     "stale",
@@ -44,8 +44,10 @@ test("a torn last line is passed over, and no log is an error", () => {
 });
 
 test("only a fresh fix goes into the container's position tag", () => {
-  expect(containerTags(aSnapshot().moment).position.iso6709).toBe("+51.477880-000.001470/");
-  expect(containerTags(aSnapshot({ clock: clockAt(NOON + 11_000) }).moment).position).toBeNull();
+  expect(containerTags(aSnapshot().timeAndPlace).position.iso6709).toBe("+51.477880-000.001470/");
+  expect(
+    containerTags(aSnapshot({ clock: clockAt(NOON + 11_000) }).timeAndPlace).position,
+  ).toBeNull();
 });
 
 test("space is judged before and during a recording, the second copy included", async () => {

@@ -2,6 +2,7 @@ import { renameSync } from "node:fs";
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
 
 import { deferred, plainImage } from "../../../jest/fixtures";
@@ -235,11 +236,30 @@ test("the address is looked up only while its overlay is on, and is marked when 
 test("zoom is the real magnification, capped by the lens", async () => {
   phone.lens.maxZoom = 4;
   await openCamera();
-  fireEvent(screen.getByTestId("zoom"), "valueChange", 2);
-  await waitFor(() => expect(phone.camera.props.zoom).toBeCloseTo(0.5));
+  fireEvent(screen.getByTestId("zoom"), "valueChange", 3);
+  // expo-camera raises the range to this power on iOS, and takes this share of it on Android.
+  await waitFor(() => expect(phone.camera.props.zoom).toBeCloseTo(isAndroid ? 0.75 : 0.7925, 3));
   fireEvent(screen.getByTestId("zoom"), "valueChange", 5);
   await expectText("zoom-value", "4.0x");
   expect([phone.camera.props.zoom, (await shoot()).manifest.zoom]).toEqual([1, 4]);
+});
+
+test("a pinch multiplies the zoom that it started from, and stops at 1.0x and 5.0x", async () => {
+  await openCamera();
+  for (const [scale, shown] of [
+    [2, "2.0x"],
+    [1.5, "3.0x"],
+    [9, "5.0x"],
+    [0.01, "1.0x"],
+  ]) {
+    fireGestureHandler(getByGestureTestId("zoom-pinch"), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale },
+      { scale },
+    ]);
+    await expectText("zoom-value", shown);
+  }
 });
 
 test("flash steps through its modes, and the strobe ends on the front lens and on leaving", async () => {

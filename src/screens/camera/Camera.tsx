@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CameraTroubleCard, Flow, IconButton, PanelButton } from "../../components";
+import { startPractice } from "../../actions";
+import { CameraTroubleCard, DirectionView, IconButton, PanelButton } from "../../components";
 import {
   useAttitude,
   useIsOnScreen,
@@ -14,8 +15,8 @@ import {
   useVolumeShutter,
 } from "../../hooks";
 import { askPermission, type CameraHandle, type CameraTrouble } from "../../services";
-import { setPractice, useCamera, useSurroundings } from "../../stores";
-import { report } from "../../utils";
+import { setPractice, useCamera, useSensors } from "../../stores";
+import { logError } from "../../utils";
 import type { ScreenProps } from "../routes";
 import { CameraTools } from "./CameraTools";
 import { FixBadge } from "./FixBadge";
@@ -28,7 +29,7 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
   const { t } = useTranslation();
   const camera = useRef<CameraHandle>(null);
   const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
-  const practice = useSurroundings((live) => live.practice);
+  const practice = useSensors((live) => live.practice);
   const lens = useCamera((state) => state.lens);
   const mode = useCamera((state) => state.mode);
   const { width, height } = useWindowDimensions();
@@ -49,12 +50,9 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
 
   const retry = (): void =>
     void askPermission("camera")
-      .catch(report)
+      .catch(logError("asking for the camera"))
       .then(() => setTrouble(null));
-  const practise = (): void => {
-    useCamera.setState({ mode: "photo", lens: "back" });
-    setPractice(true);
-  };
+
   const settings = (
     <IconButton
       icon="gear"
@@ -78,7 +76,7 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
 
   return (
     // The picture and its corners do not mirror, so neither do the controls around it.
-    <Flow direction="ltr">
+    <DirectionView direction="ltr">
       <View
         className={`flex-1 bg-ground ${wide ? "flex-row" : ""}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
@@ -90,7 +88,7 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
         <View className="flex-1">
           {trouble ? (
             <ScrollView contentContainerClassName="grow">
-              <CameraTroubleCard trouble={trouble} onRetry={retry} onPractice={practise} />
+              <CameraTroubleCard trouble={trouble} onRetry={retry} onPractice={startPractice} />
             </ScrollView>
           ) : null}
           {open && !trouble ? (
@@ -110,6 +108,6 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
           </View>
         </View>
       </View>
-    </Flow>
+    </DirectionView>
   );
 };

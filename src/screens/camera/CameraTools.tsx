@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { switchLens } from "../../actions";
 import { IconButton, RangeSlider } from "../../components";
-import { formatZoom, MIN_ZOOM, ZOOM_STEP, zoomLimit } from "../../evidence";
 import { useFlashInUse } from "../../hooks";
+import { formatZoom, MIN_ZOOM, ZOOM_STEP, zoomLimit } from "../../services";
 import { changeSettings, setZoom, useCamera, useSettings } from "../../stores";
 import { nextInCycle } from "../../utils";
 
@@ -61,13 +62,7 @@ export const CameraTools = (): ReactElement => {
           label={t("camera.switchLens")}
           // A front lens that would not start can always be left.
           disabled={recording || (lens === "back" && !info?.hasOtherLens)}
-          onPress={() =>
-            useCamera.setState({
-              lens: lens === "back" ? "front" : "back",
-              zoom: MIN_ZOOM,
-              info: null,
-            })
-          }
+          onPress={switchLens}
         />
       </View>
     </View>

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Readout } from "../../components";
-import { formatDuration, isLevel, NO_READING } from "../../evidence";
+import { formatDuration, NO_READING } from "../../evidence";
+import { isLevel } from "../../services";
 import { useCamera } from "../../stores";
 
 // These are drawn over the preview only. None of them is saved.

@@ -13,7 +13,7 @@ import {
   uprightSize,
   Viewfinder,
 } from "../../services";
-import { setCameraInfo, setZoom, useCamera, useSettings, useSurroundings } from "../../stores";
+import { setCameraInfo, setZoom, useCamera, useSettings, useSensors } from "../../stores";
 import { Grid, Level, RecordingClock } from "./Guides";
 import { Minimap } from "./Minimap";
 
@@ -34,7 +34,7 @@ export const LiveView = ({ camera, lampOn, onTrouble }: Props): ReactElement => 
   const savedFrame = useCamera((state) => state.info?.frame);
   const lastFrame = useCamera((state) => state.lastInfo?.frame);
   const recordingSince = useCamera((state) => state.recording?.startedAtMs);
-  const Finder = useSurroundings((live) => live.practice) ? PracticeViewfinder : Viewfinder;
+  const Finder = useSensors((live) => live.practice) ? PracticeViewfinder : Viewfinder;
   const flash = useFlashInUse();
 
   const [room, setRoom] = useState<Size>();
@@ -42,6 +42,7 @@ export const LiveView = ({ camera, lampOn, onTrouble }: Props): ReactElement => 
 
   const zoomAtStart = useRef(zoom);
   const pinch = usePinchGesture({
+    testID: "zoom-pinch",
     runOnJS: true,
     onActivate: () => {
       zoomAtStart.current = useCamera.getState().zoom;

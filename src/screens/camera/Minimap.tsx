@@ -5,10 +5,10 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { IconButton, Readout } from "../../components";
-import { settle, type Size } from "../../evidence";
-import { useMoment } from "../../hooks";
+import { placeAtAnchor, type Size } from "../../evidence";
+import { useTimeAndPlace } from "../../hooks";
 import { hasMapsKey, LiveMap } from "../../services";
-import { changeSettings, useSettings, useSurroundings } from "../../stores";
+import { changeSettings, useSettings, useSensors } from "../../stores";
 
 const SIDE = { open: 132, collapsed: 44 };
 const MARGIN = 8;
@@ -17,8 +17,8 @@ const RETRY_MS = 30_000;
 
 const MapTile = (): ReactElement => {
   const { t } = useTranslation();
-  const { location, locationStatus } = useMoment();
-  const online = useSurroundings((live) => live.online);
+  const { location, locationStatus } = useTimeAndPlace();
+  const online = useSensors((live) => live.online);
   const [failed, setFailed] = useState(false);
   const fail = useCallback(() => setFailed(true), []);
 
@@ -55,13 +55,14 @@ export const Minimap = ({ room }: Props): ReactElement => {
     width: room.width - 2 * MARGIN,
     height: room.height - 2 * MARGIN,
   };
-  const { x, y } = settle({ width: side, height: side }, corner, area, [], 0);
+  const { x, y } = placeAtAnchor({ width: side, height: side }, corner, area, [], 0);
 
   const drag = useSharedValue({ x: 0, y: 0 });
   const dragged = useAnimatedStyle(() => ({
     transform: [{ translateX: drag.value.x }, { translateY: drag.value.y }],
   }));
   const pan = usePanGesture({
+    testID: "minimap-drag",
     runOnJS: true,
     onUpdate: ({ translationX, translationY }) => drag.set({ x: translationX, y: translationY }),
     onDeactivate: ({ translationX, translationY }) => {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { switchMode } from "../../actions";
 import { Icon } from "../../components";
 import { useShutterState } from "../../hooks";
 import { useCamera } from "../../stores";
@@ -19,7 +20,7 @@ export const ModeToggle = (): ReactElement => {
       testID="mode-toggle"
       aria-label={t("camera.mode", { mode: t(`camera.${mode}`) })}
       disabled={disabled}
-      onPress={() => useCamera.setState({ mode: mode === "photo" ? "video" : "photo", info: null })}
+      onPress={switchMode}
       className={`flex-row border-2 border-phosphor active:opacity-60 ${disabled ? "opacity-40" : ""}`}
     >
       {MODES.map((each) => (

@@ -25,7 +25,8 @@ import {
 import { disk } from "../../../jest/phone/file-system";
 import { phone, pressVolume, sendFix, setAppState } from "../../../jest/phone/phone";
 import { createCaptureIndex, createCaptureQueue } from "../../evidence";
-import { captureIndex, openKeyValues, workshop } from "../../services";
+import { captureDeps, captureIndex, openKeyValues } from "../../services";
+import { logError } from "../../utils";
 
 const MB = 1024 * 1024;
 let clip;
@@ -183,9 +184,9 @@ test("a clip whose burn-in was killed is finished at the next launch, from its o
   disk.root = left;
   entries.forEach((value, key) => phone.stores.index.set(key, value));
 
-  const index = createCaptureIndex(openKeyValues("index"));
+  const index = createCaptureIndex(openKeyValues("index"), logError);
   expect(index.all()).toMatchObject([{ status: "processing" }]);
-  await createCaptureQueue({ ...workshop, index }).recover();
+  await createCaptureQueue({ ...captureDeps, index }).recover();
   const { path, manifest } = stored(index.all()[0]);
   expect(manifest.hash).toBe(sha256sum(path));
   expect(coordinatesIn(await readStamp(frameAt(path, 1)))).toEqual({ lat: 10, lon: 20 });

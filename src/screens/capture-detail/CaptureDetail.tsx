@@ -1,13 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { deleteCaptures, saveToPhotos, shareStored } from "../../actions";
 import { ActionRow, MenuScreen, PanelButton, StateCard } from "../../components";
 import { MIME_TYPES, namesOf } from "../../evidence";
-import { deleteCaptures, saveToPhotos, shareStored, useCaptures } from "../../hooks";
+import { useCaptures } from "../../hooks";
 import { addToPhotos } from "../../services";
+import { hasFacts } from "../../validation";
 import type { ScreenProps } from "../routes";
-import { CaptureFacts } from "./CaptureFacts";
 import { CaptureMedia } from "./CaptureMedia";
+import { FactsPanel } from "./FactsPanel";
 import { RescueActions } from "./RescueActions";
 
 export const CaptureDetail = ({
@@ -15,8 +17,8 @@ export const CaptureDetail = ({
   route,
 }: ScreenProps<"CaptureDetail">): ReactElement => {
   const { t } = useTranslation();
-  const { id } = route.params;
-  const capture = useCaptures().find(({ captureId }) => captureId === id);
+  const { fileName } = route.params;
+  const capture = useCaptures().find((each) => each.fileName === fileName);
   if (!capture) {
     return (
       <MenuScreen title={t("detail.title")}>
@@ -27,7 +29,7 @@ export const CaptureDetail = ({
     );
   }
 
-  const { fileName, kind, status, failure = "interrupted" } = capture;
+  const { kind, status } = capture;
   const remove = async (): Promise<void> => {
     if (await deleteCaptures([capture])) navigation.goBack();
   };
@@ -49,7 +51,7 @@ export const CaptureDetail = ({
           <PanelButton
             label={t("verify.title")}
             testID="verify-capture"
-            onPress={() => navigation.navigate("Verify", { id })}
+            onPress={() => navigation.navigate("Verify", { fileName })}
           />
           <PanelButton
             label={t("share.saveToPhotos")}
@@ -74,10 +76,13 @@ export const CaptureDetail = ({
       {status === "ready" ? <CaptureMedia capture={capture} /> : null}
       {status === "processing" ? <StateCard title={t("gallery.processing")} /> : null}
       {status === "failed" ? (
-        <StateCard tone="alarm" title={t("gallery.failed")} help={t(`failure.${failure}`)} />
+        <StateCard
+          tone="alarm"
+          title={t("gallery.failed")}
+          help={t(`failure.${capture.failure}`)}
+        />
       ) : null}
-      {/* A capture known only by its file's name has no facts to show. */}
-      {capture.device ? <CaptureFacts capture={capture} /> : null}
+      {hasFacts(capture) ? <FactsPanel capture={capture} /> : null}
     </MenuScreen>
   );
 };

@@ -7,15 +7,15 @@ import Video from "react-native-video";
 import { Readout } from "../../components";
 import { useFileUri } from "../../hooks";
 import { captureFolder } from "../../services";
-import type { Capture } from "../../validation";
+import type { ReadyCapture } from "../../validation";
 
 const TALLEST_SHARE = 0.5;
 
-type Props = { capture: Capture };
+type Props = { capture: ReadyCapture };
 
 export const CaptureMedia = ({ capture }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { fileName, kind, widthPx = 4, heightPx = 3, createdAt } = capture;
+  const { fileName, kind, widthPx, heightPx, createdAt } = capture;
   const uri = useFileUri(captureFolder, fileName);
   const source = useMemo(() => (uri ? { uri } : undefined), [uri]);
   const { width, height } = useWindowDimensions();

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { retryCapture, shareStored } from "../../actions";
 import { PanelButton } from "../../components";
 import { MIME_TYPES, namesOf } from "../../evidence";
-import { failWith, shareStored, useFileUri } from "../../hooks";
-import { captureFolder, captureQueue } from "../../services";
-import type { Capture } from "../../validation";
+import { useFileUri } from "../../hooks";
+import { captureFolder } from "../../services";
+import type { FailedCapture } from "../../validation";
 
-type Props = { capture: Capture };
+type Props = { capture: FailedCapture };
 
 /** What can still be done with a failed capture, by the files that it left. */
 export const RescueActions = ({ capture: { fileName, kind, failure } }: Props): ReactElement => {
@@ -22,7 +23,7 @@ export const RescueActions = ({ capture: { fileName, kind, failure } }: Props): 
           look="main"
           label={t("common.retry")}
           testID="retry-capture"
-          onPress={() => captureQueue.retry(fileName).catch(failWith(t("common.failed")))}
+          onPress={() => retryCapture(fileName)}
         />
       ) : null}
       {hasRaw && kind === "video" ? (

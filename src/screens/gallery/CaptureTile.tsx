@@ -17,7 +17,8 @@ type Props = {
 
 const Tile = ({ capture, side, selected, onPress, onLongPress }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { kind, status, durationSec } = capture;
+  const { kind, status } = capture;
+  const durationSec = status === "ready" ? capture.durationSec : null;
   const state = status === "processing" || status === "failed" ? t(`gallery.${status}`) : undefined;
   const badge = state ?? (durationSec ? formatClipLength(durationSec) : t(`camera.${kind}`));
   return (
@@ -25,7 +26,9 @@ const Tile = ({ capture, side, selected, onPress, onLongPress }: Props): ReactEl
       testID="capture-tile"
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
-      aria-label={[t(`camera.${kind}`), formatTime(capture), state].filter(Boolean).join(", ")}
+      aria-label={[t(`camera.${kind}`), formatTime({ tzOffsetMin: 0, ...capture }), state]
+        .filter(Boolean)
+        .join(", ")}
       onPress={() => onPress(capture)}
       onLongPress={() => onLongPress(capture)}
       className="p-1 active:opacity-60"

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { FlatList, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { cleanUpGallery, LISTING_DELAY_MS } from "../../actions";
 import { ActionRow, IconButton, MenuScreen, PanelButton, StateCard } from "../../components";
-import { cleanUpGallery, LISTING_DELAY_MS, useCaptures } from "../../hooks";
+import { useCaptures } from "../../hooks";
 import type { Capture } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { CaptureTile } from "./CaptureTile";
@@ -41,7 +42,7 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
     });
   }, []);
   const open = useCallback(
-    ({ captureId }: Capture) => navigation.navigate("CaptureDetail", { id: captureId }),
+    ({ fileName }: Capture) => navigation.navigate("CaptureDetail", { fileName }),
     [navigation],
   );
   const endSelection = (): void => setSelection(null);

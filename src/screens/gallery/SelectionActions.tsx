@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { deleteCaptures, saveToPhotos, shareSelection, showError } from "../../actions";
 import { ActionRow, PanelButton, ProgressBar } from "../../components";
-import { deleteCaptures, failWith, saveToPhotos, shareSelection, useTask } from "../../hooks";
+import { useTask } from "../../hooks";
 import { addToPhotos } from "../../services";
 import type { Capture } from "../../validation";
 
@@ -22,7 +23,10 @@ export const SelectionActions = ({ selected, onSelectAll, onDeleted }: Props): R
 
   const none = selected.length === 0;
   const share = (): void =>
-    zipping.run((progress) => shareSelection(selected, progress), failWith(t("share.failed")));
+    zipping.run(
+      (progress) => shareSelection(selected, progress),
+      showError("making a ZIP", t("share.failed")),
+    );
   const remove = async (): Promise<void> => {
     if (await deleteCaptures(selected)) onDeleted();
   };

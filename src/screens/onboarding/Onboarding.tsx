@@ -12,7 +12,7 @@ import {
 } from "../../components";
 import { askPermission, type Permission } from "../../services";
 import { changeSettings, setPractice } from "../../stores";
-import { report } from "../../utils";
+import { logError } from "../../utils";
 
 const STEPS: Permission[] = ["camera", "microphone", "location", "photos"];
 
@@ -25,7 +25,8 @@ export const Onboarding = (): ReactElement => {
     const permission = STEPS[step];
     if (!permission) return;
     setAsking(true);
-    const granted = (await askPermission(permission).catch(report)) === true;
+    const granted =
+      (await askPermission(permission).catch(logError("asking for a permission"))) === true;
     setAsking(false);
     setAnswers([...answers.slice(0, step), granted]);
     if (step === STEPS.length - 1) changeSettings({ onboarded: true });

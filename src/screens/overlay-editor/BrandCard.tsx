@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { changeBrand, pickBrand, removeBrand } from "../../actions";
 import {
   ActionRow,
   IconButton,
@@ -11,24 +12,12 @@ import {
   RangeSlider,
   Readout,
 } from "../../components";
-import { MAX_BRAND_MEGABYTES, MAX_BRAND_MEGAPIXELS } from "../../evidence";
-import { failWith, useFileUri } from "../../hooks";
-import {
-  brandFolder,
-  discardPicked,
-  importBrand,
-  pickFiles,
-  pickFromPhotos,
-  type StoredFile,
-} from "../../services";
-import { changeSettings, dismissNotice, useSettings, warn } from "../../stores";
+import { useFileUri } from "../../hooks";
+import { brandFolder, pickFiles, pickFromPhotos, type StoredFile } from "../../services";
+import { useSettings } from "../../stores";
 import { BRAND_OPACITY, BRAND_SCALE, type BrandImage, type BrandRole } from "../../validation";
 import { anchorOption } from "./anchor-option";
 
-const STARTS = {
-  watermark: { opacity: 0.5, scale: 0.3, anchor: "TC" },
-  logo: { opacity: 1, scale: 0.15, anchor: "TL" },
-} as const;
 const RANGES = { opacity: { ...BRAND_OPACITY, step: 0.05 }, scale: { ...BRAND_SCALE, step: 0.01 } };
 const CHIP = { width: 44, height: 44 };
 
@@ -38,26 +27,8 @@ export const BrandCard = ({ role }: Props): ReactElement => {
   const { t } = useTranslation();
   const brand = useSettings((settings) => settings[role]);
   const uri = useFileUri(brandFolder, brand?.fileName);
-  const change = (part: Partial<BrandImage>): void =>
-    changeSettings({ [role]: { role, ...STARTS[role], ...useSettings.getState()[role], ...part } });
-
-  const adopt = async ([file]: StoredFile[]): Promise<void> => {
-    if (!file) return;
-    const imported = await importBrand(file).finally(() => discardPicked(file));
-    if (typeof imported === "string")
-      return warn(
-        t(`editor.${imported}`, {
-          megabytes: MAX_BRAND_MEGABYTES,
-          megapixels: MAX_BRAND_MEGAPIXELS,
-        }),
-      );
-    dismissNotice();
-    change(imported);
-  };
-  const pickWith = (pick: () => Promise<StoredFile[]>) => () =>
-    pick()
-      .then(adopt)
-      .catch(failWith(t("common.failed")));
+  const change = (part: Partial<BrandImage>): void => changeBrand(role, part);
+  const pickWith = (pick: () => Promise<StoredFile[]>) => () => pickBrand(role, pick);
 
   return (
     <View className="gap-2 border-2 border-divider bg-ground p-3">
@@ -79,7 +50,7 @@ export const BrandCard = ({ role }: Props): ReactElement => {
             icon="close"
             label={`${t("common.delete")}: ${t(`editor.${role}`)}`}
             testID={`remove-${role}`}
-            onPress={() => changeSettings({ [role]: null })}
+            onPress={() => removeBrand(role)}
           />
         ) : null}
       </View>

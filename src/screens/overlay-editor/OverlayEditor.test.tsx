@@ -8,6 +8,7 @@ import { plainImage } from "../../../jest/fixtures";
 import { cameraReady, expectText, openApp, press, shoot } from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
 import { cacheFile, phone } from "../../../jest/phone/phone";
+import { removeUnusedBrandFiles } from "../../actions";
 import { useSettings } from "../../stores";
 
 const openEditor = async () => {
@@ -50,6 +51,21 @@ test("a large logo is copied in, shrunk, and drawn on the next photo", async () 
     .raw()
     .toBuffer();
   expect([red > 240, green < 15, blue > 240]).toEqual([true, true, true]);
+});
+
+test("a deleted logo leaves the stamp at once, and the storage at the next launch", async () => {
+  await openEditor();
+  const picture = await plainImage(300, 150, "#ff00ff").png().toBuffer();
+  for (const role of ["watermark", "logo"]) {
+    phone.picked = [{ name: role, uri: cacheFile(picture) }];
+    await press(`pick-${role}-file`);
+    await screen.findByTestId(`remove-${role}`);
+  }
+  await press("remove-logo");
+  const { logo, watermark } = useSettings.getState();
+  expect(logo).toBeNull();
+  await removeUnusedBrandFiles();
+  expect(readdirSync(join(disk.root, "documents/brands"))).toEqual([watermark.fileName]);
 });
 
 test("there are at most five texts of 120 characters, and a longer one is not lost unasked", async () => {

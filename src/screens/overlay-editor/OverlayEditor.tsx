@@ -1,11 +1,11 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { addOverlayText } from "../../actions";
 import { ActionRow, MenuScreen, PanelButton, Readout, StampPreview } from "../../components";
-import { ask, changeSettings, useSettings } from "../../stores";
+import { askToConfirm, useSettings } from "../../stores";
 import { MAX_OVERLAY_TEXTS } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { BrandCard } from "./BrandCard";
@@ -23,13 +23,9 @@ export const OverlayEditor = ({ navigation }: ScreenProps<"OverlayEditor">): Rea
   }, []);
 
   usePreventRemove(unsaved.length > 0, async ({ data }) => {
-    if (await ask(t("editor.discard"), t("editor.leave"))) navigation.dispatch(data.action);
+    if (await askToConfirm(t("editor.discard"), t("editor.leave")))
+      navigation.dispatch(data.action);
   });
-
-  const addText = (): void =>
-    changeSettings({
-      texts: [...texts, { id: randomUUID(), text: "", anchor: "TL", enabled: true }],
-    });
 
   return (
     <MenuScreen title={t("editor.title")}>
@@ -49,7 +45,7 @@ export const OverlayEditor = ({ navigation }: ScreenProps<"OverlayEditor">): Rea
           label={t("editor.addText")}
           testID="add-text"
           disabled={texts.length >= MAX_OVERLAY_TEXTS}
-          onPress={addText}
+          onPress={addOverlayText}
         />
       </ActionRow>
       <BrandCard role="watermark" />

@@ -4,9 +4,9 @@ import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
+import { changeOverlayText, removeOverlayText } from "../../actions";
 import { IconButton, OptionTree, Readout } from "../../components";
 import { i18n, undrawableCharacters } from "../../services";
-import { changeSettings, useSettings } from "../../stores";
 import { palette } from "../../utils";
 import {
   characterCount,
@@ -25,13 +25,6 @@ const formSchema = overlayTextSchema.pick({ text: true }).superRefine(async ({ t
       message: i18n.t("editor.undrawable", { characters }),
     });
 });
-
-const changeText = (id: string, change: Partial<OverlayText>): void =>
-  changeSettings({
-    texts: useSettings
-      .getState()
-      .texts.map((text) => (text.id === id ? { ...text, ...change } : text)),
-  });
 
 type Props = {
   overlay: OverlayText;
@@ -63,10 +56,10 @@ export const TextCard = ({
   const type = (typed: string): void => {
     field.onChange(typed);
     // Checks can finish out of order while a font loads. Only the latest text is saved.
-    void handleSubmit((valid) => valid.text === getValues("text") && changeText(id, valid))();
+    void handleSubmit(
+      (valid) => valid.text === getValues("text") && changeOverlayText(id, valid),
+    )();
   };
-  const remove = (): void =>
-    changeSettings({ texts: useSettings.getState().texts.filter((other) => other.id !== id) });
 
   return (
     <View className="gap-2 border-2 border-divider bg-ground p-3">
@@ -80,7 +73,7 @@ export const TextCard = ({
           icon="close"
           label={`${t("common.delete")}: ${label}`}
           testID="remove-text"
-          onPress={remove}
+          onPress={() => removeOverlayText(id)}
         />
       </View>
       <TextInput
@@ -106,9 +99,9 @@ export const TextCard = ({
             label: t("editor.show"),
             value: t(enabled ? "common.on" : "common.off"),
             testID: "text-enabled",
-            onPress: () => changeText(id, { enabled: !enabled }),
+            onPress: () => changeOverlayText(id, { enabled: !enabled }),
           },
-          anchorOption(anchor, "text-anchor", t, (next) => changeText(id, { anchor: next })),
+          anchorOption(anchor, "text-anchor", t, (next) => changeOverlayText(id, { anchor: next })),
         ]}
       />
     </View>

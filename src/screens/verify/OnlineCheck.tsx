@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ActionRow, PanelButton, ProgressBar, Readout } from "../../components";
 import { useTask } from "../../hooks";
 import { checkOnline, type StoredFile, verifierUrl } from "../../services";
-import { ask, notify, warn } from "../../stores";
-import { report } from "../../utils";
+import { askToConfirm, showToast, showWarning } from "../../stores";
+import { logError } from "../../utils";
 
 type Props = { file: StoredFile; manifest: StoredFile };
 
@@ -21,15 +21,16 @@ export const OnlineCheck = (pair: Props): ReactElement => {
   };
   const start = async (): Promise<void> => {
     const url = verifierUrl();
-    if (!url) return show(t("verify.onlineUnavailable"), warn);
-    if (!(await ask(t("verify.consent", { host: new URL(url).host }), t("verify.upload")))) return;
+    if (!url) return show(t("verify.onlineUnavailable"), showWarning);
+    if (!(await askToConfirm(t("verify.consent", { host: new URL(url).host }), t("verify.upload"))))
+      return;
     setAnswer(undefined);
     upload.run(async (options) => {
       const verdict = await checkOnline(url, pair, options);
       if (options.signal.aborted) return;
-      if (verdict) show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), notify);
-      else show(t("verify.onlineUnavailable"), warn);
-    }, report);
+      if (verdict) show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), showToast);
+      else show(t("verify.onlineUnavailable"), showWarning);
+    }, logError("checking online"));
   };
 
   return (

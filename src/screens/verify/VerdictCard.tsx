@@ -2,34 +2,35 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Readout } from "../../components";
-import { explain } from "../../evidence";
-import { type Row, useSay } from "../../hooks";
+import { describeResult } from "../../evidence";
+import { type Row, useVerdictText } from "../../hooks";
 import { OnlineCheck } from "./OnlineCheck";
 
 const LOOKS = {
-  match: { border: "border-phosphor", band: "bg-phosphor" },
-  mismatch: { border: "border-alarm", band: "bg-alarm" },
-  unreadable: { border: "border-caution", band: "bg-caution" },
+  good: { border: "border-phosphor", band: "bg-phosphor" },
+  bad: { border: "border-alarm", band: "bg-alarm" },
+  caution: { border: "border-caution", band: "bg-caution" },
 };
 
 type Props = { row: Row };
 
 export const VerdictCard = ({ row }: Props): ReactElement => {
-  const say = useSay();
+  const t = useVerdictText();
   const name = <Readout size="hash">{row.name}</Readout>;
   if ("problem" in row) {
     return (
       <View className="gap-2 border-2 border-divider bg-ground p-3">
         {name}
         <Readout testID="verify-problem" tone="caution">
-          {say(row.problem)}
+          {t(row.problem)}
         </Readout>
       </View>
     );
   }
 
   const { finding, file, manifest } = row;
-  const { border, band } = LOOKS[finding.verdict];
+  const { title, tone, reasons, note } = describeResult(finding, t);
+  const { border, band } = LOOKS[tone];
   return (
     <View className={`border-2 bg-ground ${border}`}>
       <Readout
@@ -39,12 +40,12 @@ export const VerdictCard = ({ row }: Props): ReactElement => {
         tone="inverse"
         className={`px-3 text-center ${band}`}
       >
-        {say(finding.verdict)}
+        {title}
       </Readout>
       <View className="gap-3 p-3">
         {name}
         <View testID="verdict-reason" className="gap-1">
-          {explain(finding, say).map(({ text, hash }) => (
+          {reasons.map(({ text, hash }) => (
             <View key={text}>
               <Readout selectable>{`${text} `}</Readout>
               {hash ? (
@@ -54,9 +55,9 @@ export const VerdictCard = ({ row }: Props): ReactElement => {
               ) : null}
             </View>
           ))}
-          {finding.verdict === "match" ? (
+          {note ? (
             <Readout size="small" tone="muted" className="pt-2">
-              {say("proves")}
+              {note}
             </Readout>
           ) : null}
         </View>

@@ -3,22 +3,22 @@ import { useTranslation } from "react-i18next";
 
 import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
 import { summarise, worstFirst } from "../../evidence";
-import { useSay, useVerification } from "../../hooks";
-import { notify, warn } from "../../stores";
+import { useVerdictText, useVerification } from "../../hooks";
+import { showToast, showWarning } from "../../stores";
 import type { ScreenProps } from "../routes";
 import { VerdictCard } from "./VerdictCard";
 
 export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
   const { t } = useTranslation();
-  const say = useSay();
-  const { rows, progress, cancel, pick } = useVerification(route.params?.id);
+  const verdictText = useVerdictText();
+  const { rows, progress, cancel, pick } = useVerification(route.params?.fileName);
 
   const [first] = rows;
   const allMatch = rows.every((row) => "finding" in row && row.finding.verdict === "match");
-  const single = first && "finding" in first ? say(first.finding.verdict) : undefined;
-  const result = rows.length > 1 ? summarise(rows, say) : single;
+  const single = first && "finding" in first ? verdictText(first.finding.verdict) : undefined;
+  const result = rows.length > 1 ? summarise(rows, verdictText) : single;
   useEffect(() => {
-    if (result) (allMatch ? notify : warn)(result);
+    if (result) (allMatch ? showToast : showWarning)(result);
   }, [rows, result, allMatch]);
 
   const footer =

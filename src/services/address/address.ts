@@ -1,6 +1,6 @@
 import { Location } from "expo-location/next";
 
-import type { AddressSource } from "../../evidence";
+import type { AddressSource } from "./address-finder";
 
 /** The platform's own geocoder, or null where there is none. */
 export const addressSource: AddressSource | null = {

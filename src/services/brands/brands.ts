@@ -3,10 +3,10 @@ import { SaveFormat } from "expo-image-manipulator";
 
 import { type BrandRefusal, fitInside, judgeBrandFile, writeWhole } from "../../evidence";
 import type { BrandImage } from "../../validation";
-import { shrinkImage } from "../darkroom/shrink-image";
 import { brandFolder } from "../files/folders";
 import type { StoredFile } from "../files/types";
-import { decodeImage } from "../painter/patch";
+import { decodeImage } from "../painter/stamp-layer";
+import { shrinkImage } from "../stamper/shrink-image";
 
 /** Half the width of a 12 MP frame, the most that a brand image is ever drawn at. */
 const LARGEST = { width: 2048, height: 2048 };
@@ -31,7 +31,6 @@ export const importBrand = async (
   return { fileName, mime };
 };
 
-/** Replaced images stay until a launch on which no unfinished capture can still name them. */
-export const removeUnusedBrands = async (isInUse: (fileName: string) => boolean): Promise<void> => {
+export const removeBrandFiles = async (isInUse: (fileName: string) => boolean): Promise<void> => {
   for (const name of await brandFolder.list()) if (!isInUse(name)) await brandFolder.remove(name);
 };

@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useImperativeHandle, useMemo } from "reac
 
 import { type Bytes, writeWhole } from "../../evidence";
 import { captureFolder } from "../files/folders";
-import { rasterise } from "../painter/patch";
-import { PatchView } from "../painter/PatchView";
+import { LayerView } from "../painter/LayerView";
 import { practiceScene } from "../painter/practice-scene";
+import { rasterise } from "../painter/stamp-layer";
 import { uprightSize, type ViewfinderProps } from "./types";
 
 /** Stands in for the sensor alone: its JPEG goes through the same steps as a camera's. */
@@ -18,7 +18,7 @@ export const PracticeViewfinder = ({
 }: ViewfinderProps): ReactElement => {
   const frame = useMemo(() => uprightSize(1200, 1600, turns), [turns]);
   const scene = useMemo(() => practiceScene(frame, zoom), [frame, zoom]);
-  const patches = useMemo(() => [scene], [scene]);
+  const layers = useMemo(() => [scene], [scene]);
 
   useEffect(() => {
     onInfo({
@@ -34,9 +34,9 @@ export const PracticeViewfinder = ({
   useImperativeHandle(
     ref,
     () => ({
-      expose: async () => {
+      takePicture: async () => {
         const jpeg = rasterise(scene, 1, (image) => image.encodeToBytes(ImageFormat.JPEG, 95));
-        return (rawName) => writeWhole(captureFolder, rawName, [jpeg as Bytes]);
+        return { type: "file", saveAs: (name) => writeWhole(captureFolder, name, [jpeg as Bytes]) };
       },
       record: () => {
         throw new Error("Practice mode takes photos only");
@@ -45,5 +45,5 @@ export const PracticeViewfinder = ({
     [scene],
   );
 
-  return <PatchView patches={patches} frame={frame} size={size} />;
+  return <LayerView layers={layers} frame={frame} size={size} />;
 };

@@ -4,12 +4,12 @@ import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } f
 import { Platform } from "react-native";
 
 import { captureSupport, type LensFacts } from "../../../modules/capture-support";
-import { zoomFraction } from "../../evidence";
-import { report } from "../../utils";
+import { logError } from "../../utils";
 import { settingsSchema } from "../../validation";
-import { adoptCameraFile } from "../files/phone-paths";
+import { cameraFileExposure } from "../files/phone-paths";
 import { type PhoneRecording, recordOnPhone } from "./phone-recording";
 import { resolutionsUpTo, uprightSize, VIDEO_SIDES, type ViewfinderProps } from "./types";
+import { zoomFraction } from "./zoom";
 
 const QUALITIES = { "720p": "720p", "1080p": "1080p", "4K": "2160p" } as const;
 
@@ -32,14 +32,14 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
       return camera.current;
     };
     return {
-      expose: async () => {
+      takePicture: async () => {
         // Android then hands over the sensor's JPEG as it is. iOS encodes one at this quality.
         const { uri } = await view().takePictureAsync({
           skipProcessing: true,
           quality: 1,
           shutterSound: false,
         });
-        return (rawName) => adoptCameraFile(uri, rawName);
+        return cameraFileExposure(uri);
       },
       record: (job) => {
         if (mute) job.onSilent();
@@ -65,7 +65,10 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
   }, [facts, mode, videoRes, turns, onInfo]);
 
   const describeLens = async (): Promise<void> =>
-    setFacts((await captureSupport?.describeLens(lens).catch(report)) ?? UNKNOWN_LENS);
+    setFacts(
+      (await captureSupport?.describeLens(lens).catch(logError("reading the lens's range"))) ??
+        UNKNOWN_LENS,
+    );
 
   return (
     <CameraView
@@ -99,7 +102,10 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement | null => {
     Promise.all([Camera.getCameraPermissionsAsync(), Camera.getMicrophonePermissionsAsync()]).then(
       ([camera, microphone]) =>
         camera.granted ? setAllowed({ microphone: microphone.granted }) : onTrouble("denied"),
-      () => onTrouble("failed"),
+      (error: unknown) => {
+        logError("reading the camera permission")(error);
+        onTrouble("failed");
+      },
     );
   }, [onTrouble]);
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from "react";
 
 import type { Size } from "../../evidence";
-import { report } from "../../utils";
-import { heldFrames } from "../darkroom/browser-photo";
-import { holdFrame } from "../darkroom/encoders";
+import { logError } from "../../utils";
+import { holdFrame, startEncoders } from "../stamper/encoders";
+import { stampHeldFrame } from "../stamper/stamp-held-frame";
 import { recordInBrowser } from "./browser-recording";
 import { type BrowserCamera, openBrowserCamera, troubleOf } from "./browser-stream";
 import type { ViewfinderProps } from "./types";
@@ -16,6 +16,9 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   const [frame, setFrame] = useState<Size>();
   const crop = camera?.zoomsItself ? 1 : zoom;
   const latestCrop = useRef(crop);
+
+  // With the camera, so that the first photo needs no network to fetch their script.
+  useEffect(() => void startEncoders(), []);
 
   useEffect(() => {
     latestCrop.current = crop;
@@ -48,11 +51,12 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   }, [camera, frame, onInfo]);
 
   useEffect(() => {
-    if (camera?.zoomsItself) camera.adjust({ zoom }).catch(report);
+    if (camera?.zoomsItself) camera.adjust({ zoom }).catch(logError("zooming"));
   }, [camera, zoom]);
 
   useEffect(() => {
-    if (camera?.info.flashModes.includes("torch")) camera.adjust({ torch: lampOn }).catch(report);
+    if (camera?.info.flashModes.includes("torch"))
+      camera.adjust({ torch: lampOn }).catch(logError("switching the torch"));
   }, [camera, lampOn]);
 
   useImperativeHandle(ref, () => {
@@ -72,11 +76,11 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
       return { element, track: camera.track, frame };
     };
     return {
-      expose: async () => {
+      takePicture: async () => {
         const grabbed = new VideoFrame(live().element);
         const size = { width: grabbed.displayWidth, height: grabbed.displayHeight };
         const held = await holdFrame(grabbed, size, latestCrop.current);
-        return async (rawName) => void heldFrames.set(rawName, held);
+        return { type: "frame", stamp: (snapshot, map) => stampHeldFrame(held, snapshot, map) };
       },
       record: (job) => recordInBrowser({ ...live(), crop: () => latestCrop.current }, job),
     };

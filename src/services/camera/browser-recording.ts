@@ -11,13 +11,12 @@ import {
   type StreamTargetChunk,
 } from "mediabunny";
 
-import { type Bytes, containerTags, partialName, type Secure, withinTime } from "../../evidence";
-import { report } from "../../utils";
-import { openClips } from "../darkroom/browser-video";
+import { type Bytes, containerTags, type Exposure, partialName } from "../../evidence";
+import { logError, withinTime } from "../../utils";
 import { browserDirectory, createWritable } from "../files/browser-paths";
 import { betweenProbes } from "../files/browser-room";
 import { loadStampPainter } from "../painter/stamp-painter";
-import { createBurner, type LiveCamera } from "./browser-burner";
+import { createFrameStamper, type LiveCamera } from "./frame-stamper";
 import type { Recording, RecordingJob } from "./types";
 
 const BITS_PER_PIXEL_SECOND = 4;
@@ -29,7 +28,9 @@ const WRITE_CHUNK_BYTES = 1024 * 1024;
 const openMicrophone = async (): Promise<MediaStreamAudioTrack | undefined> => {
   // Call-style filters would take the sounds of the scene out.
   const audio = { echoCancellation: false, noiseSuppression: false };
-  const stream = await navigator.mediaDevices.getUserMedia({ audio }).catch(() => undefined);
+  const stream = await navigator.mediaDevices
+    .getUserMedia({ audio })
+    .catch(logError("opening the microphone"));
   return stream?.getAudioTracks()[0];
 };
 
@@ -37,8 +38,8 @@ const record = async (
   camera: LiveCamera,
   job: RecordingJob,
   stopped: Promise<void>,
-): Promise<Secure> => {
-  const { shot, moment, style } = job.snapshot;
+): Promise<Exposure> => {
+  const { shot, timeAndPlace, style } = job.snapshot;
   // Encoders take only even sizes.
   const size = { width: camera.frame.width & ~1, height: camera.frame.height & ~1 };
   const quality = new Quality({ bitrate: size.width * size.height * BITS_PER_PIXEL_SECOND });
@@ -61,7 +62,7 @@ const record = async (
     format: new Mp4OutputFormat({ fastStart: false, metadataFormat: "udta" }),
     target: new StreamTarget(toFile, { chunked: true, chunkSize: WRITE_CHUNK_BYTES }),
   });
-  const { createdAtMs, position } = containerTags(moment);
+  const { createdAtMs, position } = containerTags(timeAndPlace);
   output.setMetadataTags({
     creationTime: new Date(createdAtMs),
     raw: position ? { "©xyz": position.iso6709 } : {},
@@ -77,7 +78,7 @@ const record = async (
     onEncodedPacket(packet);
     if (packet.type === "delta" && packet.timestamp >= SHORTEST_CLIP_SEC) onLongEnough();
   };
-  const burner = createBurner(job, camera, size, painter);
+  const frameStamper = createFrameStamper(job, camera, size, painter);
   const microphone = audioCodec ? await openMicrophone() : undefined;
   try {
     const video = new MediaStreamVideoTrackSource(
@@ -87,7 +88,7 @@ const record = async (
         quality,
         onEncodedPacket: onVideoPacket,
         sizeChangeBehavior: "passThrough",
-        transform: { process: burner.process },
+        transform: { process: frameStamper.process },
       },
       // Where the browser can hand over the camera's own frames, none is repeated to fill a gap.
       { frameRate: "MediaStreamTrackProcessor" in window ? null : undefined },
@@ -115,20 +116,20 @@ const record = async (
       widthPx: size.width,
       heightPx: size.height,
       durationSec: Math.round(durationSec * 1000) / 1000,
-      stampLines: burner.firstLines(),
+      stampLines: frameStamper.firstLines(),
     };
     const close = async (trailer: Bytes): Promise<void> => {
       await file.write({ type: "write", position: end, data: trailer });
       await file.close();
     };
-    return async (rawName) => void openClips.set(rawName, { outcome, close });
+    return { type: "clip", outcome, close };
   } catch (error) {
-    if (output.state === "started") await output.cancel().catch(report);
-    await file.abort().catch(report);
+    if (output.state === "started") await output.cancel().catch(logError("cancelling a recording"));
+    await file.abort().catch(logError("discarding a recording"));
     throw error;
   } finally {
     microphone?.stop();
-    burner.dispose();
+    frameStamper.dispose();
   }
 };
 

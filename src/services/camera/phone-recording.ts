@@ -1,9 +1,9 @@
 import type { CameraView, RecordingProgress } from "expo-camera";
 
-import { namesOf, type Secure, timelineLine } from "../../evidence";
-import { report } from "../../utils";
+import { type Exposure, namesOf, timelineLine } from "../../evidence";
+import { logError } from "../../utils";
 import { readClock } from "../clock/clock";
-import { adoptCameraFile, captureFile } from "../files/phone-paths";
+import { cameraFileExposure, captureFile } from "../files/phone-paths";
 import type { Recording, RecordingJob } from "./types";
 
 const LOG_EVERY_MS = 1000;
@@ -13,27 +13,26 @@ export type PhoneRecording = Recording & { onProgress(progress: RecordingProgres
 /** expo-camera gives no frames, so the facts are logged now and burned in afterwards. */
 export const recordOnPhone = (
   camera: CameraView,
-  { snapshot, surroundings }: RecordingJob,
+  { snapshot, sensors }: RecordingJob,
 ): PhoneRecording => {
   const timeline = captureFile(namesOf(snapshot.shot.fileName).timeline);
   let [recordedBytes, stopping, reported] = [0, false, false];
   let lateStop: ReturnType<typeof setTimeout> | undefined;
 
   const log = (recordedMs: number | null): void =>
-    timeline.writeSync(
-      timelineLine({ clock: readClock(), surroundings: surroundings(), recordedMs }),
-      { append: true },
-    );
+    timeline.writeSync(timelineLine({ clock: readClock(), sensors: sensors(), recordedMs }), {
+      append: true,
+    });
   // A line that cannot be written leaves a gap, over which the fix ages.
   const logIfPossible = (recordedMs: number | null): void => {
     try {
       log(recordedMs);
     } catch (error) {
-      report(error);
+      logError("logging a recording's time and place")(error);
     }
   };
 
-  const record = async (): Promise<Secure> => {
+  const record = async (): Promise<Exposure> => {
     log(null);
     const timer = setInterval(() => {
       if (!reported) logIfPossible(null);
@@ -42,7 +41,7 @@ export const recordOnPhone = (
     try {
       const clip = await camera.recordAsync({ codec: "avc1", progressUpdateInterval: 0.5 });
       if (!clip) throw new Error("The camera gave no clip");
-      return (rawName) => adoptCameraFile(clip.uri, rawName);
+      return cameraFileExposure(clip.uri);
     } finally {
       clearInterval(timer);
       clearTimeout(lateStop);

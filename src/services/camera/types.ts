@@ -1,14 +1,15 @@
 import type { Ref } from "react";
 
-import type { Bytes, Secure, Size, Turns } from "../../evidence";
+import type { Bytes, Exposure, Size } from "../../evidence";
 import type {
   CaptureKind,
   FlashMode,
   Lens,
+  SensorState,
   Snapshot,
-  Surroundings,
   VideoRes,
 } from "../../validation";
+import type { Turns } from "../motion/attitude";
 
 /** The short side of each video resolution. */
 export const VIDEO_SIDES: Record<VideoRes, number> = { "720p": 720, "1080p": 1080, "4K": 2160 };
@@ -34,7 +35,7 @@ export type CameraTrouble = "denied" | "absent" | "failed";
 
 export type RecordingJob = {
   snapshot: Snapshot;
-  surroundings(): Surroundings;
+  sensors(): SensorState;
   /** The map at the start, once it has come. */
   map: Promise<Bytes | null>;
   onSilent(): void;
@@ -42,13 +43,16 @@ export type RecordingJob = {
 
 export type Recording = {
   /** Settles when the camera has stopped, whoever stopped it. */
-  done: Promise<Secure>;
+  done: Promise<Exposure>;
   stop(): void;
   /** Bytes that have been recorded and must still be written a second time. */
   bytesToCopy(): number;
 };
 
-export type CameraHandle = { expose(): Promise<Secure>; record(job: RecordingJob): Recording };
+export type CameraHandle = {
+  takePicture(): Promise<Exposure>;
+  record(job: RecordingJob): Recording;
+};
 
 export type ViewfinderProps = {
   ref: Ref<CameraHandle>;

@@ -1,30 +1,33 @@
-import { createCaptureIndex, createCaptureQueue, type Workshop } from "../../evidence";
-import { report } from "../../utils";
-import type { Capture } from "../../validation";
-import { darkroom } from "../darkroom/darkroom";
+import { createStore } from "zustand/vanilla";
+
+import { type CaptureDeps, createCaptureIndex, createCaptureQueue } from "../../evidence";
+import { logError, withinTime } from "../../utils";
+import type { FailedCapture, ReadyCapture } from "../../validation";
 import { isOutOfSpace } from "../files/files";
 import { captureFolder } from "../files/folders";
 import { openKeyValues } from "../key-values/key-values";
-import { claimCapture } from "../tabs/tabs";
+import { stamper } from "../stamper/stamper";
+import { withCaptureLock } from "../tabs/tabs";
 
-const listeners = new Set<(capture: Capture) => void>();
+type Settled = ReadyCapture | FailedCapture;
 
-/** Hears of each capture that becomes ready or fails. */
-export const onCaptureSettled = (listener: (capture: Capture) => void): (() => void) => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-};
+const lastSettled = createStore<Settled | null>(() => null);
 
-export const captureIndex = createCaptureIndex(openKeyValues("index"));
+/** Calls `listener` for each capture that becomes ready or fails. */
+export const onCaptureSettled = (listener: (capture: Settled) => void): (() => void) =>
+  lastSettled.subscribe((capture) => capture && listener(capture));
 
-export const workshop: Workshop = {
+export const captureIndex = createCaptureIndex(openKeyValues("index"), logError);
+
+export const captureDeps: CaptureDeps = {
   folder: captureFolder,
   index: captureIndex,
-  darkroom,
-  claim: claimCapture,
+  stamper,
+  withLock: withCaptureLock,
   isOutOfSpace,
-  announce: (capture) => listeners.forEach((listener) => listener(capture)),
-  log: report,
+  withinTime,
+  onSettled: (capture) => lastSettled.setState(capture, true),
+  logError,
 };
 
-export const captureQueue = createCaptureQueue(workshop);
+export const captureQueue = createCaptureQueue(captureDeps);

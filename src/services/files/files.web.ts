@@ -1,5 +1,5 @@
+import { blobFile } from "../../browser/blob-file";
 import { partialName } from "../../evidence";
-import { blobFile } from "../../evidence/verify/blob-file";
 import { once } from "../../utils";
 import { browserDirectory, createWritable, isNamed } from "./browser-paths";
 import { probeRoom } from "./browser-room";

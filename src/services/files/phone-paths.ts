@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import type { Exposure } from "../../evidence";
 import type { FolderName } from "./types";
 
 /** Worked out on every use: iOS moves the app's folder when it updates the app. */
@@ -8,6 +9,8 @@ export const phoneDirectory = (folder: FolderName): Directory =>
 
 export const captureFile = (name: string): File => new File(phoneDirectory("captures"), name);
 
-/** Moves what the camera left in the cache into the capture folder. */
-export const adoptCameraFile = (uri: string, name: string): Promise<void> =>
-  new File(uri).move(captureFile(name), { overwrite: true });
+/** What the camera left in the cache. Saving moves it into the capture folder. */
+export const cameraFileExposure = (uri: string): Exposure => ({
+  type: "file",
+  saveAs: (name) => new File(uri).move(captureFile(name), { overwrite: true }),
+});

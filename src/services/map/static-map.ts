@@ -1,6 +1,7 @@
 import axios from "axios";
 
-import { type Bytes, type Point, withinTime } from "../../evidence";
+import type { Bytes, Point } from "../../evidence";
+import { logError, withinTime } from "../../utils";
 
 const LIMIT_MS = 3_000;
 
@@ -31,6 +32,7 @@ export const fetchStaticMap = async (point: Point): Promise<Bytes | null> => {
   });
   return withinTime(LIMIT_MS, request).then(
     ({ data }) => new Uint8Array(data),
-    () => null,
+    // Axios's error holds the request's address, with the position and the key in it.
+    ({ message }: Error) => logError("fetching a map")(message) ?? null,
   );
 };

@@ -1,6 +1,6 @@
 import { DeviceMotion, type DeviceMotionMeasurement } from "expo-sensors";
 
-import { type Attitude, attitudeOf } from "../../evidence";
+import { type Attitude, attitudeOf } from "./attitude";
 
 const INTERVAL_MS = 100;
 

@@ -1,4 +1,4 @@
-import { attitudeOf } from "../../evidence";
+import { attitudeOf } from "./attitude";
 import type * as Phone from "./gravity";
 
 // Browsers disagree on the sign of gravity. The roll is the same either way, and only it is used.

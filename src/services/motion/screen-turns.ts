@@ -7,8 +7,8 @@ import {
   unlockAsync,
 } from "expo-screen-orientation";
 
-import type { Turns } from "../../evidence";
-import { report } from "../../utils";
+import { logError } from "../../utils";
+import type { Turns } from "./attitude";
 
 // The interface's "landscape right" is the device turned to the left, on both platforms.
 const TURNS: Partial<Record<Orientation, Turns>> = {
@@ -19,7 +19,7 @@ const TURNS: Partial<Record<Orientation, Turns>> = {
 
 export const watchScreenTurns = (onChange: (turns: Turns) => void): (() => void) => {
   const tell = (orientation: Orientation): void => onChange(TURNS[orientation] ?? 0);
-  getOrientationAsync().then(tell, report);
+  getOrientationAsync().then(tell, logError("reading the orientation"));
   const subscription = addOrientationChangeListener(({ orientationInfo }) =>
     tell(orientationInfo.orientation),
   );
@@ -37,5 +37,5 @@ export const holdScreen: ((turns: Turns | null) => void) | null = (turns) => {
       : turns === 3
         ? OrientationLock.LANDSCAPE_LEFT
         : OrientationLock.PORTRAIT_UP;
-  (turns === null ? unlockAsync() : lockAsync(lock)).catch(report);
+  (turns === null ? unlockAsync() : lockAsync(lock)).catch(logError("turning the interface"));
 };

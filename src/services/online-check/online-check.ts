@@ -1,12 +1,13 @@
 import axios from "axios";
 
 import {
-  type CheckOptions,
   isSafeVerifierUrl,
   onlineReplySchema,
+  type TaskOptions,
   UPLOAD_FIELDS,
   type Verdict,
 } from "../../evidence";
+import { logError } from "../../utils";
 import type { StoredFile } from "../files/types";
 
 /** Counted from the last progress, so that a large video can finish. */
@@ -28,7 +29,7 @@ const formPart = ({ content, name }: StoredFile): Blob =>
 export const checkOnline = async (
   url: string,
   pair: Record<"file" | "manifest", StoredFile>,
-  { onProgress, signal }: CheckOptions,
+  { onProgress, signal }: TaskOptions,
 ): Promise<Verdict | null> => {
   const form = new FormData();
   form.append(UPLOAD_FIELDS.manifest, formPart(pair.manifest));
@@ -50,7 +51,8 @@ export const checkOnline = async (
       },
     });
     return onlineReplySchema.parse(data).verdict;
-  } catch {
+  } catch (error) {
+    logError("checking online")(error);
     return null;
   } finally {
     clearTimeout(timer);

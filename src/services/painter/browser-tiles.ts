@@ -1,11 +1,11 @@
 import { AlphaType, ColorType } from "@shopify/react-native-skia";
 
-import { type Patch, rasterise, scaleRect } from "./patch";
+import { rasterise, scaleRect, type StampLayer } from "./stamp-layer";
 
 export type Tile = { x: number; y: number; pixels: OffscreenCanvas };
 
-const toCanvas = (patch: Patch, scale: number): OffscreenCanvas =>
-  rasterise(patch, scale, (image) => {
+const toCanvas = (layer: StampLayer, scale: number): OffscreenCanvas =>
+  rasterise(layer, scale, (image) => {
     const [width, height] = [image.width(), image.height()];
     const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
     const rgba = image.readPixels(0, 0, info);
@@ -16,17 +16,17 @@ const toCanvas = (patch: Patch, scale: number): OffscreenCanvas =>
     return canvas;
   });
 
-/** Turns Skia's patches into canvases. A patch unchanged since the last call is not repainted. */
-export const createTiler = (): ((patches: Patch[], scale?: number) => Tile[]) => {
+/** Turns Skia's layers into canvases. A layer unchanged since the last call is not repainted. */
+export const createTiler = (): ((layers: StampLayer[], scale?: number) => Tile[]) => {
   let kept = new Map<string, OffscreenCanvas>();
-  return (patches, scale = 1) => {
+  return (layers, scale = 1) => {
     const before = kept;
     kept = new Map();
-    return patches.map((patch) => {
-      const key = `${scale} ${patch.key}`;
-      const pixels = before.get(key) ?? toCanvas(patch, scale);
+    return layers.map((layer) => {
+      const key = `${scale} ${layer.key}`;
+      const pixels = before.get(key) ?? toCanvas(layer, scale);
       kept.set(key, pixels);
-      const { x, y } = scaleRect(patch.rect, scale);
+      const { x, y } = scaleRect(layer.rect, scale);
       return { x, y, pixels };
     });
   };

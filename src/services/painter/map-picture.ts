@@ -2,7 +2,7 @@ import { ImageFormat } from "@shopify/react-native-skia";
 
 import type { Bytes } from "../../evidence";
 import { palette } from "../../utils";
-import { decodeImage, type Patch, rasterise, skRect, withPaint } from "./patch";
+import { decodeImage, rasterise, skRect, type StampLayer, withPaint } from "./stamp-layer";
 import type { StampPicture } from "./stamp-painter";
 
 /** Bytes that are not a picture count as no map. The caller disposes of the image. */
@@ -13,7 +13,7 @@ export const mapPicture = (captureId: string, bytes: Bytes | null): StampPicture
 
 const SIDE = 256;
 
-const streets: Patch = {
+const streets: StampLayer = {
   key: "streets",
   rect: { x: 0, y: 0, width: SIDE, height: SIDE },
   paint: (canvas) => {

@@ -2,7 +2,7 @@ import { type SkCanvas, Skia } from "@shopify/react-native-skia";
 
 import type { Size } from "../../evidence";
 import { type Colour, palette } from "../../utils";
-import { type Patch, skRect, withPaint } from "./patch";
+import { skRect, type StampLayer, withPaint } from "./stamp-layer";
 
 /** A house front in a square of 100 units, centred on the origin. */
 const drawHouse = (canvas: SkCanvas): void => {
@@ -33,7 +33,7 @@ const drawHouse = (canvas: SkCanvas): void => {
 };
 
 /** What practice mode has in place of a camera. */
-export const practiceScene = (frame: Size, zoom: number): Patch => ({
+export const practiceScene = (frame: Size, zoom: number): StampLayer => ({
   key: `scene ${frame.width} ${frame.height} ${zoom}`,
   rect: { x: 0, y: 0, ...frame },
   paint: (canvas) => {

@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import sharp from "sharp";
 
-import { around, aSnapshot, clockAt, NOON, plainImage, SEED } from "../../../jest/fixtures";
+import { aSnapshot, clockAt, NOON, plainImage, SEED, sensorsWith } from "../../../jest/fixtures";
 import { coordinatesIn, expectSamePlace, readStamp } from "../../../jest/judges";
 import { layoutStamp, overlaps } from "../../evidence";
 import { anchorSchema } from "../../validation";
-import { darkroom } from "../darkroom/darkroom";
 import { captureFolder } from "../files/folders";
+import { stamper } from "../stamper/stamper";
 import { loadTypesetter } from "./typesetter";
 
 const FRAMES = [
@@ -67,7 +67,7 @@ test("with everything on, nothing overlaps or leaves the frame, and no fact is w
       (chosen, frame, watermark, logo, clockShift) => {
         const reading = { lat: -89.999999, lon: -179.999999, accuracyM: 99.5, mocked: true };
         const snapshot = aSnapshot({
-          surroundings: around(reading, { address: ADDRESS }),
+          sensors: sensorsWith(reading, { address: ADDRESS }),
           clock: clockAt(NOON - clockShift, 0),
           style: { ...chosen, showAddress: true, showMap: true, showSpeed: true, clock24h: false },
         });
@@ -113,11 +113,11 @@ test.each([
     await captureFolder.write(`${snapshot.shot.fileName}.raw`, [
       await plainImage(3024, 4032, ground).jpeg().toBuffer(),
     ]);
-    const { jpeg } = await darkroom.stampPhoto(snapshot, null);
+    const { jpeg } = await stamper.stampPhoto(snapshot, null);
     const read = await readStamp(
       await sharp(jpeg).resize({ height: 1280 }).jpeg({ quality: 60 }).toBuffer(),
     );
     expect(read).toContain("2027-01-06 12:00:01 +00:00");
-    expectSamePlace(coordinatesIn(read), snapshot.moment.location);
+    expectSamePlace(coordinatesIn(read), snapshot.timeAndPlace.location);
   },
 );

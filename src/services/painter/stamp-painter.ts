@@ -8,10 +8,10 @@ import {
   type Size,
   type TextItem,
 } from "../../evidence";
-import { once, palette, report } from "../../utils";
-import type { BrandImage, StampMoment, StampStyle } from "../../validation";
+import { logError, once, palette } from "../../utils";
+import type { BrandImage, StampStyle, StampTimeAndPlace } from "../../validation";
 import { brandFolder } from "../files/folders";
-import { decodeImage, type Patch, skRect, withPaint } from "./patch";
+import { decodeImage, skRect, type StampLayer, withPaint } from "./stamp-layer";
 import { loadTypesetter } from "./typesetter";
 
 const INKS = {
@@ -23,10 +23,14 @@ const INKS = {
 
 export type StampPicture = { key: string; image: SkImage };
 
-export type PaintedStamp = { patches: Patch[]; lines: string[] };
+export type PaintedStamp = { layers: StampLayer[]; lines: string[] };
 
 /** Lays out and paints a stamp. It is synchronous, so a video can call it between frames. */
-export type StampPainter = (moment: StampMoment, frame: Size, map?: StampPicture) => PaintedStamp;
+export type StampPainter = (
+  timeAndPlace: StampTimeAndPlace,
+  frame: Size,
+  map?: StampPicture,
+) => PaintedStamp;
 
 const brandLoaders = new Map<
   BrandImage["role"],
@@ -46,13 +50,16 @@ const loadBrand = async (brand: BrandImage | null): Promise<StampPicture | undef
     });
     brandLoaders.set(role, { fileName, load });
   }
-  return (await brandLoaders.get(role)?.load().catch(report)) ?? undefined;
+  return (
+    (await brandLoaders.get(role)?.load().catch(logError("loading a watermark or logo"))) ??
+    undefined
+  );
 };
 
 const sizeOf = (picture: StampPicture | undefined): Size | undefined =>
   picture && { width: picture.image.width(), height: picture.image.height() };
 
-const picturePatch = (item: PictureItem, { key, image }: StampPicture): Patch => ({
+const pictureLayer = (item: PictureItem, { key, image }: StampPicture): StampLayer => ({
   key: JSON.stringify([key, item]),
   rect: item.rect,
   paint: (canvas) =>
@@ -82,7 +89,7 @@ export const loadStampPainter = async (style: StampStyle): Promise<StampPainter>
   ]);
   const ink = INKS[style.textColor];
 
-  const textPatch = (item: TextItem): Patch => ({
+  const textLayer = (item: TextItem): StampLayer => ({
     key: JSON.stringify([ink, item]),
     rect: item.rect,
     paint: (canvas) => {
@@ -95,15 +102,15 @@ export const loadStampPainter = async (style: StampStyle): Promise<StampPainter>
     },
   });
 
-  return (moment, frame, map) => {
+  return (timeAndPlace, frame, map) => {
     const pictures: Record<PictureRole, StampPicture | undefined> = { watermark, logo, map };
     const sizes = { watermark: sizeOf(watermark), logo: sizeOf(logo), map: sizeOf(map) };
-    const { items, lines } = layoutStamp({ moment, style }, frame, sizes, typesetter.measure);
-    const patches = items.flatMap((item) => {
-      if (item.kind === "text") return textPatch(item);
+    const { items, lines } = layoutStamp({ timeAndPlace, style }, frame, sizes, typesetter.measure);
+    const layers = items.flatMap((item) => {
+      if (item.kind === "text") return textLayer(item);
       const picture = pictures[item.role];
-      return picture ? picturePatch(item, picture) : [];
+      return picture ? pictureLayer(item, picture) : [];
     });
-    return { patches, lines };
+    return { layers, lines };
   };
 };

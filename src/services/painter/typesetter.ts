@@ -17,7 +17,7 @@ import {
   type TextItem,
   type TextRun,
 } from "../../evidence";
-import { once, palette, report } from "../../utils";
+import { once, palette, logError } from "../../utils";
 import { readUri } from "../files/files";
 import { SCRIPT_FONTS } from "./script-fonts";
 
@@ -116,7 +116,7 @@ export const loadTypesetter = async (text: string): Promise<Typesetter> => {
   const wanted = scriptFaces.filter(({ covers }) => covers.test(text));
   const loaded = await Promise.all([
     loadStampFace(),
-    ...wanted.map(({ load }) => load().catch(report)),
+    ...wanted.map(({ load }) => load().catch(logError("loading a font"))),
   ]);
   const faces = loaded.filter((face) => face !== undefined);
   const key = faces.map(({ family }) => family).join();

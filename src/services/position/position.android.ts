@@ -1,6 +1,7 @@
 import { Location, LocationAccuracy, LocationProfile, type Position } from "expo-location/next";
 
-import { type PositionSource, type Reading, SINGLE_FIX_LIMIT_MS } from "../../evidence";
+import type { Reading } from "../../evidence";
+import { type PositionSource, SINGLE_FIX_LIMIT_MS } from "./tracker";
 
 // The classic API drops fixes within 100 m of the last, and reports "no reading" as 0.
 

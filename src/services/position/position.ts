@@ -7,7 +7,8 @@ import {
   watchPositionAsync,
 } from "expo-location";
 
-import type { PositionSource, Reading } from "../../evidence";
+import type { Reading } from "../../evidence";
+import type { PositionSource } from "./tracker";
 
 // This is the iOS source. It uses the classic API, because `/next` pauses while standing still.
 

@@ -1,4 +1,5 @@
-import { type PositionSource, type Reading, SINGLE_FIX_LIMIT_MS } from "../../evidence";
+import type { Reading } from "../../evidence";
+import { type PositionSource, SINGLE_FIX_LIMIT_MS } from "./tracker";
 
 const OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
 

@@ -1,4 +1,5 @@
-import { type PositionSource, practiceReading } from "../../evidence";
+import { practiceReading } from "../../evidence";
+import type { PositionSource } from "./tracker";
 
 export const practiceSource: PositionSource = {
   access: async () => "precise",

@@ -7,10 +7,10 @@ import {
   planBundle,
   writeBundle,
 } from "../../evidence";
-import type { Capture } from "../../validation";
+import type { ReadyCapture } from "../../validation";
 import { hasRoom } from "../files/files";
 import { captureFolder, exportFolder } from "../files/folders";
-import { type Handover, handOver, ZIP_CHUNK_BYTES } from "./share";
+import { shareFile, type ShareResult, ZIP_CHUNK_BYTES } from "./share";
 
 /** A ZIP has to outlive the share sheet, so it goes at the next launch, export or deletion. */
 export const clearExports = async (): Promise<void> => {
@@ -18,9 +18,9 @@ export const clearExports = async (): Promise<void> => {
 };
 
 export const shareBundle = async (
-  captures: Capture[],
+  captures: ReadyCapture[],
   progress: Pick<BundleOutput, "onProgress" | "signal">,
-): Promise<Handover | "zipTooBig" | "zipNoSpace"> => {
+): Promise<ShareResult | "zipTooBig" | "zipNoSpace"> => {
   await clearExports();
   const bundle = await planBundle(captureFolder, captures);
   const refusal = await bundleRefusal(bundle, hasRoom);
@@ -40,6 +40,6 @@ export const shareBundle = async (
     if (!complete) await exportFolder.remove(name);
   }
   return complete
-    ? handOver(await openExisting(exportFolder, name), "application/zip")
+    ? shareFile(await openExisting(exportFolder, name), "application/zip")
     : "cancelled";
 };

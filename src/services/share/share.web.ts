@@ -2,7 +2,7 @@ import type * as Phone from "./share";
 
 const LINK_LIFE_MS = 60_000;
 
-const download = (file: File): Phone.Handover => {
+const download = (file: File): Phone.ShareResult => {
   const link = document.createElement("a");
   link.href = URL.createObjectURL(file);
   link.download = file.name;
@@ -11,7 +11,7 @@ const download = (file: File): Phone.Handover => {
   return "downloaded";
 };
 
-export const handOver: typeof Phone.handOver = async ({ content, name }, type) => {
+export const shareFile: typeof Phone.shareFile = async ({ content, name }, type) => {
   const file = new File([content], name, { type });
   if (!navigator.canShare?.({ files: [file] })) return download(file);
   return navigator.share({ files: [file] }).then(

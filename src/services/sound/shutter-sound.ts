@@ -1,7 +1,7 @@
 import { type AudioPlayer, createAudioPlayer } from "expo-audio";
 
 import click from "../../../assets/shutter.wav";
-import { report } from "../../utils";
+import { logError } from "../../utils";
 
 let player: AudioPlayer | undefined;
 
@@ -11,5 +11,5 @@ export const playShutterSound = (): void => {
   ready
     .seekTo(0)
     .then(() => ready.play())
-    .catch(report);
+    .catch(logError("playing the shutter sound"));
 };

@@ -1,9 +1,9 @@
-import type { Workshop } from "../../evidence";
+import type { CaptureDeps } from "../../evidence";
 
 // A phone runs one copy of the app, so only this process can be working on a capture.
 const claimed = new Set<string>();
 
-export const claimCapture: Workshop["claim"] = async (fileName, work) => {
+export const withCaptureLock: CaptureDeps["withLock"] = async (fileName, work) => {
   if (claimed.has(fileName)) return;
   claimed.add(fileName);
   try {

@@ -1,7 +1,7 @@
 import type * as Phone from "./tabs";
 
 // The browser releases a lock when its tab dies, which is what lets recovery take over.
-export const claimCapture: typeof Phone.claimCapture = async (fileName, work) => {
+export const withCaptureLock: typeof Phone.withCaptureLock = async (fileName, work) => {
   await navigator.locks.request(fileName, { ifAvailable: true }, (lock) => lock && work());
 };
 

@@ -1,7 +1,7 @@
 import { VolumeManager } from "react-native-volume-manager";
 
-import { createVolumePresses, PARKED_LEVEL } from "../../evidence";
-import { report } from "../../utils";
+import { logError } from "../../utils";
+import { createVolumePresses, PARKED_LEVEL } from "./volume-presses";
 
 /** iOS applies a new level a moment after the call returns. */
 const SETTLE_MS = 150;
@@ -21,7 +21,7 @@ export const takeVolumeKeys: ((onPress: () => void) => VolumeKeys) | null = (onP
   const subscription = VolumeManager.addVolumeListener(({ volume, type = "music" }) => {
     if (type !== "music") return;
     const meaning = presses.levelChanged(volume, performance.now());
-    if (meaning !== "echo") park().catch(report);
+    if (meaning !== "echo") park().catch(logError("resetting the volume"));
     if (meaning === "press") onPress();
   });
 
@@ -35,7 +35,7 @@ export const takeVolumeKeys: ((onPress: () => void) => VolumeKeys) | null = (onP
     if (!stopped) presses.parkedAt((await VolumeManager.getVolume()).volume);
     return volume;
   });
-  before.catch(report);
+  before.catch(logError("taking the volume keys"));
 
   return {
     rotated: () => presses.rotated(performance.now()),
@@ -47,7 +47,7 @@ export const takeVolumeKeys: ((onPress: () => void) => VolumeKeys) | null = (onP
         .then((volume) => VolumeManager.setVolume(Math.min(1, volume * 1.001), { showUI: false }))
         .then(() => new Promise((resolve) => setTimeout(resolve, SETTLE_MS)))
         .finally(() => VolumeManager.showNativeVolumeUI({ enabled: true }))
-        .catch(report);
+        .catch(logError("restoring the volume"));
     },
   };
 };

@@ -1,0 +1,19 @@
+import { MIN_ZOOM } from "../services";
+import { setPractice, useCamera } from "../stores";
+
+// Until the new camera reports, there is no `info`, which keeps the shutter disabled.
+
+export const switchLens = (): void =>
+  useCamera.setState(({ lens }) => ({
+    lens: lens === "back" ? "front" : "back",
+    zoom: MIN_ZOOM,
+    info: null,
+  }));
+
+export const switchMode = (): void =>
+  useCamera.setState(({ mode }) => ({ mode: mode === "photo" ? "video" : "photo", info: null }));
+
+export const startPractice = (): void => {
+  useCamera.setState({ mode: "photo", lens: "back" });
+  setPractice(true);
+};

@@ -1,0 +1,62 @@
+import { toHex } from "@exodus/bytes/hex.js";
+import { createSHA256 } from "hash-wasm";
+
+import {
+  type Bytes,
+  type HashOptions,
+  ONE_SHOT_HASH_BYTES,
+  type ReadableFile,
+} from "../evidence/ports";
+
+const BUFFER_BYTES = 1024 * 1024;
+const BYTES_PER_TURN = 24 * BUFFER_BYTES;
+
+type Reader = {
+  read(buffer: Bytes): Promise<{ value?: Bytes }>;
+  cancel(): Promise<void>;
+};
+
+/** Reading into one reused buffer is a fifth faster. Older Safari cannot, and ignores the buffer. */
+const readerOf = (blob: Blob): Reader => {
+  try {
+    return blob.stream().getReader({ mode: "byob" });
+  } catch {
+    return blob.stream().getReader();
+  }
+};
+
+const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): Promise<string> => {
+  const hasher = await createSHA256();
+  const reader = readerOf(blob);
+  let [buffer, done, reported] = [new ArrayBuffer(BUFFER_BYTES), 0, 0];
+  while (done < blob.size) {
+    const { value } = await reader.read(new Uint8Array(buffer));
+    if (!value?.length) throw new Error("The file ended early");
+    hasher.update(value);
+    [buffer, done] = [value.buffer, done + value.length];
+    if (done - reported < BYTES_PER_TURN) continue;
+    onProgress?.((reported = done));
+    // A stream that is always ready never lets the page draw. This read does, and unlike a
+    // timer it is not slowed in a hidden tab.
+    await blob.slice(0, 1).arrayBuffer();
+    if (signal?.aborted) await reader.cancel();
+    signal?.throwIfAborted();
+  }
+  return hasher.digest("hex");
+};
+
+/** A browser's file, for the app and the verifier page. Phones never import this. */
+export const blobFile = (content: File): ReadableFile & { content: File } => ({
+  name: content.name,
+  size: content.size,
+  content,
+  read: async (offset, length) =>
+    new Uint8Array(await content.slice(offset, offset + length).arrayBuffer()),
+  sha256: async (options = {}) => {
+    options.signal?.throwIfAborted();
+    if (content.size > ONE_SHOT_HASH_BYTES) return streamedSha256(content, options);
+    const digest = await crypto.subtle.digest("SHA-256", await content.arrayBuffer());
+    options.onProgress?.(content.size);
+    return toHex(new Uint8Array(digest));
+  },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { FactRow } from "../../components";
+import {
+  addressText,
+  fixStateOf,
+  formatAccuracy,
+  formatAge,
+  formatClipLength,
+  formatCoordinates,
+  formatOffset,
+  formatSpeed,
+  formatTime,
+  NO_READING,
+  stalenessText,
+} from "../../evidence";
+import { formatZoom, stampStyleOf } from "../../services";
+import { useSettings } from "../../stores";
+import type { CaptureFacts, ReadyCapture } from "../../validation";
+
+type Props = { capture: CaptureFacts & Partial<Pick<ReadyCapture, "durationSec" | "sha256">> };
+
+export const FactsPanel = ({ capture }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const style = stampStyleOf(useSettings());
+  const { words } = style;
+  const { location, fixAgeMs, address, addressCached, durationSec, sha256 } = capture;
+  const fix = fixStateOf(capture);
+  const quality = {
+    fresh: t("detail.fresh"),
+    coarse: t("camera.coarse"),
+    stale: stalenessText(fix, words),
+    none: words.noFix,
+    off: words.locationOff,
+  }[fix.quality];
+  const altitude = location?.altitudeM ?? null;
+  return (
+    <View testID="capture-facts" className="gap-1">
+      <FactRow label={t("detail.time")} value={formatTime(capture, style)} />
+      <FactRow label={t("detail.timeZone")} value={`UTC${formatOffset(capture.tzOffsetMin)}`} />
+      <FactRow
+        label={t("detail.coordinates")}
+        value={location ? formatCoordinates(location, style.coordFormat) : NO_READING}
+      />
+      <FactRow
+        label={t("detail.fix")}
+        value={fix.simulated ? `${quality}, ${words.simulated}` : quality}
+        tone={fix.reliable ? "normal" : "caution"}
+      />
+      <FactRow
+        label={t("detail.fixAge")}
+        value={fixAgeMs === null ? NO_READING : formatAge(fixAgeMs)}
+      />
+      <FactRow
+        label={t("detail.accuracy")}
+        value={location ? formatAccuracy(location.accuracyM) : NO_READING}
+      />
+      <FactRow
+        label={t("detail.altitude")}
+        value={altitude === null ? NO_READING : `${Math.round(altitude)} m`}
+      />
+      <FactRow label={t("detail.speed")} value={formatSpeed(capture.speedMps, style.speedUnit)} />
+      <FactRow
+        label={t("detail.address")}
+        value={address ? addressText(address, addressCached, words) : NO_READING}
+      />
+      <FactRow label={t("detail.device")} value={capture.device} />
+      <FactRow label={t("detail.lens")} value={t(`detail.${capture.lens}`)} />
+      <FactRow label={t("camera.zoom")} value={formatZoom(capture.zoom)} />
+      {durationSec ? (
+        <FactRow label={t("detail.duration")} value={formatClipLength(durationSec)} />
+      ) : null}
+      <FactRow exact label={t("detail.file")} value={capture.fileName} />
+      {sha256 ? <FactRow exact label="SHA-256" value={sha256} /> : null}
+    </View>
+  );
+};
