@@ -4,6 +4,7 @@ export const en = {
   common: {
     back: "Back",
     cancel: "Cancel",
+    close: "Close",
     retry: "Try again",
     delete: "Delete",
     on: "On",
@@ -16,6 +17,9 @@ export const en = {
   stamp: {
     stale: "stale",
     clockDiffers: "clock differs",
+    clockAhead: "clock {{amount}} ahead of GPS",
+    clockBehind: "clock {{amount}} behind GPS",
+    clockSetBack: "clock set back {{amount}}",
     noFix: "No GPS fix",
     locationOff: "Location off",
     simulated: "simulated",
@@ -77,6 +81,24 @@ export const en = {
     recordAnyway: "Record",
     noSpace: "There is no room to record. Free some space first.",
     stoppedForSpace: "The recording stopped because space ran out.",
+    stoppedNoPicture: "The recording stopped because the camera gave no more pictures.",
+  },
+  help: {
+    fresh: "The position is at most 10 s old and good to 100 m or better. Go ahead.",
+    coarse:
+      "The position is worse than 100 m, and captures will say so. Move into the open and wait.",
+    approximate:
+      "This app gets only an approximate position. Allow precise location in the system settings.",
+    stale:
+      "The last position is over 10 s old, and captures will say so. Move into the open. Indoors, take one photo outside too.",
+    none: "There is no position yet, so captures will state no place. Wait in the open.",
+    off: "Location is off, so captures will state no place. Turn location on, and allow it for this app in the system settings or for this site in the browser.",
+    simulated:
+      "The position comes from practice mode or a mock-location app, and captures will say so. For evidence, leave practice or turn that app off.",
+    differs:
+      "This device's clock disagrees with GPS time, and captures will say so. Set the date and time to automatic in the system settings.",
+    setBack:
+      "This device's clock is earlier than a time that the app has already seen, and captures will say so. Set the date and time to automatic in the system settings.",
   },
   flash: { off: "Off", auto: "Auto", on: "On", torch: "Torch", strobe: "Strobe" },
   failure: {
@@ -128,6 +150,9 @@ export const en = {
     coordinates: "Coordinates",
     fix: "GPS fix",
     fixAge: "Age of fix",
+    clock: "Clock",
+    clockUnchecked: "not checked",
+    clockConfirmed: "confirmed by satellite",
     fresh: "fresh",
     altitude: "Altitude",
     accuracy: "Accuracy",

@@ -13,6 +13,13 @@ export const verdictWording = {
   fresh: "The GPS fix was fresh.",
   stale: "The GPS fix was stale: {{age}} old.",
   clockDiffers: "The GPS fix was stale: its time and the device's clock differ.",
+  clockAhead:
+    "The device's clock was {{amount}} ahead of GPS time, so the time shown is probably wrong.",
+  clockBehind:
+    "The device's clock was {{amount}} behind GPS time, so the time shown is probably wrong.",
+  clockSetBack:
+    "The device's clock was {{amount}} earlier than a time that the app had already seen, so the picture may be newer than it says.",
+  clockConfirmed: "Satellite time confirmed the device's clock.",
   none: "No GPS fix: the file states no place.",
   off: "Location off: the file states no place.",
   simulated: "This capture is simulated: its position is not a real one.",
