@@ -4,6 +4,7 @@ export const de: Translation = {
   common: {
     back: "Zurück",
     cancel: "Abbrechen",
+    close: "Schließen",
     retry: "Erneut versuchen",
     delete: "Löschen",
     on: "An",
@@ -17,6 +18,9 @@ export const de: Translation = {
   stamp: {
     stale: "veraltet",
     clockDiffers: "Uhr weicht ab",
+    clockAhead: "Uhr {{amount}} vor GPS",
+    clockBehind: "Uhr {{amount}} hinter GPS",
+    clockSetBack: "Uhr {{amount}} zurückgestellt",
     noFix: "Keine GPS-Position",
     locationOff: "Standort aus",
     simulated: "simuliert",
@@ -81,6 +85,24 @@ export const de: Translation = {
     recordAnyway: "Aufnehmen",
     noSpace: "Kein Platz für eine Aufnahme. Geben Sie zuerst Speicher frei.",
     stoppedForSpace: "Die Aufnahme wurde beendet, weil der Speicher ausging.",
+    stoppedNoPicture: "Die Aufnahme wurde beendet, weil die Kamera keine Bilder mehr lieferte.",
+  },
+  help: {
+    fresh: "Die Position ist höchstens 10 s alt und auf 100 m oder besser genau. Es kann losgehen.",
+    coarse:
+      "Die Position ist ungenauer als 100 m, und Aufnahmen vermerken das. Gehen Sie ins Freie und warten Sie.",
+    approximate:
+      "Diese App erhält nur eine ungefähre Position. Erlauben Sie den genauen Standort in den Systemeinstellungen.",
+    stale:
+      "Die letzte Position ist über 10 s alt, und Aufnahmen vermerken das. Gehen Sie ins Freie. Machen Sie bei Innenaufnahmen auch ein Foto draußen.",
+    none: "Es gibt noch keine Position, daher nennen Aufnahmen keinen Ort. Warten Sie im Freien.",
+    off: "Der Standort ist aus, daher nennen Aufnahmen keinen Ort. Schalten Sie ihn ein und erlauben Sie ihn für diese App in den Systemeinstellungen oder für diese Seite im Browser.",
+    simulated:
+      "Die Position stammt aus dem Übungsmodus oder einer App für simulierte Standorte, und Aufnahmen vermerken das. Beenden Sie für Beweisaufnahmen die Übung oder schalten Sie jene App aus.",
+    differs:
+      "Die Uhr dieses Geräts weicht von der GPS-Zeit ab, und Aufnahmen vermerken das. Stellen Sie Datum und Uhrzeit in den Systemeinstellungen auf automatisch.",
+    setBack:
+      "Die Uhr dieses Geräts zeigt eine frühere Zeit, als die App bereits gesehen hat, und Aufnahmen vermerken das. Stellen Sie Datum und Uhrzeit in den Systemeinstellungen auf automatisch.",
   },
   flash: {
     off: "Aus",
@@ -143,6 +165,9 @@ export const de: Translation = {
     coordinates: "Koordinaten",
     fix: "GPS-Position",
     fixAge: "Alter der Position",
+    clock: "Uhr",
+    clockUnchecked: "nicht geprüft",
+    clockConfirmed: "per Satellit bestätigt",
     fresh: "aktuell",
     altitude: "Höhe",
     accuracy: "Genauigkeit",
@@ -183,6 +208,13 @@ export const de: Translation = {
     fresh: "Die GPS-Position war aktuell.",
     stale: "Die GPS-Position war veraltet: {{age}} alt.",
     clockDiffers: "Die GPS-Position war veraltet: Ihre Zeit und die Uhr des Geräts weichen ab.",
+    clockAhead:
+      "Die Uhr des Geräts ging gegenüber der GPS-Zeit {{amount}} vor, daher ist die angezeigte Zeit wahrscheinlich falsch.",
+    clockBehind:
+      "Die Uhr des Geräts ging gegenüber der GPS-Zeit {{amount}} nach, daher ist die angezeigte Zeit wahrscheinlich falsch.",
+    clockSetBack:
+      "Die Uhr des Geräts zeigte eine um {{amount}} frühere Zeit, als die App bereits gesehen hatte, daher kann das Bild neuer sein als angegeben.",
+    clockConfirmed: "Die Satellitenzeit hat die Uhr des Geräts bestätigt.",
     none: "Keine GPS-Position: Die Datei nennt keinen Ort.",
     off: "Standort aus: Die Datei nennt keinen Ort.",
     simulated: "Diese Aufnahme ist simuliert: Ihre Position ist nicht echt.",

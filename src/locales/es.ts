@@ -4,6 +4,7 @@ export const es: Translation = {
   common: {
     back: "Atrás",
     cancel: "Cancelar",
+    close: "Cerrar",
     retry: "Reintentar",
     delete: "Eliminar",
     on: "Sí",
@@ -16,6 +17,9 @@ export const es: Translation = {
   stamp: {
     stale: "antigua",
     clockDiffers: "el reloj difiere",
+    clockAhead: "reloj {{amount}} por delante del GPS",
+    clockBehind: "reloj {{amount}} por detrás del GPS",
+    clockSetBack: "reloj retrasado {{amount}}",
     noFix: "Sin posición GPS",
     locationOff: "Ubicación desactivada",
     simulated: "simulada",
@@ -80,6 +84,25 @@ export const es: Translation = {
     recordAnyway: "Grabar",
     noSpace: "No hay espacio para grabar. Libera espacio primero.",
     stoppedForSpace: "La grabación se detuvo por falta de espacio.",
+    stoppedNoPicture: "La grabación se detuvo porque la cámara dejó de dar imágenes.",
+  },
+  help: {
+    fresh:
+      "La posición es de hace 10 s como máximo y tiene una precisión de 100 m o mejor. Adelante.",
+    coarse:
+      "La precisión de la posición es peor que 100 m, y las capturas lo indicarán. Sal a cielo abierto y espera.",
+    approximate:
+      "Esta app solo recibe una posición aproximada. Permite la ubicación precisa en los ajustes del sistema.",
+    stale:
+      "La última posición es de hace más de 10 s, y las capturas lo indicarán. Sal a cielo abierto. En interiores, haz también una foto fuera.",
+    none: "Aún no hay posición, así que las capturas no indicarán ningún lugar. Espera a cielo abierto.",
+    off: "La ubicación está desactivada, así que las capturas no indicarán ningún lugar. Actívala y permítela para esta app en los ajustes del sistema o para este sitio en el navegador.",
+    simulated:
+      "La posición viene del modo de práctica o de una app de ubicación simulada, y las capturas lo indicarán. Para obtener pruebas, sal de la práctica o desactiva esa app.",
+    differs:
+      "El reloj de este dispositivo difiere de la hora GPS, y las capturas lo indicarán. Activa la fecha y hora automáticas en los ajustes del sistema.",
+    setBack:
+      "El reloj de este dispositivo marca una hora anterior a otra que la app ya ha visto, y las capturas lo indicarán. Activa la fecha y hora automáticas en los ajustes del sistema.",
   },
   flash: {
     off: "No",
@@ -142,6 +165,9 @@ export const es: Translation = {
     coordinates: "Coordenadas",
     fix: "Posición GPS",
     fixAge: "Antigüedad de la posición",
+    clock: "Reloj",
+    clockUnchecked: "sin comprobar",
+    clockConfirmed: "confirmado por satélite",
     fresh: "actual",
     altitude: "Altitud",
     accuracy: "Precisión",
@@ -182,6 +208,13 @@ export const es: Translation = {
     fresh: "La posición GPS era actual.",
     stale: "La posición GPS era antigua: de hacía {{age}}.",
     clockDiffers: "La posición GPS era antigua: su hora y el reloj del dispositivo difieren.",
+    clockAhead:
+      "El reloj del dispositivo iba {{amount}} por delante de la hora GPS, así que la hora mostrada probablemente es incorrecta.",
+    clockBehind:
+      "El reloj del dispositivo iba {{amount}} por detrás de la hora GPS, así que la hora mostrada probablemente es incorrecta.",
+    clockSetBack:
+      "El reloj del dispositivo marcaba {{amount}} antes de una hora que la app ya había visto, así que la imagen puede ser más reciente de lo que indica.",
+    clockConfirmed: "La hora de los satélites confirmó el reloj del dispositivo.",
     none: "Sin posición GPS: el archivo no indica ningún lugar.",
     off: "Ubicación desactivada: el archivo no indica ningún lugar.",
     simulated: "Esta captura es simulada: su posición no es real.",

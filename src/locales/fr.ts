@@ -4,6 +4,7 @@ export const fr: Translation = {
   common: {
     back: "Retour",
     cancel: "Annuler",
+    close: "Fermer",
     retry: "Réessayer",
     delete: "Supprimer",
     on: "Oui",
@@ -17,6 +18,9 @@ export const fr: Translation = {
   stamp: {
     stale: "périmée",
     clockDiffers: "horloge décalée",
+    clockAhead: "horloge : {{amount}} d'avance sur GPS",
+    clockBehind: "horloge : {{amount}} de retard sur GPS",
+    clockSetBack: "horloge reculée de {{amount}}",
     noFix: "Pas de position GPS",
     locationOff: "Localisation désactivée",
     simulated: "simulée",
@@ -81,6 +85,25 @@ export const fr: Translation = {
     recordAnyway: "Enregistrer",
     noSpace: "Il n'y a pas de place pour enregistrer. Libérez d'abord de l'espace.",
     stoppedForSpace: "L'enregistrement s'est arrêté faute d'espace.",
+    stoppedNoPicture:
+      "L'enregistrement s'est arrêté, car l'appareil photo ne fournissait plus d'images.",
+  },
+  help: {
+    fresh: "La position date de 10 s au plus et est précise à 100 m ou mieux. Allez-y.",
+    coarse:
+      "La position est imprécise de plus de 100 m, et les captures l'indiqueront. Placez-vous à ciel ouvert et attendez.",
+    approximate:
+      "Cette app ne reçoit qu'une position approximative. Autorisez la position exacte dans les réglages système.",
+    stale:
+      "La dernière position date de plus de 10 s, et les captures l'indiqueront. Placez-vous à ciel ouvert. En intérieur, prenez aussi une photo dehors.",
+    none: "Il n'y a pas encore de position : les captures n'indiqueront aucun lieu. Attendez à ciel ouvert.",
+    off: "La localisation est désactivée : les captures n'indiqueront aucun lieu. Activez-la, puis autorisez-la pour cette app dans les réglages système ou pour ce site dans le navigateur.",
+    simulated:
+      "La position vient du mode d'essai ou d'une app de position fictive, et les captures l'indiqueront. Pour une preuve, quittez l'essai ou désactivez cette app.",
+    differs:
+      "L'horloge de cet appareil diffère de l'heure GPS, et les captures l'indiqueront. Activez la date et l'heure automatiques dans les réglages système.",
+    setBack:
+      "L'horloge de cet appareil indique une heure antérieure à une heure déjà vue par l'app, et les captures le signaleront. Activez la date et l'heure automatiques dans les réglages système.",
   },
   flash: {
     off: "Non",
@@ -145,6 +168,9 @@ export const fr: Translation = {
     coordinates: "Coordonnées",
     fix: "Position GPS",
     fixAge: "Âge de la position",
+    clock: "Horloge",
+    clockUnchecked: "non vérifiée",
+    clockConfirmed: "confirmée par satellite",
     fresh: "à jour",
     altitude: "Altitude",
     accuracy: "Précision",
@@ -185,6 +211,13 @@ export const fr: Translation = {
     fresh: "La position GPS était à jour.",
     stale: "La position GPS était périmée : elle datait de {{age}}.",
     clockDiffers: "La position GPS était périmée : son heure et l'horloge de l'appareil diffèrent.",
+    clockAhead:
+      "L'horloge de l'appareil avançait de {{amount}} sur l'heure GPS : l'heure affichée est donc probablement fausse.",
+    clockBehind:
+      "L'horloge de l'appareil retardait de {{amount}} sur l'heure GPS : l'heure affichée est donc probablement fausse.",
+    clockSetBack:
+      "L'horloge de l'appareil retardait de {{amount}} sur une heure déjà vue par l'app : l'image peut donc être plus récente qu'elle ne l'indique.",
+    clockConfirmed: "L'heure des satellites a confirmé l'horloge de l'appareil.",
     none: "Pas de position GPS : le fichier n'indique aucun lieu.",
     off: "Localisation désactivée : le fichier n'indique aucun lieu.",
     simulated: "Cette capture est simulée : sa position n'est pas réelle.",

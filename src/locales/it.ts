@@ -4,6 +4,7 @@ export const it: Translation = {
   common: {
     back: "Indietro",
     cancel: "Annulla",
+    close: "Chiudi",
     retry: "Riprova",
     delete: "Elimina",
     on: "Sì",
@@ -16,6 +17,9 @@ export const it: Translation = {
   stamp: {
     stale: "obsoleta",
     clockDiffers: "orologio diverso",
+    clockAhead: "orologio {{amount}} avanti sul GPS",
+    clockBehind: "orologio {{amount}} indietro sul GPS",
+    clockSetBack: "orologio arretrato di {{amount}}",
     noFix: "Nessuna posizione GPS",
     locationOff: "Posizione disattivata",
     simulated: "simulata",
@@ -78,6 +82,25 @@ export const it: Translation = {
     recordAnyway: "Registra",
     noSpace: "Non c'è spazio per registrare. Libera prima dello spazio.",
     stoppedForSpace: "La registrazione si è fermata perché lo spazio è finito.",
+    stoppedNoPicture:
+      "La registrazione si è fermata perché la fotocamera non ha più fornito immagini.",
+  },
+  help: {
+    fresh: "La posizione risale al massimo a 10 s fa ed è precisa entro 100 m. Procedi pure.",
+    coarse:
+      "La precisione della posizione è peggiore di 100 m, e le riprese lo indicheranno. Spostati all'aperto e attendi.",
+    approximate:
+      "Questa app riceve solo una posizione approssimativa. Consenti la posizione esatta nelle impostazioni di sistema.",
+    stale:
+      "L'ultima posizione risale a più di 10 s fa, e le riprese lo indicheranno. Spostati all'aperto. Se sei al chiuso, scatta anche una foto fuori.",
+    none: "Non c'è ancora una posizione, quindi le riprese non indicheranno un luogo. Attendi all'aperto.",
+    off: "La posizione è disattivata, quindi le riprese non indicheranno un luogo. Attivala e consentila per questa app nelle impostazioni di sistema o per questo sito nel browser.",
+    simulated:
+      "La posizione viene dalla modalità di prova o da un'app di posizione fittizia, e le riprese lo indicheranno. Per riprese con valore probatorio, esci dalla prova o disattiva quell'app.",
+    differs:
+      "L'orologio di questo dispositivo differisce dall'ora GPS, e le riprese lo indicheranno. Attiva data e ora automatiche nelle impostazioni di sistema.",
+    setBack:
+      "L'orologio di questo dispositivo segna un'ora precedente a una già vista dall'app, e le riprese lo indicheranno. Attiva data e ora automatiche nelle impostazioni di sistema.",
   },
   flash: {
     off: "No",
@@ -140,6 +163,9 @@ export const it: Translation = {
     coordinates: "Coordinate",
     fix: "Posizione GPS",
     fixAge: "Età della posizione",
+    clock: "Orologio",
+    clockUnchecked: "non controllato",
+    clockConfirmed: "confermato via satellite",
     fresh: "attuale",
     altitude: "Altitudine",
     accuracy: "Precisione",
@@ -181,6 +207,13 @@ export const it: Translation = {
     stale: "La posizione GPS era obsoleta: risaliva a {{age}} prima.",
     clockDiffers:
       "La posizione GPS era obsoleta: la sua ora e l'orologio del dispositivo differiscono.",
+    clockAhead:
+      "L'orologio del dispositivo era avanti di {{amount}} rispetto all'ora GPS, quindi l'ora mostrata è probabilmente errata.",
+    clockBehind:
+      "L'orologio del dispositivo era indietro di {{amount}} rispetto all'ora GPS, quindi l'ora mostrata è probabilmente errata.",
+    clockSetBack:
+      "L'orologio del dispositivo era indietro di {{amount}} rispetto a un'ora già vista dall'app, quindi l'immagine può essere più recente di quanto indica.",
+    clockConfirmed: "L'ora satellitare ha confermato l'orologio del dispositivo.",
     none: "Nessuna posizione GPS: il file non indica un luogo.",
     off: "Posizione disattivata: il file non indica un luogo.",
     simulated: "Questa ripresa è simulata: la sua posizione non è reale.",

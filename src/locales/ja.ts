@@ -4,6 +4,7 @@ export const ja: Translation = {
   common: {
     back: "戻る",
     cancel: "キャンセル",
+    close: "閉じる",
     retry: "再試行",
     delete: "削除",
     on: "オン",
@@ -16,6 +17,9 @@ export const ja: Translation = {
   stamp: {
     stale: "古い測位",
     clockDiffers: "時計のずれ",
+    clockAhead: "時計がGPSより{{amount}}進み",
+    clockBehind: "時計がGPSより{{amount}}遅れ",
+    clockSetBack: "時計の巻き戻し {{amount}}",
     noFix: "GPS測位なし",
     locationOff: "位置情報オフ",
     simulated: "シミュレーション",
@@ -77,6 +81,24 @@ export const ja: Translation = {
     recordAnyway: "録画",
     noSpace: "録画する空き容量がありません。先に容量を空けてください。",
     stoppedForSpace: "容量がなくなったため録画を停止しました。",
+    stoppedNoPicture: "カメラから映像が届かなくなったため録画を停止しました。",
+  },
+  help: {
+    fresh: "位置は10秒以内のもので、誤差は100 m以内です。そのまま撮影できます。",
+    coarse:
+      "位置の誤差が100 mを超えており、記録にもそう記載されます。空の開けた場所に移動してお待ちください。",
+    approximate:
+      "このアプリはおおよその位置しか取得できません。システム設定で正確な位置情報を許可してください。",
+    stale:
+      "最後の測位から10秒以上たっており、記録にもそう記載されます。空の開けた場所に移動してください。屋内の場合は、屋外でも1枚撮影してください。",
+    none: "まだ測位できていないため、記録に場所は記載されません。空の開けた場所でお待ちください。",
+    off: "位置情報がオフのため、記録に場所は記載されません。位置情報をオンにして、システム設定でこのアプリに、またはブラウザでこのサイトに許可してください。",
+    simulated:
+      "位置は練習モードまたは位置偽装アプリによるもので、記録にもそう記載されます。証拠にするには、練習を終了するか、そのアプリをオフにしてください。",
+    differs:
+      "この端末の時計がGPS時刻とずれており、記録にもそう記載されます。システム設定で日付と時刻を自動にしてください。",
+    setBack:
+      "この端末の時計は、アプリがすでに確認した時刻より前を示しており、記録にもそう記載されます。システム設定で日付と時刻を自動にしてください。",
   },
   flash: {
     off: "オフ",
@@ -133,6 +155,9 @@ export const ja: Translation = {
     coordinates: "座標",
     fix: "GPS測位",
     fixAge: "測位からの経過",
+    clock: "時計",
+    clockUnchecked: "未確認",
+    clockConfirmed: "衛星で確認済み",
     fresh: "最新",
     altitude: "高度",
     accuracy: "精度",
@@ -173,6 +198,11 @@ export const ja: Translation = {
     fresh: "GPS測位は最新でした。",
     stale: "GPS測位は{{age}}前の古いものでした。",
     clockDiffers: "GPS測位は古いものでした。測位の時刻と端末の時計がずれています。",
+    clockAhead: "端末の時計がGPS時刻より{{amount}}進んでいたため、表示の時刻はおそらく誤りです。",
+    clockBehind: "端末の時計がGPS時刻より{{amount}}遅れていたため、表示の時刻はおそらく誤りです。",
+    clockSetBack:
+      "端末の時計は、アプリがすでに確認していた時刻より{{amount}}前を示していました。実際の撮影は記載より後の可能性があります。",
+    clockConfirmed: "端末の時計が正しいことを衛星の時刻で確認しました。",
     none: "GPS測位なし: ファイルに場所の記載はありません。",
     off: "位置情報オフ: ファイルに場所の記載はありません。",
     simulated: "この記録はシミュレーションです。位置は実際のものではありません。",

@@ -4,6 +4,7 @@ export const pl: Translation = {
   common: {
     back: "Wstecz",
     cancel: "Anuluj",
+    close: "Zamknij",
     retry: "Spróbuj ponownie",
     delete: "Usuń",
     on: "Wł.",
@@ -17,6 +18,9 @@ export const pl: Translation = {
   stamp: {
     stale: "nieaktualna",
     clockDiffers: "zegar się różni",
+    clockAhead: "zegar {{amount}} przed GPS",
+    clockBehind: "zegar {{amount}} za GPS",
+    clockSetBack: "zegar cofnięty o {{amount}}",
     noFix: "Brak pozycji GPS",
     locationOff: "Lokalizacja wyłączona",
     simulated: "symulacja",
@@ -79,6 +83,24 @@ export const pl: Translation = {
     recordAnyway: "Nagrywaj",
     noSpace: "Brak miejsca na nagranie. Najpierw zwolnij miejsce.",
     stoppedForSpace: "Nagrywanie zatrzymano, bo zabrakło miejsca.",
+    stoppedNoPicture: "Nagrywanie zatrzymano, bo aparat przestał dostarczać obraz.",
+  },
+  help: {
+    fresh: "Pozycja ma najwyżej 10 s i dokładność 100 m lub lepszą. Możesz zaczynać.",
+    coarse:
+      "Dokładność pozycji jest gorsza niż 100 m, co będzie zaznaczone na ujęciach. Wyjdź na otwartą przestrzeń i poczekaj.",
+    approximate:
+      "Ta aplikacja dostaje tylko przybliżoną pozycję. Zezwól na dokładną lokalizację w ustawieniach systemu.",
+    stale:
+      "Ostatnia pozycja ma ponad 10 s, co będzie zaznaczone na ujęciach. Wyjdź na otwartą przestrzeń. Jeśli jesteś w budynku, zrób też jedno zdjęcie na zewnątrz.",
+    none: "Nie ma jeszcze pozycji, więc ujęcia nie podadzą miejsca. Poczekaj na otwartej przestrzeni.",
+    off: "Lokalizacja jest wyłączona, więc ujęcia nie podadzą miejsca. Włącz ją i zezwól na nią tej aplikacji w ustawieniach systemu lub tej stronie w przeglądarce.",
+    simulated:
+      "Pozycja pochodzi z trybu ćwiczeń lub z aplikacji do pozorowania lokalizacji, co będzie zaznaczone na ujęciach. Aby zebrać dowody, zakończ ćwiczenia lub wyłącz tamtą aplikację.",
+    differs:
+      "Zegar tego urządzenia różni się od czasu GPS, co będzie zaznaczone na ujęciach. Włącz automatyczną datę i godzinę w ustawieniach systemu.",
+    setBack:
+      "Zegar tego urządzenia wskazuje czas wcześniejszy niż już odnotowany przez aplikację, co będzie zaznaczone na ujęciach. Włącz automatyczną datę i godzinę w ustawieniach systemu.",
   },
   flash: {
     off: "Wył.",
@@ -142,6 +164,9 @@ export const pl: Translation = {
     coordinates: "Współrzędne",
     fix: "Pozycja GPS",
     fixAge: "Wiek pozycji",
+    clock: "Zegar",
+    clockUnchecked: "niesprawdzony",
+    clockConfirmed: "potwierdzony przez satelitę",
     fresh: "aktualna",
     altitude: "Wysokość",
     accuracy: "Dokładność",
@@ -181,6 +206,13 @@ export const pl: Translation = {
     fresh: "Pozycja GPS była aktualna.",
     stale: "Pozycja GPS była nieaktualna: sprzed {{age}}.",
     clockDiffers: "Pozycja GPS była nieaktualna: jej czas różni się od zegara urządzenia.",
+    clockAhead:
+      "Zegar urządzenia spieszył się o {{amount}} względem czasu GPS, więc podany czas jest prawdopodobnie błędny.",
+    clockBehind:
+      "Zegar urządzenia spóźniał się o {{amount}} względem czasu GPS, więc podany czas jest prawdopodobnie błędny.",
+    clockSetBack:
+      "Zegar urządzenia wskazywał czas o {{amount}} wcześniejszy niż już odnotowany przez aplikację, więc ujęcie może być nowsze, niż podaje.",
+    clockConfirmed: "Czas satelitarny potwierdził wskazanie zegara urządzenia.",
     none: "Brak pozycji GPS: plik nie podaje miejsca.",
     off: "Lokalizacja wyłączona: plik nie podaje miejsca.",
     simulated: "To ujęcie jest symulowane: jego pozycja nie jest prawdziwa.",

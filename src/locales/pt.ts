@@ -4,6 +4,7 @@ export const pt: Translation = {
   common: {
     back: "Voltar",
     cancel: "Cancelar",
+    close: "Fechar",
     retry: "Tentar de novo",
     delete: "Excluir",
     on: "Sim",
@@ -16,6 +17,9 @@ export const pt: Translation = {
   stamp: {
     stale: "antiga",
     clockDiffers: "relógio difere",
+    clockAhead: "relógio {{amount}} à frente do GPS",
+    clockBehind: "relógio {{amount}} atrás do GPS",
+    clockSetBack: "relógio recuado {{amount}}",
     noFix: "Sem posição GPS",
     locationOff: "Localização desativada",
     simulated: "simulada",
@@ -79,6 +83,24 @@ export const pt: Translation = {
     recordAnyway: "Gravar",
     noSpace: "Não há espaço para gravar. Libere espaço primeiro.",
     stoppedForSpace: "A gravação parou porque o espaço acabou.",
+    stoppedNoPicture: "A gravação parou porque a câmera deixou de fornecer imagens.",
+  },
+  help: {
+    fresh: "A posição tem no máximo 10 s e precisão de 100 m ou melhor. Pode prosseguir.",
+    coarse:
+      "A precisão da posição é pior que 100 m, e as capturas indicarão isso. Vá para um local aberto e aguarde.",
+    approximate:
+      "Este app recebe apenas uma posição aproximada. Permita a localização precisa nos ajustes do sistema.",
+    stale:
+      "A última posição tem mais de 10 s, e as capturas indicarão isso. Vá para um local aberto. Em ambiente fechado, tire também uma foto do lado de fora.",
+    none: "Ainda não há posição, então as capturas não indicarão local. Aguarde a céu aberto.",
+    off: "A localização está desativada, então as capturas não indicarão local. Ative-a e permita-a para este app nos ajustes do sistema ou para este site no navegador.",
+    simulated:
+      "A posição vem do modo de treino ou de um app de localização fictícia, e as capturas indicarão isso. Para obter provas, saia do treino ou desative esse app.",
+    differs:
+      "O relógio deste aparelho difere da hora do GPS, e as capturas indicarão isso. Ative a data e a hora automáticas nos ajustes do sistema.",
+    setBack:
+      "O relógio deste aparelho marca uma hora anterior a outra que o app já viu, e as capturas indicarão isso. Ative a data e a hora automáticas nos ajustes do sistema.",
   },
   flash: {
     off: "Não",
@@ -141,6 +163,9 @@ export const pt: Translation = {
     coordinates: "Coordenadas",
     fix: "Posição GPS",
     fixAge: "Idade da posição",
+    clock: "Relógio",
+    clockUnchecked: "não verificado",
+    clockConfirmed: "confirmado por satélite",
     fresh: "atual",
     altitude: "Altitude",
     accuracy: "Precisão",
@@ -181,6 +206,13 @@ export const pt: Translation = {
     fresh: "A posição GPS era atual.",
     stale: "A posição GPS era antiga: tinha {{age}}.",
     clockDiffers: "A posição GPS era antiga: sua hora e o relógio do aparelho diferem.",
+    clockAhead:
+      "O relógio do aparelho estava {{amount}} adiantado em relação à hora do GPS, então a hora mostrada provavelmente está errada.",
+    clockBehind:
+      "O relógio do aparelho estava {{amount}} atrasado em relação à hora do GPS, então a hora mostrada provavelmente está errada.",
+    clockSetBack:
+      "O relógio do aparelho marcava {{amount}} antes de uma hora que o app já tinha visto, então a imagem pode ser mais recente do que indica.",
+    clockConfirmed: "A hora dos satélites confirmou o relógio do aparelho.",
     none: "Sem posição GPS: o arquivo não indica local.",
     off: "Localização desativada: o arquivo não indica local.",
     simulated: "Esta captura é simulada: sua posição não é real.",
