@@ -38,7 +38,7 @@ test.each(["decimal", "dms"])(
       for (const other of [exifPlace(tags), manifest.location, { lat, lon }])
         expectSamePlace(coordinatesIn(read), other);
       expect(read).toContain(
-        `${tags.DateTimeOriginal.replace(/:(\d\d):(\d\d) /, "-$1-$2 ")} +05:45`,
+        `${tags.DateTimeOriginal.replace(/:(\d\d):(\d\d) /, "-$1-$2 ")} UTC+05:45`,
       );
       expect(Date.parse(tags.SubSecDateTimeOriginal.replace(/:(\d\d):(\d\d) /, "-$1-$2T"))).toBe(
         Date.parse(manifest.createdAt),

@@ -73,7 +73,7 @@ const withoutFacts = async () => {
 
 const VIDEO = { kind: "video" };
 const PROVEN =
-  /2027-01-06 12:00:01 \+00:00[^]*51\.477880, -0\.001470 ±5 m[^]*fresh[^]*does not prove who took/;
+  /2027-01-06 12:00:01 UTC\+00:00[^]*51\.477880, -0\.001470 ±5 m[^]*fresh[^]*does not prove who took/;
 const BOTH_HASHES = /bytes differ[^]*[0-9a-f]{64}[^]*[0-9a-f]{64}/;
 const HTML = "<img src=x onerror=document.title='run'> {{name}} $t(common.back)";
 

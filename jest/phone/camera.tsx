@@ -1,11 +1,22 @@
 import { Component } from "react";
 
-import { cacheFile, phone } from "./phone";
+import { cacheFile, isAndroid, phone, setAppState } from "./phone";
 
-export const answer = (permission) => async () => ({ granted: phone.granted[permission] });
+/** `phone.granted` holds true, false, or the answer that the user will give: "allow" or "refuse". */
+export const answer = (permission) => async () => ({
+  granted: phone.granted[permission] === true,
+  canAskAgain: phone.granted[permission] !== false,
+});
 
-export const request = (permission) => () => {
+export const request = (permission) => async () => {
   phone.asked.push(permission);
+  // Android's prompt is another activity, so the app leaves the front and comes back.
+  if (isAndroid) setAppState("background");
+  await new Promise((resolve) => setTimeout(resolve, 20));
+  if (phone.granted[permission] === "allow") phone.granted[permission] = true;
+  // iOS asks once. Android asks again after a prompt that was dismissed.
+  else if (!isAndroid && phone.granted[permission] === "refuse") phone.granted[permission] = false;
+  if (isAndroid) setAppState("active");
   return answer(permission)();
 };
 

@@ -2,7 +2,7 @@ import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
 
 import { ffprobe } from "../judges";
-import { phone } from "./phone";
+import { isAndroid, phone } from "./phone";
 
 // The native module's contract, carried out by ffmpeg. It shows that the job is right, and says
 // nothing about the Swift or the Kotlin.
@@ -18,6 +18,7 @@ const ffmpeg = (...args) =>
 export const captureSupport = {
   describeLens: async () => phone.lens,
   excludeFromBackup: async (uri) => void phone.excludedFromBackup.push(uri),
+  satelliteClockOffset: async () => (isAndroid ? phone.satelliteOffsetMs : null),
   inspectClip: async (uri) => {
     const { streams, format } = ffprobe(fileURLToPath(uri));
     return {

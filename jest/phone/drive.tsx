@@ -12,7 +12,7 @@ import {
 
 import { App } from "../../src/app/App";
 import { launch } from "../../src/app/launch";
-import { captureIndex, captureQueue } from "../../src/services";
+import { captureIndex, captureQueue, refusedPermissions } from "../../src/services";
 import {
   changeSettings,
   reloadSettings,
@@ -37,6 +37,20 @@ export const atOneInstant = async (act) => {
   await act().finally(() => (performance.now = running));
 };
 
+const RealDate = Date;
+
+/** Sets the device's clock this far from the true time. The monotonic clock does not move. */
+export const setClock = (offsetMs) => {
+  globalThis.Date = class extends RealDate {
+    constructor(...given) {
+      super(...(given.length > 0 ? given : [RealDate.now() + offsetMs]));
+    }
+    static now = () => RealDate.now() + offsetMs;
+  };
+};
+
+export const trueTime = () => RealDate.now();
+
 export const press = async (testID, at = 0) => {
   await waitFor(() => expect(screen.getAllByTestId(testID)[at]).toBeEnabled());
   fireEvent.press(screen.getAllByTestId(testID)[at]);
@@ -48,12 +62,13 @@ export const expectText = (testID, text) =>
 export const stampOnScreen = () => screen.getByTestId("stamp-preview").props["aria-label"];
 
 /** Jest lays nothing out, so the viewfinder is given its size here. */
-export const cameraReady = async () => {
-  fireEvent(await screen.findByTestId("viewfinder"), "layout", {
-    nativeEvent: { layout: { width: 390, height: 560 } },
+export const cameraReady = () =>
+  waitFor(() => {
+    fireEvent(screen.getByTestId("viewfinder"), "layout", {
+      nativeEvent: { layout: { width: 390, height: 560 } },
+    });
+    screen.getByTestId("stamp-preview");
   });
-  await screen.findByTestId("stamp-preview");
-};
 
 export const openApp = async (settings = {}) => {
   phone.sensor ??= () => plainImage(1200, 900, "#9db8d2").jpeg().toBuffer();
@@ -91,9 +106,12 @@ export const shoot = async () => {
 
 afterEach(async () => {
   cleanup();
+  globalThis.Date = RealDate;
   await pause(400);
   Object.values(phone.stores).forEach((store) => store.clear());
+  refusedPermissions.clear();
   reloadSettings();
   captureIndex.refresh();
-  for (const store of [useCamera, useNotices, useSensors]) store.setState(store.getInitialState());
+  for (const store of [useCamera, useNotices, useSensors])
+    store.setState(store.getInitialState(), true);
 });

@@ -21,13 +21,14 @@ const emitter = () => {
 export const isAndroid = Platform.OS === "android";
 
 export const phone = {
-  stores: { settings: new Map(), index: new Map() },
+  stores: { settings: new Map(), index: new Map(), clock: new Map() },
   locales: [{ languageCode: "en", regionCode: "DE" }],
 };
 
 export const resetPhone = () =>
   Object.assign(phone, {
-    granted: { camera: true, microphone: true, location: true, photos: true },
+    granted: { camera: true, microphone: true, location: true, photos: "allow" },
+    satelliteOffsetMs: null,
     asked: [],
     approximate: false,
     locationServices: true,

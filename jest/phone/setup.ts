@@ -7,6 +7,7 @@ import { phone, resetPhone } from "./phone";
 // Every library with native code is replaced here, in the shapes that its source gives. Skia is real.
 
 const mockPhone = () => require("./phone").phone;
+const mockAnswer = (permission) => require("./camera").answer(permission)();
 const mockAsk = (permission) => require("./camera").request(permission);
 
 jest.mock("expo-file-system", () => require("./file-system"));
@@ -57,7 +58,7 @@ jest.mock("expo-location", () => ({
   Accuracy: { Highest: 5 },
   requestForegroundPermissionsAsync: mockAsk("location"),
   getForegroundPermissionsAsync: async () => ({
-    granted: mockPhone().granted.location,
+    ...(await mockAnswer("location")),
     ios: { accuracy: mockPhone().approximate ? "reduced" : "full" },
   }),
   hasServicesEnabledAsync: async () => mockPhone().locationServices,
@@ -70,7 +71,7 @@ jest.mock("expo-location/next", () => ({
   LocationAccuracy: { REDUCED: "reduced" },
   Location: {
     getForegroundPermissions: async () => ({
-      granted: mockPhone().granted.location,
+      ...(await mockAnswer("location")),
       accuracy: mockPhone().approximate ? "reduced" : "full",
     }),
     hasLocationServicesEnabled: () => mockPhone().locationServices,
@@ -112,9 +113,7 @@ jest.mock("react-native-volume-manager", () => ({
 }));
 
 jest.mock("expo-media-library", () => ({
-  getPermissionsAsync: async () => ({
-    granted: mockPhone().granted.photos && mockPhone().asked.includes("photos"),
-  }),
+  getPermissionsAsync: () => mockAnswer("photos"),
   requestPermissionsAsync: async (writeOnly) => ({
     ...(await mockAsk("photos")()),
     accessPrivileges: writeOnly ? "limited" : "all",

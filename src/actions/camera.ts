@@ -1,4 +1,4 @@
-import { MIN_ZOOM } from "../services";
+import { MIN_ZOOM, refusedPermissions } from "../services";
 import { setPractice, useCamera } from "../stores";
 
 // Until the new camera reports, there is no `info`, which keeps the shutter disabled.
@@ -10,8 +10,11 @@ export const switchLens = (): void =>
     info: null,
   }));
 
-export const switchMode = (): void =>
+export const switchMode = (): void => {
+  // Each switch to video may ask for the microphone again.
+  refusedPermissions.delete("microphone");
   useCamera.setState(({ mode }) => ({ mode: mode === "photo" ? "video" : "photo", info: null }));
+};
 
 export const startPractice = (): void => {
   useCamera.setState({ mode: "photo", lens: "back" });

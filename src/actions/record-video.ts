@@ -1,12 +1,28 @@
 import { canKeepRecording, type Exposure, LOW_SPACE_MB, roomBeforeRecording } from "../evidence";
-import { type CameraHandle, captureQueue, hasRoom, i18n, type Recording } from "../services";
-import { askToConfirm, currentSensors, showToast, showWarning, useCamera } from "../stores";
+import {
+  type CameraHandle,
+  captureQueue,
+  hasRoom,
+  i18n,
+  type Recorder,
+  type Recording,
+  stampStyleOf,
+} from "../services";
+import {
+  askToConfirm,
+  currentSensors,
+  showToast,
+  showWarning,
+  useCamera,
+  useSettings,
+} from "../stores";
 import { logError, once } from "../utils";
 import { fetchMapFor, snapshotNow } from "./snapshot-now";
+import { showRefusal } from "./take-photo";
 
 const SPACE_CHECK_MS = 1000;
 
-export const hasRoomToRecord = async (): Promise<boolean> => {
+const hasRoomToRecord = async (): Promise<boolean> => {
   const room = await roomBeforeRecording(hasRoom);
   if (room === "none") showWarning(i18n.t("camera.noSpace"));
   if (room !== "low") return room === "enough";
@@ -44,12 +60,28 @@ const trackRecording = (recording: Recording): Promise<Exposure> => {
   });
 };
 
-/** False when the shutter was not free. */
-export const startRecording = (camera: CameraHandle): boolean => {
+const startRecording = (recorder: Recorder): boolean => {
   const snapshot = snapshotNow("video");
   const map = once(() => fetchMapFor(snapshot));
-  const onSilent = (): void => showToast(i18n.t("camera.silent"));
-  const takePicture = (): Promise<Exposure> =>
-    trackRecording(camera.record({ snapshot, sensors: currentSensors, map: map(), onSilent }));
-  return captureQueue.take(snapshot, takePicture, map) !== null;
+  const startCamera = (): Promise<Exposure> =>
+    trackRecording(
+      recorder.start({
+        snapshot,
+        sensors: currentSensors,
+        map: map(),
+        onSilent: () => showToast(i18n.t("camera.silent")),
+        onStalled: () => showWarning(i18n.t("camera.stoppedNoPicture")),
+      }),
+    );
+  return captureQueue.take(snapshot, startCamera, map) !== null;
+};
+
+/** `readyCamera` is asked again after each wait, since the user can leave during one. */
+export const recordVideo = async (readyCamera: () => CameraHandle | null): Promise<void> => {
+  if (!(await hasRoomToRecord())) return;
+  const camera = readyCamera();
+  const recorder = await camera?.prepareRecording(stampStyleOf(useSettings.getState()));
+  if (recorder && readyCamera() === camera && startRecording(recorder)) return;
+  recorder?.cancel();
+  showRefusal();
 };

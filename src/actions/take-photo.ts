@@ -1,11 +1,12 @@
-import { type CameraHandle, captureQueue, playShutterSound } from "../services";
-import { useSettings } from "../stores";
+import { type CameraHandle, captureQueue, i18n, playShutterSound } from "../services";
+import { showMinorToast, useSettings } from "../stores";
 import { fetchMapFor, snapshotNow } from "./snapshot-now";
 
-/** False when the shutter was not free. */
-export const takePhoto = (camera: CameraHandle): boolean => {
+export const showRefusal = (): void => showMinorToast(i18n.t("camera.refused"));
+
+export const takePhoto = (camera: CameraHandle | null): void => {
   const snapshot = snapshotNow("photo");
-  if (!captureQueue.take(snapshot, camera.takePicture, () => fetchMapFor(snapshot))) return false;
+  if (!camera || !captureQueue.take(snapshot, camera.takePicture, () => fetchMapFor(snapshot)))
+    return showRefusal();
   if (useSettings.getState().audibleShutter) playShutterSound();
-  return true;
 };

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmDialog, DirectionView, Toast } from "../components";
+import { useClockWatch } from "../hooks";
 import { palette } from "../utils";
 import { Navigation } from "./Navigation";
 
@@ -16,6 +17,7 @@ const ROOT = { flex: 1, backgroundColor: palette.ground };
 
 export const App = (): ReactElement | null => {
   const [fontsLoaded, fontError] = useFonts({ VT323: vt323, IBMPlexMono: plexMono });
+  useClockWatch();
   if (!fontsLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView style={ROOT}>

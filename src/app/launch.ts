@@ -30,7 +30,8 @@ export const launch = async (): Promise<void> => {
   useSettings.subscribe(followLanguage);
   onCaptureSettled(showOutcome);
   warnOnClose(() => captureQueue.pending() > 0);
-  onOtherTabChange((store) => (store === "index" ? captureIndex.refresh() : reloadSettings()));
+  onOtherTabChange("index", captureIndex.refresh);
+  onOtherTabChange("settings", reloadSettings);
   protectStorage().catch(logError("protecting the storage"));
   clearExports().catch(logError("removing old ZIPs"));
 

@@ -15,19 +15,15 @@ export {
 export { factsBox } from "./file/facts-box";
 export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
 export { photoFile } from "./file/photo-file";
+export { clockMarkOf, nextLatestSeen } from "./place/clock-check";
 export { formatAccuracy, formatCoordinates } from "./place/coordinates";
 export { metresBetween, type Point } from "./place/distance";
-export { holdFix, isCoarse, judgeFix, type Reading } from "./place/fix";
+export { isCoarse, judgeFix, type Reading } from "./place/fix";
+export { addReading, type FixHistory, holdFix, NO_FIXES } from "./place/fix-choice";
 export { fixStateOf } from "./place/fix-state";
 export { practiceReading } from "./place/practice-route";
 export { formatSpeed, NO_READING } from "./place/speed";
-export {
-  formatAge,
-  formatClipLength,
-  formatDuration,
-  formatOffset,
-  formatTime,
-} from "./place/time";
+export { formatAge, formatClipLength, formatDuration, formatTime, formatZone } from "./place/time";
 export { timeAndPlaceAt } from "./place/time-and-place";
 export {
   type Bytes,
@@ -50,7 +46,13 @@ export {
   type TextItem,
   type TextRun,
 } from "./stamp/stamp-layout";
-export { addressText, readsRightToLeft, stalenessText, wantsMap } from "./stamp/stamp-text";
+export {
+  addressText,
+  clockMarkText,
+  readsRightToLeft,
+  stalenessText,
+  wantsMap,
+} from "./stamp/stamp-text";
 export { checkFiles, checkPair, type CheckRow, withWaiting } from "./verify/check-files";
 export { describeResult } from "./verify/describe-result";
 export { summarise, type VerdictText, worstFirst } from "./verify/explain";
@@ -59,3 +61,4 @@ export type { Verdict } from "./verify/verdict";
 export { containerTags } from "./video/container-tags";
 export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";
 export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";
+export { addClipSecond, isInStartingMap } from "./video/whole-clip";

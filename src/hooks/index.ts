@@ -1,5 +1,6 @@
 export { useAttitude } from "./useAttitude";
 export { useCaptures } from "./useCaptures";
+export { useClockWatch } from "./useClockWatch";
 export { useFileUri } from "./useFileUri";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";

@@ -1,9 +1,9 @@
 import { type RefObject, useCallback, useEffect, useRef, useSyncExternalStore } from "react";
 
-import { hasRoomToRecord, showError, startRecording, takePhoto } from "../actions";
+import { recordVideo, showError, takePhoto } from "../actions";
 import type { ShutterState } from "../evidence";
-import { type CameraHandle, captureQueue, i18n } from "../services";
-import { showMinorToast, useCamera } from "../stores";
+import { type CameraHandle, captureQueue } from "../services";
+import { useCamera } from "../stores";
 
 export const useShutterState = (): ShutterState =>
   useSyncExternalStore(captureQueue.subscribe, captureQueue.shutter);
@@ -24,16 +24,14 @@ export const useShutter = (
     const { recording: running, mode } = useCamera.getState();
     if (running) return running.stop();
 
-    const attempt = (start: (handle: CameraHandle) => boolean): void => {
-      const state = useCamera.getState();
-      if (!state.info || state.mode !== mode || !camera.current || !start(camera.current))
-        showMinorToast(i18n.t("camera.refused"));
+    const readyCamera = (): CameraHandle | null => {
+      const now = useCamera.getState();
+      return now.info && now.mode === mode ? camera.current : null;
     };
-    if (mode === "photo") return attempt(takePhoto);
+    if (mode === "photo") return takePhoto(readyCamera());
     if (preparing.current) return;
     preparing.current = true;
-    hasRoomToRecord()
-      .then((goAhead) => goAhead && attempt(startRecording))
+    recordVideo(readyCamera)
       .catch(showError("starting a recording"))
       .finally(() => (preparing.current = false));
   }, [camera]);

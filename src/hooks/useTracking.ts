@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import {
   addressSource,
+  askUnlessRefused,
   createAddressFinder,
   positionSource,
   practiceSource,
@@ -10,6 +11,7 @@ import {
   watchOnline,
 } from "../services";
 import { useSensors, useSettings } from "../stores";
+import { logError } from "../utils";
 
 const ADDRESS_CHECK_MS = 1000;
 
@@ -25,11 +27,12 @@ export const useTracking = (active: boolean): void => {
 
   useEffect(() => {
     if (!active) return;
-    const { access, held } = useSensors.getState();
+    if (!practice) askUnlessRefused("location").catch(logError("asking for location"));
+    const { access, held, recent, lastLiveFix } = useSensors.getState();
     return trackPosition(
       practice ? practiceSource : positionSource,
       readClock,
-      { access, held },
+      { access, held, recent, lastLiveFix },
       (position) => {
         // Between a change of mode and this effect's cleanup, the old source can still report.
         if (useSensors.getState().practice === practice) useSensors.setState(position);

@@ -7,13 +7,14 @@ export {
   type CameraHandle,
   type CameraInfo,
   type CameraTrouble,
+  type Recorder,
   type Recording,
   uprightSize,
 } from "./camera/types";
 export { Viewfinder } from "./camera/Viewfinder";
 export { clampZoom, formatZoom, MIN_ZOOM, ZOOM_STEP, zoomLimit } from "./camera/zoom";
 export { captureDeps, captureIndex, captureQueue, onCaptureSettled } from "./captures/captures";
-export { readClock } from "./clock/clock";
+export { readClock, readLatestSeen, readSatelliteTime, storeLatestSeen } from "./clock/clock";
 export { thisDevice } from "./device/device";
 export { discardPicked, hasRoom, linkTo, protectStorage } from "./files/files";
 export { brandFolder, captureFolder } from "./files/folders";
@@ -31,7 +32,8 @@ export { LayerView } from "./painter/LayerView";
 export { mapOutline } from "./painter/map-picture";
 export { loadStampPainter, type StampPainter } from "./painter/stamp-painter";
 export { undrawableCharacters } from "./painter/typesetter";
-export { askPermission, openSystemSettings, type Permission } from "./permissions/permissions";
+export { askPermission, askUnlessRefused, openSystemSettings } from "./permissions/permissions";
+export { type Permission, refusedPermissions } from "./permissions/refusals";
 export { addToPhotos } from "./photo-library/photo-library";
 export { pickFiles } from "./pickers/file-picker";
 export { pickFromPhotos } from "./pickers/photo-picker";

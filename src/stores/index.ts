@@ -2,6 +2,7 @@ export { setCameraInfo, setZoom, useCamera } from "./camera";
 export {
   askToConfirm,
   dismissNotice,
+  showExplanation,
   showMinorToast,
   showToast,
   showWarning,

@@ -6,7 +6,8 @@ export type Notice = {
   action?: { label: string; run(): void };
 };
 
-export type Question = { text: string; accept: string; answer(accepted: boolean): void };
+/** Without `accept` there is nothing to decide, and the dialog only closes. */
+export type Question = { text: string; accept?: string; answer(accepted: boolean): void };
 
 export const useNotices = create<{ notice: Notice | null; question: Question | null }>(() => ({
   notice: null,
@@ -26,13 +27,18 @@ export const showMinorToast = (text: string): void => {
 
 export const dismissNotice = (): void => useNotices.setState({ notice: null });
 
-/** Opens the confirmation dialog, and gives true if its accepting button is pressed. */
-export const askToConfirm = (text: string, accept: string): Promise<boolean> =>
+const openDialog = (question: Omit<Question, "answer">): Promise<boolean> =>
   new Promise((resolve) => {
     useNotices.getState().question?.answer(false);
     const answer = (accepted: boolean): void => {
       useNotices.setState({ question: null });
       resolve(accepted);
     };
-    useNotices.setState({ question: { text, accept, answer } });
+    useNotices.setState({ question: { ...question, answer } });
   });
+
+/** Opens the confirmation dialog, and gives true if its accepting button is pressed. */
+export const askToConfirm = (text: string, accept: string): Promise<boolean> =>
+  openDialog({ text, accept });
+
+export const showExplanation = (text: string): void => void openDialog({ text });

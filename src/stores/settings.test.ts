@@ -63,7 +63,7 @@ const localTime = (locale) =>
   );
 
 test.each(LANGUAGES)("the local date in %s has ASCII digits and the whole year", (locale) => {
-  expect(localTime(locale)).toMatch(/^(0?6\D0?1\D2027|2027\D01\D06) 14:05:09 \+00:00$/);
+  expect(localTime(locale)).toMatch(/^(0?6\D0?1\D2027|2027\D01\D06) 14:05:09 UTC\+00:00$/);
 });
 
 test("English puts the month first only in the United States", () => {

@@ -24,6 +24,12 @@ export const timeAndPlaceSchema = z.object({
   speedMps: z.number().nullable(),
   address: z.string().nullable(),
   addressCached: z.boolean(),
+  // Release 1.0.0 wrote neither.
+  clockStatus: z.enum(["unchecked", "confirmed", "setBack", "differs"]).optional(),
+  /** The device's clock minus the other time. */
+  clockOffsetMs: z.int().nullable().optional(),
+  /** Only for a video whose position grew worse than it was at the start. */
+  worstAccuracyM: z.number().nonnegative().optional(),
 });
 
 /** Which capture this is, and how the camera was held. */
@@ -70,6 +76,7 @@ export type Shot = z.infer<typeof shotSchema>;
 export type CaptureKind = Shot["kind"];
 export type Lens = Shot["lens"];
 export type Orientation = Shot["orientation"];
-export type Outcome = z.infer<typeof outcomeSchema>;
+/** A video's `timeAndPlace` covers the whole clip, and takes the place of the snapshot's. */
+export type Outcome = z.infer<typeof outcomeSchema> & { timeAndPlace?: TimeAndPlace };
 export type Facts = z.infer<typeof factsSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;

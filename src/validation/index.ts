@@ -25,6 +25,7 @@ export {
   type Outcome,
   type Shot,
   type TimeAndPlace,
+  timeAndPlaceSchema,
 } from "./facts";
 export {
   type Anchor,
@@ -47,6 +48,7 @@ export {
   type SensorState,
   type TimelineEntry,
   timelineEntrySchema,
+  type Witness,
 } from "./sensors";
 export {
   defaultSettings,

@@ -16,6 +16,19 @@ const heldFixSchema = z.object({
   speedMps: z.number().nullable(),
   mocked: z.boolean(),
   arrival: clockSchema,
+  /** It came as part of a live stream, so it is as old as its arrival whatever its date says. */
+  live: z.boolean().optional(),
+});
+
+/** A time from another source, with the device's clocks when it arrived. */
+const witnessSchema = z.object({ timeMs: z.number(), arrival: clockSchema });
+
+/** What the device's clock can be checked against. */
+const clockChecksSchema = z.object({
+  lastFix: witnessSchema.optional(),
+  lastLiveFix: witnessSchema.optional(),
+  satellite: witnessSchema.optional(),
+  latestSeenMs: z.number().optional(),
 });
 
 const knownAddressSchema = z.object({
@@ -32,6 +45,7 @@ export const sensorStateSchema = z.object({
   held: heldFixSchema.nullable(),
   address: knownAddressSchema.nullable(),
   practice: z.boolean(),
+  clockChecks: clockChecksSchema.optional(),
 });
 
 /** One line of the log kept while a phone records. The sensors are under the key `surroundings`. */
@@ -45,6 +59,8 @@ export const timelineEntrySchema = z
   .transform(({ surroundings, ...rest }) => ({ ...rest, sensors: surroundings }));
 
 export type Clock = z.infer<typeof clockSchema>;
+export type Witness = z.infer<typeof witnessSchema>;
+export type ClockChecks = z.infer<typeof clockChecksSchema>;
 export type HeldFix = z.infer<typeof heldFixSchema>;
 export type KnownAddress = z.infer<typeof knownAddressSchema>;
 export type SensorState = z.infer<typeof sensorStateSchema>;

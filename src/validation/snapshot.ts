@@ -3,9 +3,19 @@ import { z } from "zod";
 import { timeAndPlaceSchema, shotSchema } from "./facts";
 import { overlaySettingsSchema } from "./settings";
 
+export const CLOCK_MARKS = {
+  clockAhead: "clock {{amount}} ahead of GPS",
+  clockBehind: "clock {{amount}} behind GPS",
+  clockSetBack: "clock set back {{amount}}",
+};
+
 const stampWordsSchema = z.object({
   stale: z.string(),
   clockDiffers: z.string(),
+  // Snapshots from release 1.0.0 lack these three.
+  clockAhead: z.string().default(CLOCK_MARKS.clockAhead),
+  clockBehind: z.string().default(CLOCK_MARKS.clockBehind),
+  clockSetBack: z.string().default(CLOCK_MARKS.clockSetBack),
   noFix: z.string(),
   locationOff: z.string(),
   simulated: z.string(),

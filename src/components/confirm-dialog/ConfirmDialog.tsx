@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 
 import { useNotices } from "../../stores";
 import { ActionRow } from "../action-row/ActionRow";
@@ -20,14 +20,18 @@ export const ConfirmDialog = (): ReactElement | null => {
           <View
             role="alertdialog"
             testID="dialog"
-            className="w-full max-w-sm gap-4 border-2 border-phosphor bg-ground p-4"
+            className="max-h-full w-full max-w-sm gap-4 border-2 border-phosphor bg-ground p-4"
           >
-            <Readout>{question.text}</Readout>
+            <ScrollView>
+              <Readout>{question.text}</Readout>
+            </ScrollView>
             <ActionRow>
-              <PanelButton label={t("common.cancel")} testID="decline" onPress={decline} />
+              {question.accept ? (
+                <PanelButton label={t("common.cancel")} testID="decline" onPress={decline} />
+              ) : null}
               <PanelButton
                 look="main"
-                label={question.accept}
+                label={question.accept ?? t("common.close")}
                 testID="confirm"
                 onPress={() => question.answer(true)}
               />

@@ -90,6 +90,13 @@ test("every tag is there, and ExifTool validates the file", async () => {
   expect(JSON.parse(tags.UserComment)).toEqual(facts);
 });
 
+test("a simulated position is marked void, and says why", async () => {
+  expect(await tagsOf({ sensors: sensorsWith({ mocked: true }) })).toMatchObject({
+    GPSStatus: "V",
+    GPSProcessingMethod: "simulated",
+  });
+});
+
 test("a stale fix is marked void and has no speed", async () => {
   const tags = await tagsOf({ clock: clockAt(NOON + 11_000) });
   expect([tags.GPSStatus, tags.GPSSpeed, tags.GPSTimeStamp]).toEqual(["V", undefined, "12:00:00"]);

@@ -43,7 +43,7 @@ const angleTags = (
   ];
 };
 
-const gpsDirectory = ({ locationStatus, speedMps }: Facts, fix: LocationFix): Directory => {
+const gpsDirectory = ({ locationStatus, speedMps, mocked }: Facts, fix: LocationFix): Directory => {
   const { altitudeM } = fix;
   const fixAt = new Date(fix.fixAt);
   return [
@@ -56,10 +56,11 @@ const gpsDirectory = ({ locationStatus, speedMps }: Facts, fix: LocationFix): Di
       0x07,
       rational([fixAt.getUTCHours(), 1], [fixAt.getUTCMinutes(), 1], [fixAt.getUTCSeconds(), 1]),
     ], // GPSTimeStamp
-    [0x09, ascii(locationStatus === "fresh" ? "A" : "V")], // GPSStatus
+    [0x09, ascii(locationStatus === "fresh" && !mocked ? "A" : "V")], // GPSStatus
     [0x0c, speedMps === null ? null : ascii("K")], // GPSSpeedRef
     [0x0d, speedMps === null ? null : hundredths(speedMps * KMH_PER_MPS)], // GPSSpeed
     [0x12, ascii("WGS-84")], // GPSMapDatum
+    [0x1b, mocked ? opaque(`${ASCII_COMMENT_PREFIX}simulated`) : null], // GPSProcessingMethod
     [0x1d, ascii(fix.fixAt.slice(0, 10).replace(/-/g, ":"))], // GPSDateStamp
     // Rounded up like the stamp's figure, past the noise that multiplying by 100 adds.
     [0x1f, rational([Math.ceil(fix.accuracyM * 100 - 1e-6), 100])], // GPSHPositioningError

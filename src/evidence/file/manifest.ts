@@ -1,4 +1,10 @@
-import type { Facts, Manifest, Outcome, Snapshot } from "../../validation";
+import {
+  type Facts,
+  type Manifest,
+  type Outcome,
+  type Snapshot,
+  timeAndPlaceSchema,
+} from "../../validation";
 import type { Bytes } from "../ports";
 import { asciiJson, utf8 } from "./text";
 
@@ -10,7 +16,7 @@ export const deviceName = ({ make, model }: Snapshot["device"]): string =>
   model.toLowerCase().startsWith(make.toLowerCase()) ? model : `${make} ${model}`;
 
 export const factsOf = ({ shot, timeAndPlace, device }: Snapshot, outcome: Outcome): Facts => {
-  const { clockDiffers, ...known } = timeAndPlace;
+  const known = timeAndPlaceSchema.parse(outcome.timeAndPlace ?? timeAndPlace);
   const { widthPx, heightPx, durationSec, stampLines } = outcome;
   return {
     version: 1,

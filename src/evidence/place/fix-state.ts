@@ -8,6 +8,7 @@ export type FixState = {
   /** Fresh, not coarse and not simulated. */
   reliable: boolean;
   ageMs: number;
+  accuracyM: number;
   /** It is stale because it was dated ahead of the device's clock. */
   clockDiffers: boolean;
 };
@@ -15,13 +16,15 @@ export type FixState = {
 export const fixStateOf = (stated: TimeAndPlace & { clockDiffers?: boolean }): FixState => {
   const { location, locationStatus, mocked } = stated;
   const ageMs = stated.fixAgeMs ?? 0;
-  const coarse = locationStatus === "fresh" && location !== null && isCoarse(location);
+  const accuracyM = stated.worstAccuracyM ?? location?.accuracyM ?? 0;
+  const coarse = locationStatus === "fresh" && isCoarse({ accuracyM });
   const quality = coarse ? "coarse" : locationStatus;
   return {
     quality,
     simulated: mocked,
     reliable: quality === "fresh" && !mocked,
     ageMs,
+    accuracyM,
     // Stored facts lack the flag, but a young fix is stale only when it was dated ahead.
     clockDiffers: stated.clockDiffers ?? (quality === "stale" && ageMs <= FRESH_FOR_MS),
   };

@@ -1,7 +1,7 @@
 import cases from "../../../jest/capture-cases.json";
 import { aReading, aSnapshot, clockAt, NOON, sensorsWith } from "../../../jest/fixtures";
 import { stampBlocks } from "../stamp/stamp-text";
-import { holdFix } from "./fix";
+import { holdFix } from "./fix-choice";
 import { timeAndPlaceAt } from "./time-and-place";
 
 const PLACE = "51.477880, -0.001470 ±5 m";
@@ -24,7 +24,7 @@ test.each(cases.ages)("age: $why", (row) => {
     locationStatus: row.locationStatus,
     fixAgeMs: row.fixAgeMs,
   });
-  expect(linesOf(options)[1]).toBe(
+  expect(linesOf(options).at(-1)).toBe(
     row.locationStatus === "none" ? row.says : `${PLACE} ${row.says}`.trim(),
   );
 });
@@ -53,11 +53,11 @@ test("real zeros are kept", () => {
   expect({ ...location, speedMps }).toMatchObject({ lat: 0, lon: 0, altitudeM: 0, speedMps: 0 });
 });
 
-test("an older fix is ignored only while the held one is fresh", () => {
+test("an older fix never replaces a younger one, fresh or stale", () => {
   const { held } = sensorsWith();
   const older = aReading({ lat: 1, fixAtMs: NOON - 3_000 });
-  expect(holdFix(held, older, clockAt(NOON + 10_000))).toBe(held);
-  expect(holdFix(held, older, clockAt(NOON + 10_001)).location.lat).toBe(1);
+  for (const ms of [10_000, 10_001, 600_000])
+    expect(holdFix(held, older, clockAt(NOON + ms))).toBe(held);
 });
 
 test("a cached fix handed out again after the clock was set back stays old", () => {

@@ -2,7 +2,7 @@ import type { AltitudeDatum, Clock, HeldFix, LocationFix } from "../../validatio
 
 export const FRESH_FOR_MS = 10_000;
 const KEPT_FOR_MS = 3_600_000;
-const CLOCK_TOLERANCE_MS = 10_000;
+export const CLOCK_TOLERANCE_MS = 10_000;
 const COARSE_OVER_M = 100;
 const LAST_INSTANT_MS = Date.UTC(9999, 0);
 
@@ -20,10 +20,11 @@ export type Reading = {
 
 export type FixAge = { status: "fresh" | "stale" | "none"; ageMs: number; clockDiffers: boolean };
 
-export const isCoarse = ({ accuracyM }: LocationFix): boolean => accuracyM > COARSE_OVER_M;
+export const isCoarse = ({ accuracyM }: Pick<LocationFix, "accuracyM">): boolean =>
+  accuracyM > COARSE_OVER_M;
 
-export const judgeFix = ({ location, arrival }: HeldFix, now: Clock): FixAge => {
-  const fixAtMs = Date.parse(location.fixAt);
+export const judgeFix = ({ location, arrival, live }: HeldFix, now: Clock): FixAge => {
+  const fixAtMs = live ? arrival.wallMs : Date.parse(location.fixAt);
   // The first term catches a phone that slept, the second a clock that was set back.
   const ageMs = Math.ceil(
     Math.max(
@@ -47,7 +48,8 @@ const within = (value: number | null, min: number, max: number): value is number
 const MAX_METRES = 40_000_000;
 const MAX_SPEED_MPS = 100_000;
 
-const toFix = (reading: Reading, arrival: Clock): HeldFix | null => {
+/** Null for a reading that is not a fix. */
+export const toFix = (reading: Reading, arrival: Clock): HeldFix | null => {
   const { lat, lon, accuracyM, altitudeM, altitudeDatum, speedMps, fixAtMs, mocked } = reading;
   if (!within(lat, -90, 90) || !within(lon, -180, 180)) return null;
   if (!within(accuracyM, 0, MAX_METRES) || !within(fixAtMs, 0, LAST_INSTANT_MS)) return null;
@@ -64,16 +66,4 @@ const toFix = (reading: Reading, arrival: Clock): HeldFix | null => {
     mocked,
     arrival,
   };
-};
-
-/** The fix to hold once `reading` has arrived. */
-export const holdFix = (held: HeldFix | null, reading: Reading, now: Clock): HeldFix | null => {
-  const next = toFix(reading, now);
-  if (!next || !held) return next ?? held;
-  const [before, after] = [held.location, next.location];
-  // Platforms hand out the same cached fix again. That must not make it younger.
-  if (after.fixAt === before.fixAt && after.lat === before.lat && after.lon === before.lon) {
-    return held;
-  }
-  return after.fixAt < before.fixAt && judgeFix(held, now).status === "fresh" ? held : next;
 };

@@ -5,7 +5,7 @@ import { aStyle, SEED } from "../../../jest/fixtures";
 import { coordinatesIn, expectSamePlace } from "../../../jest/judges";
 import { formatAccuracy, formatCoordinates } from "./coordinates";
 import { formatSpeed } from "./speed";
-import { formatAge, formatTime } from "./time";
+import { formatAge, formatTime, formatTimeSpan } from "./time";
 
 test.each(cases.coordinates)("coordinates: $why", (row) => {
   expect(formatCoordinates(row, "decimal")).toBe(row.decimal);
@@ -43,17 +43,19 @@ test.each([
   expect(formatAccuracy(metres)).toBe(text);
 });
 
-test.each(cases.times)("time: $why", (row) => expect(formatTime(row)).toBe(row.stamp));
+test.each(cases.times)("time: $why", (row) =>
+  expect(formatTime(row)).toBe(row.stamp.replace(/ (?=[+-])/, " UTC")),
+);
 
 test.each([
-  ["2027-01-05T18:15:09Z", { clock24h: false }, "2027-01-06 12:00:09 AM +05:45"],
-  ["2027-01-06T06:15:09Z", { clock24h: false }, "2027-01-06 12:00:09 PM +05:45"],
+  ["2027-01-05T18:15:09Z", { clock24h: false }, "2027-01-06 12:00:09 AM UTC+05:45"],
+  ["2027-01-06T06:15:09Z", { clock24h: false }, "2027-01-06 12:00:09 PM UTC+05:45"],
   [
     "2027-01-06T08:20:09Z",
     { clock24h: false, datePattern: "MM/dd/yyyy" },
-    "01/06/2027 02:05:09 PM +05:45",
+    "01/06/2027 02:05:09 PM UTC+05:45",
   ],
-  ["2027-01-05T20:20:09Z", { datePattern: "dd.MM.yyyy" }, "06.01.2027 02:05:09 +05:45"],
+  ["2027-01-05T20:20:09Z", { datePattern: "dd.MM.yyyy" }, "06.01.2027 02:05:09 UTC+05:45"],
 ])("%s keeps its seconds and offset with %j", (createdAt, style, text) => {
   expect(formatTime({ createdAt, tzOffsetMin: 345 }, aStyle(style))).toBe(text);
 });
@@ -65,6 +67,16 @@ test.each([
 ])("an age of %d ms is %s", (ms, text) => {
   expect(formatAge(ms)).toBe(text);
 });
+
+test.each([
+  [17_400, "17 s"],
+  [300_000, "5 min"],
+  [7_199_000, "2 h"],
+  [85_798_000, "24 h"],
+  [259_200_000, "3 d"],
+])("a clock that is out by %d ms is out by %s", (ms, text) =>
+  expect(formatTimeSpan(ms)).toBe(text),
+);
 
 test.each(cases.speeds)("a speed of $speedMps m/s", ({ speedMps, kmh, mph }) => {
   expect([formatSpeed(speedMps, "kmh"), formatSpeed(speedMps, "mph")]).toEqual([kmh, mph]);

@@ -1,5 +1,6 @@
-import type { Clock, StampTimeAndPlace, SensorState } from "../../validation";
+import type { Clock, SensorState, StampTimeAndPlace } from "../../validation";
 import { addressAt, NO_ADDRESS } from "./address";
+import { checkClock } from "./clock-check";
 import { judgeFix } from "./fix";
 
 /** What can honestly be said at `now`. The preview, a photo and each second of video use this. */
@@ -16,6 +17,7 @@ export const timeAndPlaceAt = (sensors: SensorState, now: Clock): StampTimeAndPl
     altitudeDatum: "unknown",
     speedMps: null,
     ...NO_ADDRESS,
+    ...checkClock(sensors, now),
   };
   if (!locationOn || !held) return unplaced;
 

@@ -15,6 +15,9 @@ export const formatOffset = (tzOffsetMin: number): string => {
   return `${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 };
 
+/** With "UTC" in front, since `09:00:22 -05:00` reads as a span of time. */
+export const formatZone = (tzOffsetMin: number): string => `UTC${formatOffset(tzOffsetMin)}`;
+
 /** The date and time on the capture's own clock, whatever zone this code runs in. */
 export const wallTime = (when: When): { date: string; time: string; millis: string } => {
   const iso = new Date(Date.parse(when.createdAt) + when.tzOffsetMin * 60_000).toISOString();
@@ -33,12 +36,24 @@ export const formatTime = (when: When, style?: TimeStyle): string => {
     // Local noon is on the same day in every zone, daylight saving or not.
     style?.datePattern ? lightFormat(new Date(`${date}T12:00:00`), style.datePattern) : date,
     style && !style.clock24h ? twelveHour(time, style.words) : time,
-    formatOffset(when.tzOffsetMin),
+    formatZone(when.tzOffsetMin),
   ].join(" ");
 };
 
 export const formatAge = (ageMs: number): string =>
   ageMs < 120_000 ? `${Math.ceil(ageMs / 1000)} s` : `${Math.ceil(ageMs / 60_000)} min`;
+
+const SPAN_UNITS = [
+  ["d", 86_400_000],
+  ["h", 3_600_000],
+  ["min", 60_000],
+] as const;
+
+/** To the nearest of the largest unit of which it has about two. */
+export const formatTimeSpan = (ms: number): string => {
+  const [unit, length] = SPAN_UNITS.find(([, each]) => ms >= 1.99 * each) ?? ["s", 1000];
+  return `${Math.round(ms / length)} ${unit}`;
+};
 
 export const formatDuration = (seconds: number): string => {
   const whole = Math.floor(seconds);

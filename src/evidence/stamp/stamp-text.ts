@@ -1,4 +1,5 @@
 import type { Anchor, StampStyle, StampTimeAndPlace, StampWords } from "../../validation";
+import { type ClockMark, clockMarkOf } from "../place/clock-check";
 import { formatAccuracy, formatCoordinates } from "../place/coordinates";
 import { type FixState, fixStateOf } from "../place/fix-state";
 import { formatSpeed } from "../place/speed";
@@ -26,6 +27,9 @@ const oneParagraph = (text: string): string =>
 
 export const stalenessText = ({ clockDiffers, ageMs }: FixState, words: StampWords): string =>
   `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(ageMs)}`;
+
+export const clockMarkText = ({ key, amount }: ClockMark, words: StampWords): string =>
+  words[key].replace("{{amount}}", amount);
 
 export const addressText = (address: string, cached: boolean, words: StampWords): string =>
   cached ? `${address} (${words.cached})` : address;
@@ -55,6 +59,8 @@ export const stampBlocks = (stamp: Stamp, mapDrawn: boolean): TextBlock[] => {
 
   if (timeAndPlace.mocked) add("fact", style.coordsAnchor, words.simulated);
   if (style.showTime) add("fact", style.timeAnchor, formatTime(timeAndPlace, style));
+  const clockMark = clockMarkOf(timeAndPlace);
+  if (clockMark) add("fact", style.timeAnchor, clockMarkText(clockMark, words));
   if (style.showCoords) add("fact", style.coordsAnchor, coordinatesText(stamp));
   if (style.showMap && !mapDrawn && (off || !style.showCoords)) {
     add("fact", style.mapAnchor, coordinatesText(stamp));

@@ -1,4 +1,5 @@
 import type { Facts } from "../../validation";
+import { clockMarkOf } from "../place/clock-check";
 import { formatAccuracy, formatCoordinates } from "../place/coordinates";
 import { type FixState, fixStateOf } from "../place/fix-state";
 import { formatAge, formatTime } from "../place/time";
@@ -24,10 +25,13 @@ const explainFix = ({ quality, clockDiffers, ageMs }: FixState, t: VerdictText):
 const explainFacts = (facts: Facts | undefined, t: VerdictText): string[] => {
   if (!facts) return [];
   const { location } = facts;
+  const clockMark = clockMarkOf(facts);
   const place =
     location && `${formatCoordinates(location, "decimal")} ${formatAccuracy(location.accuracyM)}`;
   return [
     t("time", { time: formatTime(facts) }),
+    ...(clockMark ? [t(clockMark.key, clockMark)] : []),
+    ...(facts.clockStatus === "confirmed" ? [t("clockConfirmed")] : []),
     ...(place ? [t("place", { place })] : []),
     explainFix(fixStateOf(facts), t),
     ...(facts.mocked ? [t("simulated")] : []),

@@ -14,16 +14,17 @@ const signed = (angle: number, wholeDigits: number): string =>
 
 const iso6709 = ({ lat, lon }: LocationFix): string => `${signed(lat, 2)}${signed(lon, 3)}/`;
 
-/** The MP4 position tag has no way to say "stale", so only a fresh fix goes into it. */
+/** The MP4 position tag has no way to say "stale" or "simulated", so such a fix stays out of it. */
 export const containerTags = ({
   createdAt,
   location,
   locationStatus,
+  mocked,
 }: TimeAndPlace): ContainerTags => ({
   createdAt,
   createdAtMs: Date.parse(createdAt),
   position:
-    location && locationStatus === "fresh"
+    location && locationStatus === "fresh" && !mocked
       ? { lat: location.lat, lon: location.lon, iso6709: iso6709(location) }
       : null,
 });

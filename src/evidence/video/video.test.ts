@@ -1,7 +1,8 @@
-import { sensorsWith, aSnapshot, clockAt, NOON } from "../../../jest/fixtures";
+import { aSnapshot, clockAt, NOON, sensorsWith } from "../../../jest/fixtures";
 import { containerTags } from "./container-tags";
 import { canKeepRecording, roomBeforeRecording } from "./recording-room";
 import { parseTimeline, timelineLine, timelineSpans } from "./timeline";
+import { addClipSecond, isInStartingMap } from "./whole-clip";
 
 const MB = 1024 * 1024;
 const entry = (ms, recordedMs, reading = {}) => ({
@@ -48,6 +49,35 @@ test("only a fresh fix goes into the container's position tag", () => {
   expect(
     containerTags(aSnapshot({ clock: clockAt(NOON + 11_000) }).timeAndPlace).position,
   ).toBeNull();
+});
+
+test("a clip's facts are those of its start, with the worst state of any second", () => {
+  const start = aSnapshot().timeAndPlace;
+  const seconds = [
+    { mocked: true },
+    { locationStatus: "stale", fixAgeMs: 14_000 },
+    { clockStatus: "differs", clockOffsetMs: -90_000 },
+    {
+      clockStatus: "setBack",
+      clockOffsetMs: -900_000,
+      location: { ...start.location, accuracyM: 250 },
+    },
+    {},
+  ].map((change) => ({ ...start, createdAt: "later", ...change }));
+  expect(seconds.reduce(addClipSecond, start)).toEqual({
+    ...start,
+    mocked: true,
+    locationStatus: "stale",
+    fixAgeMs: 14_000,
+    clockStatus: "differs",
+    clockOffsetMs: -90_000,
+    worstAccuracyM: 250,
+  });
+});
+
+test("the starting map goes once the position has left its middle", () => {
+  const at = (lat) => aSnapshot({ sensors: sensorsWith({ lat }) }).timeAndPlace;
+  expect([51.0005, 51.0006].map((lat) => isInStartingMap(at(51), at(lat)))).toEqual([true, false]);
 });
 
 test("space is judged before and during a recording, the second copy included", async () => {

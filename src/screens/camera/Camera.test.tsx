@@ -18,6 +18,7 @@ import {
 } from "../../../jest/judges";
 import {
   atOneInstant,
+  cameraReady,
   expectText,
   openCamera,
   pause,
@@ -336,6 +337,7 @@ test("auto-save copies a ready capture to Photos, and its failure leaves the cap
   await openCamera({ autoSaveToPhotos: true });
   const { path } = await shoot();
   await waitFor(() => expect(phone.photos).toEqual([`file://${path}`]));
+  await cameraReady();
   phone.addToPhotos.mockRejectedValue(new Error("Could not create asset"));
   await shoot();
   await expectText("toast", /Saved 0 of 1 to Photos/);

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
+import { explainFix, showError } from "../../actions";
 import { Readout } from "../../components";
-import { fixStateOf, formatAccuracy, stalenessText } from "../../evidence";
+import { clockMarkOf, fixStateOf, formatAccuracy, stalenessText } from "../../evidence";
 import { useTimeAndPlace } from "../../hooks";
-import { openSystemSettings } from "../../services";
 import { useSensors } from "../../stores";
 import type { StampTimeAndPlace } from "../../validation";
 
@@ -27,26 +27,31 @@ const describe = (timeAndPlace: StampTimeAndPlace, t: TFunction): [Look, string]
   return [fix.reliable ? "bg-phosphor" : "bg-caution", `${word} ${accuracy}`];
 };
 
-/** The state of the fix, in a word and a colour. It leads to the system settings when they can help. */
+/** The state of the fix and of the clock, in words and a colour. A press explains them. */
 export const FixBadge = (): ReactElement => {
   const { t } = useTranslation();
-  const [look, text] = describe(useTimeAndPlace(), t);
-  const access = useSensors((live) => live.access);
-  const help = access === "precise" ? null : openSystemSettings;
+  const shown = useTimeAndPlace();
+  const [look, text] = describe(shown, t);
+  const clockMark = clockMarkOf(shown);
+  const approximate = useSensors(({ access }) => access === "approximate");
   return (
     <Pressable
       testID="fix-state"
-      role={help ? "button" : undefined}
-      focusable={help !== null}
-      onPress={help ?? undefined}
-      className={`min-h-11 justify-center px-2 ${look}`}
+      role="button"
+      onPress={() => explainFix(shown).catch(showError("asking for location"))}
+      className={`min-h-11 justify-center px-2 active:opacity-60 ${clockMark && look === "bg-phosphor" ? "bg-caution" : look}`}
     >
       <Readout size="large" tone="inverse" className="text-center">
         {text}
       </Readout>
-      {help ? (
+      {clockMark ? (
+        <Readout tone="inverse" className="text-center">
+          {t(`stamp.${clockMark.key}`, { amount: `\u200e${clockMark.amount}` })}
+        </Readout>
+      ) : null}
+      {approximate ? (
         <Readout size="small" tone="inverse" className="text-center underline">
-          {t(access === "off" ? "common.openSettings" : "camera.allowPrecise")}
+          {t("camera.allowPrecise")}
         </Readout>
       ) : null}
     </Pressable>

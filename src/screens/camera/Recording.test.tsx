@@ -18,6 +18,7 @@ import {
   openCamera,
   pause,
   press,
+  setClock,
   settled,
   stored,
   storedNames,
@@ -120,6 +121,22 @@ test.each([1, 2])(
     await expectText("verdict", "Match");
   },
 );
+
+test("a mock location and a clock change in the middle of a clip are in its facts", async () => {
+  await openVideoMode();
+  await press("shutter");
+  await screen.findByTestId("recording");
+  await pause(300);
+  sendFix({ mocked: true });
+  setClock(-3_600_000 * 5);
+  await pause(400);
+  await press("shutter");
+  expect(stored(await settled(1)).manifest).toMatchObject({
+    mocked: true,
+    clockStatus: "differs",
+    location: { lat: 10 },
+  });
+});
 
 test("with the microphone denied it records muted and says so, and leaving ends it", async () => {
   phone.granted.microphone = false;

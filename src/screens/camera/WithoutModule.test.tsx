@@ -9,7 +9,7 @@ jest.mock("../../../modules/capture-support", () => ({ captureSupport: null }));
 test("without the native module photos work, with zoom and video disabled", async () => {
   await openCamera();
   const { path, manifest } = await shoot();
-  expect(manifest).toMatchObject({ hash: sha256sum(path), zoom: 1 });
+  expect(manifest).toMatchObject({ hash: sha256sum(path), zoom: 1, clockStatus: "unchecked" });
   expect(phone.camera.props.zoom).toBe(0);
   expect(screen.getByTestId("zoom").props.disabled).toBe(true);
   expect(screen.getByTestId("mode-toggle")).toBeDisabled();

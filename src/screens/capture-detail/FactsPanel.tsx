@@ -5,14 +5,16 @@ import { View } from "react-native";
 import { FactRow } from "../../components";
 import {
   addressText,
+  clockMarkOf,
+  clockMarkText,
   fixStateOf,
   formatAccuracy,
   formatAge,
   formatClipLength,
   formatCoordinates,
-  formatOffset,
   formatSpeed,
   formatTime,
+  formatZone,
   NO_READING,
   stalenessText,
 } from "../../evidence";
@@ -28,6 +30,7 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
   const { words } = style;
   const { location, fixAgeMs, address, addressCached, durationSec, sha256 } = capture;
   const fix = fixStateOf(capture);
+  const clockMark = clockMarkOf(capture);
   const quality = {
     fresh: t("detail.fresh"),
     coarse: t("camera.coarse"),
@@ -39,7 +42,20 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
   return (
     <View testID="capture-facts" className="gap-1">
       <FactRow label={t("detail.time")} value={formatTime(capture, style)} />
-      <FactRow label={t("detail.timeZone")} value={`UTC${formatOffset(capture.tzOffsetMin)}`} />
+      <FactRow label={t("detail.timeZone")} value={formatZone(capture.tzOffsetMin)} />
+      <FactRow
+        label={t("detail.clock")}
+        value={
+          clockMark
+            ? clockMarkText(clockMark, words)
+            : t(
+                capture.clockStatus === "confirmed"
+                  ? "detail.clockConfirmed"
+                  : "detail.clockUnchecked",
+              )
+        }
+        tone={clockMark ? "caution" : "normal"}
+      />
       <FactRow
         label={t("detail.coordinates")}
         value={location ? formatCoordinates(location, style.coordFormat) : NO_READING}

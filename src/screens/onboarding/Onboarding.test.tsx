@@ -6,7 +6,7 @@ import { cameraReady, expectText, openApp, press, shoot } from "../../../jest/ph
 import { phone } from "../../../jest/phone/phone";
 
 test("the four permissions are asked for in turn, and capture works with location denied", async () => {
-  phone.granted.location = false;
+  Object.assign(phone.granted, { camera: "allow", microphone: "allow", location: "refuse" });
   await openApp({ onboarded: false });
   expect(phone.excludedFromBackup).toEqual([expect.stringMatching(/documents$/)]);
   for (let step = 1; step <= 4; step += 1) {

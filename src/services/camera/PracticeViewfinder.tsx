@@ -38,9 +38,7 @@ export const PracticeViewfinder = ({
         const jpeg = rasterise(scene, 1, (image) => image.encodeToBytes(ImageFormat.JPEG, 95));
         return { type: "file", saveAs: (name) => writeWhole(captureFolder, name, [jpeg as Bytes]) };
       },
-      record: () => {
-        throw new Error("Practice mode takes photos only");
-      },
+      prepareRecording: () => Promise.reject(new Error("Practice mode takes photos only")),
     }),
     [scene],
   );

@@ -1,12 +1,13 @@
-import { Camera, CameraView } from "expo-camera";
+import { CameraView } from "expo-camera";
 import { isDevice } from "expo-device";
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 import { captureSupport, type LensFacts } from "../../../modules/capture-support";
 import { logError } from "../../utils";
-import { settingsSchema } from "../../validation";
+import { type CaptureKind, settingsSchema } from "../../validation";
 import { cameraFileExposure } from "../files/phone-paths";
+import { askUnlessRefused } from "../permissions/permissions";
 import { type PhoneRecording, recordOnPhone } from "./phone-recording";
 import { resolutionsUpTo, uprightSize, VIDEO_SIDES, type ViewfinderProps } from "./types";
 import { zoomFraction } from "./zoom";
@@ -41,10 +42,13 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
         });
         return cameraFileExposure(uri);
       },
-      record: (job) => {
-        if (mute) job.onSilent();
-        return (recording.current = recordOnPhone(view(), job));
-      },
+      prepareRecording: async () => ({
+        start: (job) => {
+          if (mute) job.onSilent();
+          return (recording.current = recordOnPhone(view(), job));
+        },
+        cancel: () => undefined,
+      }),
     };
   }, [mute]);
 
@@ -94,24 +98,27 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
 
 export const Viewfinder = (props: ViewfinderProps): ReactElement | null => {
   const { lens, mode, videoRes, turns, onTrouble } = props;
-  const [allowed, setAllowed] = useState<{ microphone: boolean }>();
+  const [allowed, setAllowed] = useState<{ mode: CaptureKind; microphone: boolean }>();
 
   useEffect(() => {
     // A simulator's camera makes pictures up, and they would not be marked as simulated.
     if (!isDevice) return onTrouble("absent");
-    Promise.all([Camera.getCameraPermissionsAsync(), Camera.getMicrophonePermissionsAsync()]).then(
-      ([camera, microphone]) =>
-        camera.granted ? setAllowed({ microphone: microphone.granted }) : onTrouble("denied"),
-      (error: unknown) => {
-        logError("reading the camera permission")(error);
-        onTrouble("failed");
-      },
-    );
-  }, [onTrouble]);
+    let current = true;
+    const askFor = async (): Promise<void> => {
+      if (!(await askUnlessRefused("camera"))) return onTrouble("denied");
+      const microphone = mode === "video" && (await askUnlessRefused("microphone"));
+      if (current) setAllowed({ mode, microphone });
+    };
+    askFor().catch((error: unknown) => {
+      logError("asking for the camera")(error);
+      onTrouble("failed");
+    });
+    return () => void (current = false);
+  }, [mode, onTrouble]);
 
   // iOS says "ready" once for each view, and Android fixes a video's rotation when the view opens.
   const session = mode === "photo" ? lens : `${lens} ${videoRes} ${turns}`;
-  return allowed ? (
-    <OpenCamera key={session} {...props} mute={mode === "photo" || !allowed.microphone} />
+  return allowed?.mode === mode ? (
+    <OpenCamera key={session} {...props} mute={!allowed.microphone} />
   ) : null;
 };

@@ -4,8 +4,10 @@ import type { Size } from "../../evidence";
 import { logError } from "../../utils";
 import { holdFrame, startEncoders } from "../stamper/encoders";
 import { stampHeldFrame } from "../stamper/stamp-held-frame";
-import { recordInBrowser } from "./browser-recording";
+import { prepareBrowserRecording } from "./browser-recorder";
 import { type BrowserCamera, openBrowserCamera, troubleOf } from "./browser-stream";
+import type { LiveCamera } from "./frame-stamper";
+import { type FrameWatch, watchFrames } from "./frame-watch";
 import type { ViewfinderProps } from "./types";
 
 // expo-camera's web view asks for no size, encodes every picture as PNG, and cannot record.
@@ -16,9 +18,16 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   const [frame, setFrame] = useState<Size>();
   const crop = camera?.zoomsItself ? 1 : zoom;
   const latestCrop = useRef(crop);
+  const frames = useRef<FrameWatch>(null);
 
   // With the camera, so that the first photo needs no network to fetch their script.
   useEffect(() => void startEncoders(), []);
+
+  useEffect(() => {
+    const watch = video.current && watchFrames(video.current);
+    frames.current = watch;
+    return () => watch?.dispose();
+  }, [camera]);
 
   useEffect(() => {
     latestCrop.current = crop;
@@ -60,29 +69,34 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   }, [camera, lampOn]);
 
   useImperativeHandle(ref, () => {
-    const live = (): { element: HTMLVideoElement; track: MediaStreamVideoTrack; frame: Size } => {
+    const live = (): LiveCamera & { element: HTMLVideoElement } => {
       const element = video.current;
-      // A stalled camera still shows its last frame, which must not get a new time.
       if (
         !camera ||
         !frame ||
         !element ||
-        element.paused ||
+        !frames.current ||
         camera.track.muted ||
         camera.track.readyState !== "live"
-      ) {
+      )
         throw new Error("The camera is not delivering pictures");
-      }
-      return { element, track: camera.track, frame };
+      return {
+        element,
+        track: camera.track,
+        frame,
+        frames: frames.current,
+        crop: () => latestCrop.current,
+      };
     };
     return {
       takePicture: async () => {
+        await live().frames.current();
         const grabbed = new VideoFrame(live().element);
         const size = { width: grabbed.displayWidth, height: grabbed.displayHeight };
         const held = await holdFrame(grabbed, size, latestCrop.current);
         return { type: "frame", stamp: (snapshot, map) => stampHeldFrame(held, snapshot, map) };
       },
-      record: (job) => recordInBrowser({ ...live(), crop: () => latestCrop.current }, job),
+      prepareRecording: async (style) => prepareBrowserRecording(live(), style),
     };
   }, [camera, frame]);
 

@@ -1,7 +1,6 @@
 import {
+  type AudioCodec,
   type EncodedPacket,
-  getFirstEncodableAudioCodec,
-  getFirstEncodableVideoCodec,
   MediaStreamAudioTrackSource,
   MediaStreamVideoTrackSource,
   Mp4OutputFormat,
@@ -9,46 +8,39 @@ import {
   Quality,
   StreamTarget,
   type StreamTargetChunk,
+  type VideoCodec,
 } from "mediabunny";
 
-import { type Bytes, containerTags, type Exposure, partialName } from "../../evidence";
+import { type Bytes, containerTags, type Exposure, partialName, type Size } from "../../evidence";
 import { logError, withinTime } from "../../utils";
 import { browserDirectory, createWritable } from "../files/browser-paths";
 import { betweenProbes } from "../files/browser-room";
-import { loadStampPainter } from "../painter/stamp-painter";
+import type { StampPainter } from "../painter/stamp-painter";
 import { createFrameStamper, type LiveCamera } from "./frame-stamper";
-import type { Recording, RecordingJob } from "./types";
+import type { RecordingJob } from "./types";
 
-const BITS_PER_PIXEL_SECOND = 4;
 /** A lone frame has no duration and does not play, so even a clip stopped at once runs this long. */
 const SHORTEST_CLIP_SEC = 0.3;
 const START_LIMIT_MS = 10_000;
 const WRITE_CHUNK_BYTES = 1024 * 1024;
 
-const openMicrophone = async (): Promise<MediaStreamAudioTrack | undefined> => {
-  // Call-style filters would take the sounds of the scene out.
-  const audio = { echoCancellation: false, noiseSuppression: false };
-  const stream = await navigator.mediaDevices
-    .getUserMedia({ audio })
-    .catch(logError("opening the microphone"));
-  return stream?.getAudioTracks()[0];
+export type ClipSetup = {
+  camera: LiveCamera;
+  size: Size;
+  quality: Quality;
+  painter: StampPainter;
+  videoCodec: VideoCodec;
+  sound?: { microphone: MediaStreamAudioTrack; codec: AudioCodec };
 };
 
-const record = async (
-  camera: LiveCamera,
+/** Burns the stamp in while recording, and writes to storage as it goes. */
+export const recordClip = async (
+  { camera, size, quality, painter, videoCodec, sound }: ClipSetup,
   job: RecordingJob,
   stopped: Promise<void>,
 ): Promise<Exposure> => {
-  const { shot, timeAndPlace, style } = job.snapshot;
-  // Encoders take only even sizes.
-  const size = { width: camera.frame.width & ~1, height: camera.frame.height & ~1 };
-  const quality = new Quality({ bitrate: size.width * size.height * BITS_PER_PIXEL_SECOND });
-  const [painter, videoCodec, audioCodec] = await Promise.all([
-    loadStampPainter(style),
-    getFirstEncodableVideoCodec(["avc", "vp9"], { ...size, quality }),
-    getFirstEncodableAudioCodec(["aac", "opus"]),
-  ]);
-  if (!videoCodec) throw new Error("This browser cannot encode video of this size");
+  const { shot, timeAndPlace } = job.snapshot;
+  await camera.frames.current();
 
   const file = await createWritable(browserDirectory("captures"), partialName(shot.fileName));
   let end = 0;
@@ -71,15 +63,18 @@ const record = async (
   let durationSec = 0;
   let onLongEnough: () => void = () => undefined;
   const longEnough = new Promise<void>((resolve) => (onLongEnough = resolve));
-  const onEncodedPacket = ({ timestamp, duration }: EncodedPacket): void => {
-    durationSec = Math.max(durationSec, timestamp + duration);
-  };
   const onVideoPacket = (packet: EncodedPacket): void => {
-    onEncodedPacket(packet);
+    durationSec = Math.max(durationSec, packet.timestamp + packet.duration);
     if (packet.type === "delta" && packet.timestamp >= SHORTEST_CLIP_SEC) onLongEnough();
   };
   const frameStamper = createFrameStamper(job, camera, size, painter);
-  const microphone = audioCodec ? await openMicrophone() : undefined;
+  let ignoreStall: () => void = () => undefined;
+  const stalled = new Promise<void>(
+    (resolve) => (ignoreStall = camera.frames.onStopped(resolve)),
+  ).then(() => {
+    if (durationSec < SHORTEST_CLIP_SEC) throw new Error("The camera's frames have stopped");
+    job.onStalled();
+  });
   try {
     const video = new MediaStreamVideoTrackSource(
       camera.track,
@@ -95,11 +90,10 @@ const record = async (
     );
     output.addVideoTrack(video);
     const failures = [video.errorPromise];
-    if (microphone && audioCodec) {
-      const audio = new MediaStreamAudioTrackSource(microphone, {
-        codec: audioCodec,
+    if (sound) {
+      const audio = new MediaStreamAudioTrackSource(sound.microphone, {
+        codec: sound.codec,
         quality: new Quality("high"),
-        onEncodedPacket,
       });
       output.addAudioTrack(audio);
       failures.push(audio.errorPromise);
@@ -108,15 +102,16 @@ const record = async (
     await output.start();
     await Promise.race([
       Promise.all([withinTime(START_LIMIT_MS, longEnough), stopped]),
+      stalled,
       ...failures,
-    ]);
+    ]).finally(ignoreStall);
     await output.finalize();
 
     const outcome = {
       widthPx: size.width,
       heightPx: size.height,
       durationSec: Math.round(durationSec * 1000) / 1000,
-      stampLines: frameStamper.firstLines(),
+      ...frameStamper.stamped(),
     };
     const close = async (trailer: Bytes): Promise<void> => {
       await file.write({ type: "write", position: end, data: trailer });
@@ -128,15 +123,7 @@ const record = async (
     await file.abort().catch(logError("discarding a recording"));
     throw error;
   } finally {
-    microphone?.stop();
+    ignoreStall();
     frameStamper.dispose();
   }
-};
-
-/** Burns the stamp in while recording, and writes to storage as it goes. */
-export const recordInBrowser = (camera: LiveCamera, job: RecordingJob): Recording => {
-  let stop: () => void = () => undefined;
-  const stopped = new Promise<void>((resolve) => (stop = resolve));
-  camera.track.addEventListener("ended", stop, { once: true });
-  return { done: record(camera, job, stopped), stop, bytesToCopy: () => 0 };
 };

@@ -20,6 +20,12 @@ export type BrowserCamera = {
 export const troubleOf = ({ name }: DOMException): CameraTrouble =>
   name === "NotAllowedError" ? "denied" : name === "NotFoundError" ? "absent" : "failed";
 
+const openTrack = async (video: MediaTrackConstraints): Promise<MediaStreamVideoTrack> => {
+  const [track] = (await navigator.mediaDevices.getUserMedia({ video })).getVideoTracks();
+  if (!track) throw new DOMException("No video track", "NotFoundError");
+  return track;
+};
+
 export const openBrowserCamera = async (
   lens: Lens,
   mode: CaptureKind,
@@ -31,25 +37,30 @@ export const openBrowserCamera = async (
     mode === "photo"
       ? { width: 4096, height: 3072, resizeMode: "none" }
       : { width: (side * 16) / 9, height: side, frameRate: 30 };
-  const stream = await navigator.mediaDevices.getUserMedia({
-    video: { ...size, facingMode: lens === "back" ? "environment" : "user" },
-  });
-  const [track] = stream.getVideoTracks();
-  if (!track) throw new DOMException("No video track", "NotFoundError");
+  let track = await openTrack({ ...size, facingMode: lens === "back" ? "environment" : "user" });
+  const cameras = (await navigator.mediaDevices.enumerateDevices()).filter(
+    ({ kind }) => kind === "videoinput",
+  );
+  // Cameras that report no facing ignore the wish, so the second one is asked for by its id.
+  const first = track.getSettings();
+  const other = cameras.find(({ deviceId }) => deviceId !== first.deviceId);
+  if (lens === "front" && !first.facingMode && other) {
+    track.stop();
+    track = await openTrack({ ...size, deviceId: { exact: other.deviceId } });
+  }
   const { zoom, torch, width, height }: Capabilities = track.getCapabilities();
   // Webcams report zoom in units of their own, from 100 up, which are no magnification.
   const zoomsItself = zoom !== undefined && zoom.min <= 1 && zoom.max > 1;
   const { facingMode } = track.getSettings();
-  const devices = await navigator.mediaDevices.enumerateDevices();
   return {
-    stream,
+    stream: new MediaStream([track]),
     track,
     zoomsItself,
     info: {
       maxZoom: zoomsItself ? zoom.max : Infinity,
       flashModes: torch ? ["off", "torch", "strobe"] : ["off"],
       videoResolutions: resolutionsUpTo(Math.min(width?.max ?? 0, height?.max ?? 0)),
-      hasOtherLens: devices.filter(({ kind }) => kind === "videoinput").length > 1,
+      hasOtherLens: cameras.length > 1,
       facing: facingMode === "user" ? "front" : facingMode === "environment" ? "back" : undefined,
     },
     adjust: (controls) =>

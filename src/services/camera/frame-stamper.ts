@@ -1,19 +1,32 @@
 import type { VideoSample } from "mediabunny";
 
-import { fitInside, type Size, timeAndPlaceAt } from "../../evidence";
+import {
+  addClipSecond,
+  fitInside,
+  isInStartingMap,
+  type Size,
+  timeAndPlaceAt,
+} from "../../evidence";
+import type { Outcome, TimeAndPlace } from "../../validation";
 import { readClock } from "../clock/clock";
 import { createTiler, type Tile } from "../painter/browser-tiles";
 import { mapPicture } from "../painter/map-picture";
 import type { StampPainter, StampPicture } from "../painter/stamp-painter";
 import { drawFrame, opaqueContext } from "../stamper/browser-canvas";
+import type { FrameWatch } from "./frame-watch";
 import type { RecordingJob } from "./types";
 
-export type LiveCamera = { track: MediaStreamVideoTrack; frame: Size; crop(): number };
+export type LiveCamera = {
+  track: MediaStreamVideoTrack;
+  frame: Size;
+  frames: FrameWatch;
+  crop(): number;
+};
 
 type FrameStamper = {
   process(sample: VideoSample): OffscreenCanvas;
-  /** The text on the first frame. */
-  firstLines(): string[];
+  /** The text on the first frame, and the facts of all the frames so far. */
+  stamped(): Pick<Outcome, "stampLines" | "timeAndPlace">;
   dispose(): void;
 };
 
@@ -31,13 +44,17 @@ export const createFrameStamper = (
   let map: StampPicture | undefined;
   const mapLoaded = job.map.then((bytes) => (map = mapPicture(job.snapshot.shot.captureId, bytes)));
   let firstLines: string[] | undefined;
+  let wholeClip: TimeAndPlace = job.snapshot.timeAndPlace;
   return {
-    firstLines: () => firstLines ?? [],
+    stamped: () => ({ stampLines: firstLines ?? [], timeAndPlace: wholeClip }),
     process: (sample) => {
       const clock = readClock();
       const second = Math.floor(clock.wallMs / 1000);
       if (second !== paintedSecond) {
-        const { layers, lines } = painter(timeAndPlaceAt(job.sensors(), clock), size, map);
+        const now = timeAndPlaceAt(job.sensors(), clock);
+        const shownMap = isInStartingMap(wholeClip, now) ? map : undefined;
+        const { layers, lines } = painter(now, size, shownMap);
+        wholeClip = addClipSecond(wholeClip, now);
         [tiles, paintedSecond] = [tile(layers), second];
         firstLines ??= lines;
       }

@@ -7,6 +7,7 @@ import type {
   Lens,
   SensorState,
   Snapshot,
+  StampStyle,
   VideoRes,
 } from "../../validation";
 import type { Turns } from "../motion/attitude";
@@ -39,6 +40,8 @@ export type RecordingJob = {
   /** The map at the start, once it has come. */
   map: Promise<Bytes | null>;
   onSilent(): void;
+  /** The camera's frames have stopped, and the recording with them. */
+  onStalled(): void;
 };
 
 export type Recording = {
@@ -49,9 +52,13 @@ export type Recording = {
   bytesToCopy(): number;
 };
 
+/** Ready to record with no further wait. One of its two functions must be called. */
+export type Recorder = { start(job: RecordingJob): Recording; cancel(): void };
+
 export type CameraHandle = {
   takePicture(): Promise<Exposure>;
-  record(job: RecordingJob): Recording;
+  /** Does all that can take long, such as a prompt for the microphone, before the time is read. */
+  prepareRecording(style: StampStyle): Promise<Recorder>;
 };
 
 export type ViewfinderProps = {

@@ -2,7 +2,9 @@ import { createMMKV } from "react-native-mmkv";
 
 import type { KeyValues } from "../../evidence";
 
-export const openKeyValues = (id: "settings" | "index"): KeyValues => {
+export type StoreId = "settings" | "index" | "clock";
+
+export const openKeyValues = (id: StoreId): KeyValues => {
   const store = createMMKV({ id });
   return {
     keys: () => store.getAllKeys(),

@@ -117,7 +117,7 @@ test.each([
     const read = await readStamp(
       await sharp(jpeg).resize({ height: 1280 }).jpeg({ quality: 60 }).toBuffer(),
     );
-    expect(read).toContain("2027-01-06 12:00:01 +00:00");
+    expect(read).toContain("2027-01-06 12:00:01 UTC+00:00");
     expectSamePlace(coordinatesIn(read), snapshot.timeAndPlace.location);
   },
 );

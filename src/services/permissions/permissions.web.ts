@@ -1,4 +1,5 @@
 import type * as Phone from "./permissions";
+import { type Permission, recordAnswer, refusedPermissions } from "./refusals";
 
 const askForDevice = (constraints: MediaStreamConstraints): Promise<boolean> =>
   navigator.mediaDevices.getUserMedia(constraints).then(
@@ -10,7 +11,7 @@ const askForDevice = (constraints: MediaStreamConstraints): Promise<boolean> =>
     (error: DOMException) => error.name !== "NotAllowedError",
   );
 
-const REQUESTS: Record<Phone.Permission, () => Promise<boolean>> = {
+const REQUESTS: Record<Permission, () => Promise<boolean>> = {
   camera: () => askForDevice({ video: true }),
   microphone: () => askForDevice({ audio: true }),
   // The time limit starts once the prompt is answered, so this waits for the answer and no more.
@@ -25,6 +26,11 @@ const REQUESTS: Record<Phone.Permission, () => Promise<boolean>> = {
   photos: async () => true,
 };
 
-export const askPermission: typeof Phone.askPermission = (permission) => REQUESTS[permission]();
+export const askPermission: typeof Phone.askPermission = async (permission) =>
+  recordAnswer(permission, await REQUESTS[permission]());
+
+/** A browser asks by itself when the camera, the microphone or the position is first used. */
+export const askUnlessRefused: typeof Phone.askUnlessRefused = async (permission) =>
+  !refusedPermissions.has(permission);
 
 export const openSystemSettings: typeof Phone.openSystemSettings = null;

@@ -1,10 +1,8 @@
 import type { Reading } from "../../evidence";
+import { recordAnswer, refusedPermissions } from "../permissions/refusals";
 import { type PositionSource, SINGLE_FIX_LIMIT_MS } from "./tracker";
 
 const OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };
-
-/** A dismissed prompt leaves the permission at "prompt", so the refusal is remembered here. */
-let refused = false;
 
 const toReading = ({ coords, timestamp }: GeolocationPosition): Reading => ({
   lat: coords.latitude,
@@ -20,7 +18,10 @@ const toReading = ({ coords, timestamp }: GeolocationPosition): Reading => ({
 export const positionSource: PositionSource = {
   access: async () => {
     const { state } = await navigator.permissions.query({ name: "geolocation" });
-    return state === "denied" || (state === "prompt" && refused) ? "off" : "precise";
+    // A dismissed prompt leaves the permission at "prompt".
+    return state === "denied" || (state === "prompt" && refusedPermissions.has("location"))
+      ? "off"
+      : "precise";
   },
   watch: (onReading, onError) => {
     const id = navigator.geolocation.watchPosition(
@@ -28,7 +29,7 @@ export const positionSource: PositionSource = {
       (error) => {
         // Other errors pass, and the watch goes on.
         if (error.code !== error.PERMISSION_DENIED) return;
-        refused = true;
+        recordAnswer("location", false);
         onError();
       },
       OPTIONS,

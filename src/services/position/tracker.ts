@@ -1,6 +1,6 @@
-import { holdFix, judgeFix, type Reading } from "../../evidence";
+import { addReading, type FixHistory, holdFix, judgeFix, type Reading } from "../../evidence";
 import { logError, withinTime } from "../../utils";
-import type { Clock, HeldFix } from "../../validation";
+import type { Clock } from "../../validation";
 
 const TICK_MS = 1_000;
 /** Some platforms fall silent while the device stands still, so a fix this old is asked for anew. */
@@ -18,7 +18,7 @@ export type PositionSource = {
   readOnce(): Promise<Reading | null>;
 };
 
-export type Position = { access: LocationAccess; held: HeldFix | null };
+export type Position = FixHistory & { access: LocationAccess };
 
 /** Keeps the position current until the function that it gives is called. */
 export const trackPosition = (
@@ -32,21 +32,29 @@ export const trackPosition = (
   let timer: ReturnType<typeof setTimeout> | undefined;
   let [stopped, ended, asking] = [false, false, false];
 
-  const update = (next: Position): void => {
-    if (stopped || (next.access === position.access && next.held === position.held)) return;
-    onChange((position = next));
+  const update = (change: Partial<Position>): void => {
+    const keys = Object.keys(change) as (keyof Position)[];
+    if (stopped || keys.every((key) => change[key] === position[key])) return;
+    onChange((position = { ...position, ...change }));
   };
-  const receive = (reading: Reading | null | undefined): void => {
-    if (reading && position.access !== "off")
-      update({ ...position, held: holdFix(position.held, reading, now()) });
+  const receive = (reading: Reading): void => {
+    if (position.access !== "off") update(addReading(position, reading, now()));
+  };
+  /** How long such a reading took says nothing about the clock, so it is no sign of a live stream. */
+  const receiveLate = (reading: Reading): void => {
+    if (position.access !== "off") update({ held: holdFix(position.held, reading, now()) });
   };
 
+  // iOS takes about 10 s. The next request does not wait for that, and the reading is still taken.
   const refresh = async (): Promise<void> => {
     asking = true;
-    receive(
-      await withinTime(SINGLE_FIX_LIMIT_MS + TICK_MS, source.readOnce()).catch(
-        logError("asking for a single fix"),
-      ),
+    const askedAtMs = now().monotonicMs;
+    const answered = source.readOnce().then((reading) => {
+      const late = now().monotonicMs - askedAtMs > SINGLE_FIX_LIMIT_MS;
+      if (reading) (late ? receiveLate : receive)(reading);
+    });
+    await withinTime(SINGLE_FIX_LIMIT_MS + TICK_MS, answered).catch(
+      logError("asking for a single fix"),
     );
     asking = false;
   };

@@ -7,13 +7,16 @@ import {
   type StampSpan,
 } from "../../../modules/capture-support";
 import {
+  addClipSecond,
   type Bytes,
   containerTags,
+  isInStartingMap,
   type MediaStamper,
   namesOf,
   parseTimeline,
   timelineSpans,
 } from "../../evidence";
+import type { TimeAndPlace } from "../../validation";
 import { takeTemporary } from "../files/files";
 import { captureFile } from "../files/phone-paths";
 import { mapPicture } from "../painter/map-picture";
@@ -69,10 +72,11 @@ export const stampVideo: MediaStamper["stampVideo"] = async (
     const spans: StampSpan[] = [];
     let stampLines: string[] | undefined;
     for (const span of timeline) {
+      const shownMap = isInStartingMap(timeAndPlace, span.timeAndPlace) ? map : undefined;
       const { layers, lines } = painter(
         span.timeAndPlace,
         { width: widthPx, height: heightPx },
-        map,
+        shownMap,
       );
       stampLines ??= lines;
       const pictures: StampSpan["pictures"] = [];
@@ -85,7 +89,13 @@ export const stampVideo: MediaStamper["stampVideo"] = async (
       if (stamped.exists) stamped.delete();
       return native.burnIn({ source, target: stamped.uri, spans, ...containerTags(timeAndPlace) });
     });
-    const outcome = { ...(await native.inspectClip(stamped.uri)), stampLines: stampLines ?? [] };
+    const outcome = {
+      ...(await native.inspectClip(stamped.uri)),
+      stampLines: stampLines ?? [],
+      timeAndPlace: timeline
+        .map((span): TimeAndPlace => span.timeAndPlace)
+        .reduce(addClipSecond, timeAndPlace),
+    };
     await stamped.write(trailer(outcome), { append: true });
     await stamped.move(captureFile(target), { overwrite: true });
     return outcome;

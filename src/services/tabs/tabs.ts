@@ -1,4 +1,5 @@
 import type { CaptureDeps } from "../../evidence";
+import type { StoreId } from "../key-values/key-values";
 
 // A phone runs one copy of the app, so only this process can be working on a capture.
 const claimed = new Set<string>();
@@ -13,7 +14,6 @@ export const withCaptureLock: CaptureDeps["withLock"] = async (fileName, work) =
   }
 };
 
-export const onOtherTabChange: (listener: (store: "index" | "settings") => void) => void = () =>
-  undefined;
+export const onOtherTabChange: (store: StoreId, listener: () => void) => void = () => undefined;
 
 export const warnOnClose: (isBusy: () => boolean) => void = () => undefined;

@@ -5,11 +5,11 @@ export const withCaptureLock: typeof Phone.withCaptureLock = async (fileName, wo
   await navigator.locks.request(fileName, { ifAvailable: true }, (lock) => lock && work());
 };
 
-export const onOtherTabChange: typeof Phone.onOtherTabChange = (listener) =>
-  // MMKV starts each of its keys with the id of its store.
-  addEventListener("storage", ({ key }) =>
-    listener(key?.startsWith("settings") ? "settings" : "index"),
-  );
+export const onOtherTabChange: typeof Phone.onOtherTabChange = (store, listener) =>
+  // MMKV starts each of its keys with the id of its store. No key means that all were cleared.
+  addEventListener("storage", ({ key }) => {
+    if (key === null || key.startsWith(store)) listener();
+  });
 
 export const warnOnClose: typeof Phone.warnOnClose = (isBusy) =>
   addEventListener("beforeunload", (event) => {
