@@ -1,4 +1,5 @@
 import { verdictWording } from "../evidence/verify/wording";
+import { CLOCK_MARKS } from "../validation/snapshot";
 
 export const en = {
   common: {
@@ -17,9 +18,7 @@ export const en = {
   stamp: {
     stale: "stale",
     clockDiffers: "clock differs",
-    clockAhead: "clock {{amount}} ahead of GPS",
-    clockBehind: "clock {{amount}} behind GPS",
-    clockSetBack: "clock set back {{amount}}",
+    ...CLOCK_MARKS,
     noFix: "No GPS fix",
     locationOff: "Location off",
     simulated: "simulated",
@@ -76,6 +75,7 @@ export const en = {
     expandMap: "Show the map",
     photoSaved: "Photo saved",
     videoSaved: "Video saved",
+    savedUnsigned: "Saved, but not signed: the signing key was not available.",
     silent: "Recording without sound: the microphone is off.",
     lowSpace: "Less than {{megabytes}} MB is free. The recording will stop when space runs out.",
     recordAnyway: "Record",
@@ -98,7 +98,7 @@ export const en = {
     differs:
       "This device's clock disagrees with GPS time, and captures will say so. Set the date and time to automatic in the system settings.",
     setBack:
-      "This device's clock is earlier than a time that the app has already seen, and captures will say so. Set the date and time to automatic in the system settings.",
+      "This device's clock is earlier than a time that the app has already seen, and captures will say so. Set the date and time to automatic in the system settings. If the clock is right now and was once far ahead, start a new series in Settings.",
   },
   flash: { off: "Off", auto: "Auto", on: "On", torch: "Torch", strobe: "Strobe" },
   failure: {
@@ -150,6 +150,9 @@ export const en = {
     coordinates: "Coordinates",
     fix: "GPS fix",
     fixAge: "Age of fix",
+    number: "Number",
+    key: "Signing key",
+    unsigned: "not signed",
     clock: "Clock",
     clockUnchecked: "not checked",
     clockConfirmed: "confirmed by satellite",
@@ -217,6 +220,13 @@ export const en = {
     autoSaveToPhotos: "Auto-save to Photos",
     locale: "Language",
     deviceLanguage: "Device",
+    series: "Series",
+    noKey: "unavailable",
+    seriesNote: "This key signs and numbers your captures, which links them to each other.",
+    newSeries: "Start a new series",
+    confirmSeries:
+      "Start a new series? New captures get a new key and are numbered from 1, and the latest time that the app has seen is forgotten. Earlier captures stay valid.",
+    seriesStarted: "New series started",
   },
   anchor: {
     TL: "Top left",
