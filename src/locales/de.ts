@@ -79,6 +79,7 @@ export const de: Translation = {
     expandMap: "Karte anzeigen",
     photoSaved: "Foto gespeichert",
     videoSaved: "Video gespeichert",
+    savedUnsigned: "Gespeichert, aber nicht signiert: Der Signaturschlüssel war nicht verfügbar.",
     silent: "Aufnahme ohne Ton: Das Mikrofon ist aus.",
     lowSpace:
       "Weniger als {{megabytes}} MB sind frei. Die Aufnahme endet, wenn der Speicher ausgeht.",
@@ -102,7 +103,7 @@ export const de: Translation = {
     differs:
       "Die Uhr dieses Geräts weicht von der GPS-Zeit ab, und Aufnahmen vermerken das. Stellen Sie Datum und Uhrzeit in den Systemeinstellungen auf automatisch.",
     setBack:
-      "Die Uhr dieses Geräts zeigt eine frühere Zeit, als die App bereits gesehen hat, und Aufnahmen vermerken das. Stellen Sie Datum und Uhrzeit in den Systemeinstellungen auf automatisch.",
+      "Die Uhr dieses Geräts zeigt eine frühere Zeit, als die App bereits gesehen hat, und Aufnahmen vermerken das. Stellen Sie Datum und Uhrzeit in den Systemeinstellungen auf automatisch. Geht die Uhr jetzt richtig und ging sie früher weit vor, beginnen Sie in den Einstellungen eine neue Serie.",
   },
   flash: {
     off: "Aus",
@@ -165,6 +166,9 @@ export const de: Translation = {
     coordinates: "Koordinaten",
     fix: "GPS-Position",
     fixAge: "Alter der Position",
+    number: "Nummer",
+    key: "Signaturschlüssel",
+    unsigned: "nicht signiert",
     clock: "Uhr",
     clockUnchecked: "nicht geprüft",
     clockConfirmed: "per Satellit bestätigt",
@@ -197,45 +201,81 @@ export const de: Translation = {
   },
   verdict: {
     match: "Stimmt überein",
+    matchWithCautions: "Stimmt überein, mit Vorbehalten",
     mismatch: "Weicht ab",
     unreadable: "Manifest unlesbar",
-    intact: "Hash, Größe und die Angaben in der Datei stimmen mit dem Manifest überein.",
-    noFacts:
-      "Hash und Größe stimmen überein. Die Datei enthält keine eigenen Angaben, daher ließen sich Zeit und Ort nicht prüfen.",
+    intact: "Die Datei ist unverändert, und ihr Manifest sagt dasselbe wie die Datei.",
+    sameHash: "Die Datei ist die, die dieses Manifest beschreibt.",
+    signed: "Als Nummer {{number}} mit dem Schlüssel {{key}} signiert.",
     renamed: "Die Datei wurde umbenannt. Ihr ursprünglicher Name ist {{name}}.",
     time: "Zeit in der Datei: {{time}}.",
     place: "Ort in der Datei: {{place}}.",
     fresh: "Die GPS-Position war aktuell.",
-    stale: "Die GPS-Position war veraltet: {{age}} alt.",
+    clockConfirmed: "Die Satellitenzeit hat die Uhr des Geräts bestätigt.",
+    wholeClip:
+      "Zeit und Ort gelten für den Anfang des Videos. Die Vorbehalte beziehen sich auf das ganze Video.",
+    inBrowser:
+      "Die Aufnahme entstand in einem Webbrowser, der eine simulierte Kamera oder Position nicht von einer echten unterscheiden kann.",
+    proves:
+      "Eine Übereinstimmung zeigt, dass eine Datei unverändert ist, seit ihr Schlüssel sie signiert hat. Sie beweist nicht, wer das Bild aufgenommen hat: Ein Schlüssel ist keine Person, und jeder kann einen neuen Schlüssel und einen ganz neuen Satz Aufnahmen erstellen. Wurde die Uhr höchstens bis zur letzten Nutzung der App oder vor einer neuen Serie zurückgestellt, fällt das nur auf, wenn die GPS-Zeit ihr widerspricht. Nach der letzten gezeigten Aufnahme kann es weitere geben. Erst ein Beleg oder der Fingerabdruck eines Schlüssels, den Sie früher erhalten haben, bindet einen Satz an einen Tag und ein Gerät.",
+    unsigned:
+      "Die Datei ist nicht signiert, daher könnte jemand sie und ihr Manifest zusammen geändert haben. Vergleichen Sie ihren SHA-256 mit einem, den Sie früher erhalten haben.",
+    noFacts:
+      "Das ist keine Datei, wie die App sie gespeichert hat, daher belegt nichts Zeit und Ort im Manifest. Bitten Sie um die Originaldatei.",
+    simulated:
+      "Diese Aufnahme ist simuliert: Ihre Position ist nicht echt. Verlassen Sie sich nicht auf den Ort.",
+    stale: "Die GPS-Position war veraltet: {{age}} alt. Das Gerät kann seitdem bewegt worden sein.",
     clockDiffers: "Die GPS-Position war veraltet: Ihre Zeit und die Uhr des Geräts weichen ab.",
+    coarse:
+      "Die Position ist ungenau: Die Genauigkeit beträgt nur {{accuracy}}. Sie zeigt die Gegend, nicht die Stelle.",
+    none: "Keine GPS-Position: Der Ort wird nicht angegeben. Suchen Sie im Bild selbst nach Hinweisen darauf.",
+    off: "Standort aus: Der Ort wird nicht angegeben. Suchen Sie im Bild selbst nach Hinweisen darauf.",
     clockAhead:
       "Die Uhr des Geräts ging gegenüber der GPS-Zeit {{amount}} vor, daher ist die angezeigte Zeit wahrscheinlich falsch.",
     clockBehind:
       "Die Uhr des Geräts ging gegenüber der GPS-Zeit {{amount}} nach, daher ist die angezeigte Zeit wahrscheinlich falsch.",
     clockSetBack:
       "Die Uhr des Geräts zeigte eine um {{amount}} frühere Zeit, als die App bereits gesehen hatte, daher kann das Bild neuer sein als angegeben.",
-    clockConfirmed: "Die Satellitenzeit hat die Uhr des Geräts bestätigt.",
-    none: "Keine GPS-Position: Die Datei nennt keinen Ort.",
-    off: "Standort aus: Die Datei nennt keinen Ort.",
-    simulated: "Diese Aufnahme ist simuliert: Ihre Position ist nicht echt.",
-    proves:
-      "Eine Übereinstimmung beweist, dass diese Bytes die sind, die dieses Manifest beschreibt. Sie beweist nicht, wer das Bild aufgenommen hat oder dass Uhr und GPS des Geräts richtig gingen, und wer beide Dateien neu erstellt, kann sie passend machen. Davor schützt es, der Gegenseite den Hash früh zu senden.",
-    fieldsDiffer:
-      "Die Datei ist unverändert, aber diese Felder des Manifests weichen von ihr ab: {{fields}}.",
-    otherCapture: "Das Manifest gehört zu einer anderen Aufnahme, {{name}}.",
+    linesDiffer:
+      "Das Manifest wurde bearbeitet und sagt nicht mehr dasselbe wie die Datei. Halten Sie sich an die Datei. Bitten Sie um das Original-Manifest.",
+    lineChanged: "{{line}}: Im Manifest steht {{claimed}}, richtig wäre aber {{actual}}.",
+    lineAdded: "{{line}}: dem Manifest hinzugefügt, mit der Angabe {{claimed}}.",
+    lineRemoved: "{{line}}: aus dem Manifest entfernt. Dort müsste {{actual}} stehen.",
+    moreLines: "Weitere abweichende Zeilen: {{number}}.",
+    signatureWrong:
+      "Die Signatur passt nicht zu dieser Datei: Die Datei wurde nach dem Signieren geändert und ihr Manifest daran angepasst. Verlassen Sie sich nicht darauf. Bitten Sie um das Original.",
+    signatureMissing:
+      "Laut Datei wurde sie signiert, aber das Manifest enthält keine Signatur. Verlassen Sie sich nicht darauf. Bitten Sie um die Originale von Datei und Manifest.",
+    factsUnusable:
+      "Zeit und Ort in dieser Datei sind beschädigt oder wurden manipuliert. Verlassen Sie sich nicht darauf. Bitten Sie um das Original.",
+    otherCapture:
+      "Das Manifest gehört zu einer anderen Aufnahme, {{name}}. Bitten Sie um das Manifest dieser Datei.",
     stripped:
-      "Die Metadaten der Datei fehlen oder ihr GPS wurde geleert. Messenger und Foto-Apps tun das. Bitten Sie um die Originaldatei.",
-    bytesDiffer: "Die Bytes der Datei weichen von denen ab, die das Manifest beschreibt.",
+      "Zeit und Ort wurden aus dieser Datei entfernt. Messenger und Foto-Apps tun das. Bitten Sie um das Original, als Dokument oder E-Mail-Anhang gesendet.",
+    fileChanged:
+      "Die Datei wurde nach dem Speichern geändert oder beschädigt. Bitten Sie um das Original, als Dokument oder E-Mail-Anhang gesendet.",
     fileEmpty: "Die Datei ist leer (0 Bytes). Fordern Sie sie erneut an.",
     expected: "SHA-256 im Manifest:",
     actual: "SHA-256 der Datei:",
-    manifestEmpty: "Das Manifest ist leer (0 Bytes) und damit kein JSON.",
-    manifestTooLarge: "Das Manifest ist über 1 MB groß, weit mehr als ein echtes.",
-    notJson: "Das Manifest ist kein JSON.",
-    unknownVersion: "Das Manifest hat eine unbekannte Version: {{found}}.",
-    unknownAlgorithm: "Das Manifest nennt einen unbekannten Algorithmus: {{found}}.",
-    fieldsMissing: "Im Manifest fehlt ein Pflichtfeld: {{fields}}.",
-    fieldsInvalid: "Ein Pflichtfeld des Manifests hat einen unbrauchbaren Wert: {{fields}}.",
+    manifestEmpty: "Das Manifest ist leer (0 Bytes). Fordern Sie es erneut an.",
+    manifestTooLarge:
+      "Das Manifest ist über 1 MB groß, weit mehr als ein echtes. Fordern Sie es erneut an.",
+    notManifest:
+      "Das ist kein Manifest. Wählen Sie die Datei, deren Name auf .manifest.json endet.",
+    manifestDamaged:
+      "Der Text des Manifests ist in Zeile {{number}} fehlerhaft: Es wurde bearbeitet oder abgeschnitten. Fordern Sie es erneut an.",
+    badEncoding:
+      "Der Text des Manifests ist kein gültiges {{encoding}}. Es wurde wohl in einer anderen Kodierung wie Windows-1252 neu gespeichert. Fordern Sie es erneut an.",
+    lineRepeated:
+      "Das Manifest enthält diese Zeile zweimal und lässt sich daher auf zwei Arten lesen: {{lines}}. Bitten Sie um das Original-Manifest.",
+    unknownVersion:
+      "Das Manifest hat eine unbekannte Version: {{found}}. Prüfen Sie es mit einem neueren Prüfprogramm.",
+    unknownAlgorithm:
+      "Das Manifest nennt einen unbekannten Algorithmus: {{found}}. Bitten Sie um das Original-Manifest.",
+    linesMissing:
+      "Im Manifest fehlt, was zum Prüfen nötig ist: {{lines}}. Fordern Sie es erneut an.",
+    linesInvalid:
+      "Das Manifest hat einen unbrauchbaren Wert für: {{lines}}. Fordern Sie es erneut an.",
     needsManifest:
       "Für diese Datei wurde kein Manifest gewählt. Fügen Sie das hinzu, das auf .manifest.json endet.",
     needsFile: "Das ist ein Manifest. Fügen Sie das Foto oder Video hinzu, das es beschreibt.",
@@ -243,6 +283,44 @@ export const de: Translation = {
     archive: "Das ist ein ZIP-Archiv. Entpacken Sie es und wählen Sie die Dateien darin.",
     cannotRead: "Das war nicht lesbar. Ist es ein Ordner, wählen Sie die Dateien darin.",
     summary: "Übereinstimmend: {{match}}. Abweichend: {{mismatch}}. Nicht geprüft: {{other}}.",
+    summaryCautions: "Übereinstimmend mit Vorbehalten: {{number}}.",
+    yes: "ja",
+    no: "nein",
+    "line-captureId": "Kennung der Aufnahme",
+    "line-fileName": "Dateiname",
+    "line-hash": "SHA-256",
+    "line-sizeBytes": "Dateigröße in Bytes",
+    "line-version": "Version des Manifests",
+    "line-algorithm": "Art des Hashs",
+    "line-kind": "Foto oder Video",
+    "line-createdAt": "Zeit",
+    "line-tzOffsetMin": "Zeitzone, in Minuten Abstand zu UTC",
+    "line-location": "Position",
+    "line-locationStatus": "Zustand der GPS-Position",
+    "line-fixAgeMs": "Alter der GPS-Position, in Millisekunden",
+    "line-worstAccuracyM": "Schlechteste Genauigkeit, in Metern",
+    "line-mocked": "Simulierte Position",
+    "line-altitudeDatum": "Wovon die Höhe gemessen wird",
+    "line-speedMps": "Geschwindigkeit, in Metern pro Sekunde",
+    "line-address": "Adresse",
+    "line-addressCached": "Adresse aus einer früheren Abfrage",
+    "line-clockStatus": "Zustand der Uhr",
+    "line-clockOffsetMs": "Abweichung der Uhr, in Millisekunden",
+    "line-lens": "Objektiv",
+    "line-zoom": "Zoom",
+    "line-orientation": "Wie das Gerät gehalten wurde",
+    "line-widthPx": "Breite in Pixeln",
+    "line-heightPx": "Höhe in Pixeln",
+    "line-durationSec": "Dauer in Sekunden",
+    "line-stampLines": "Auf das Bild gestempelter Text",
+    "line-texts": "Eigene Texte des Nutzers",
+    "line-device": "Gerät",
+    "line-platform": "Art des Geräts",
+    "line-appVersion": "App-Version",
+    "line-sequence": "Nummer in der Serie",
+    "line-publicKey": "Signaturschlüssel",
+    "line-signature": "Signatur",
+    "line-notice": "Hinweis zu Foto-Apps",
   },
   settings: {
     title: "Einstellungen",
@@ -280,6 +358,14 @@ export const de: Translation = {
     autoSaveToPhotos: "Immer in Fotos sichern",
     locale: "Sprache",
     deviceLanguage: "Gerät",
+    series: "Serie",
+    noKey: "nicht verfügbar",
+    seriesNote:
+      "Dieser Schlüssel signiert und nummeriert Ihre Aufnahmen und verknüpft sie so miteinander.",
+    newSeries: "Neue Serie beginnen",
+    confirmSeries:
+      "Neue Serie beginnen? Neue Aufnahmen erhalten einen neuen Schlüssel und werden ab 1 nummeriert, und die App vergisst die späteste Zeit, die sie gesehen hat. Frühere Aufnahmen bleiben gültig.",
+    seriesStarted: "Neue Serie begonnen",
   },
   anchor: {
     TL: "Oben links",

@@ -78,6 +78,7 @@ export const es: Translation = {
     expandMap: "Mostrar el mapa",
     photoSaved: "Foto guardada",
     videoSaved: "Vídeo guardado",
+    savedUnsigned: "Se guardó, pero sin firmar: la clave de firma no estaba disponible.",
     silent: "Grabando sin sonido: el micrófono está desactivado.",
     lowSpace:
       "Quedan menos de {{megabytes}} MB libres. La grabación se detendrá al agotarse el espacio.",
@@ -102,7 +103,7 @@ export const es: Translation = {
     differs:
       "El reloj de este dispositivo difiere de la hora GPS, y las capturas lo indicarán. Activa la fecha y hora automáticas en los ajustes del sistema.",
     setBack:
-      "El reloj de este dispositivo marca una hora anterior a otra que la app ya ha visto, y las capturas lo indicarán. Activa la fecha y hora automáticas en los ajustes del sistema.",
+      "El reloj de este dispositivo marca una hora anterior a otra que la app ya ha visto, y las capturas lo indicarán. Activa la fecha y hora automáticas en los ajustes del sistema. Si el reloj ya está bien y antes estuvo muy adelantado, inicia una serie nueva en Ajustes.",
   },
   flash: {
     off: "No",
@@ -165,6 +166,9 @@ export const es: Translation = {
     coordinates: "Coordenadas",
     fix: "Posición GPS",
     fixAge: "Antigüedad de la posición",
+    number: "Número",
+    key: "Clave de firma",
+    unsigned: "sin firmar",
     clock: "Reloj",
     clockUnchecked: "sin comprobar",
     clockConfirmed: "confirmado por satélite",
@@ -197,45 +201,79 @@ export const es: Translation = {
   },
   verdict: {
     match: "Coincide",
+    matchWithCautions: "Coincide, con advertencias",
     mismatch: "No coincide",
     unreadable: "Manifiesto ilegible",
-    intact: "El hash, el tamaño y los datos del archivo coinciden con el manifiesto.",
-    noFacts:
-      "El hash y el tamaño coinciden. El archivo no contiene datos propios, así que no se pudieron comprobar la hora ni el lugar.",
+    intact: "El archivo no ha cambiado y su manifiesto dice lo mismo que el archivo.",
+    sameHash: "El archivo es el que describe este manifiesto.",
+    signed: "Firmado como número {{number}} con la clave {{key}}.",
     renamed: "Se cambió el nombre del archivo. Su nombre original es {{name}}.",
     time: "Hora en el archivo: {{time}}.",
     place: "Lugar en el archivo: {{place}}.",
     fresh: "La posición GPS era actual.",
-    stale: "La posición GPS era antigua: de hacía {{age}}.",
+    clockConfirmed: "La hora de los satélites confirmó el reloj del dispositivo.",
+    wholeClip:
+      "La hora y el lugar son los del inicio del vídeo. Las advertencias abarcan todo el vídeo.",
+    inBrowser:
+      "Se tomó en un navegador web, que no distingue una cámara o una posición simulada de una real.",
+    proves:
+      "Una coincidencia muestra que un archivo no ha cambiado desde que su clave lo firmó. No prueba quién tomó la imagen: una clave no es una persona, y cualquiera puede crear otra clave y un conjunto de capturas totalmente nuevo. Si el reloj se retrasó como mucho hasta el último uso de la app, o antes de una serie nueva, solo se nota cuando la hora GPS lo contradice. Puede haber capturas posteriores a la última mostrada. Lo que vincula un conjunto a un día y a un dispositivo es un comprobante o la huella de una clave que hayas recibido antes.",
+    unsigned:
+      "No está firmado, así que alguien pudo cambiar a la vez el archivo y su manifiesto. Compara su SHA-256 con uno que hayas recibido antes.",
+    noFacts:
+      "Este no es un archivo tal como lo guardó la app, así que nada respalda la hora y el lugar del manifiesto. Pide el archivo original.",
+    simulated: "Esta captura es simulada: su posición no es real. No te fíes del lugar.",
+    stale:
+      "La posición GPS era antigua: de hacía {{age}}. El dispositivo pudo moverse desde entonces.",
     clockDiffers: "La posición GPS era antigua: su hora y el reloj del dispositivo difieren.",
+    coarse:
+      "La posición es imprecisa: tiene un margen de {{accuracy}}. Indica la zona, no el punto exacto.",
+    none: "Sin posición GPS: no se indica el lugar. Búscalo en la propia imagen.",
+    off: "Ubicación desactivada: no se indica el lugar. Búscalo en la propia imagen.",
     clockAhead:
       "El reloj del dispositivo iba {{amount}} por delante de la hora GPS, así que la hora mostrada probablemente es incorrecta.",
     clockBehind:
       "El reloj del dispositivo iba {{amount}} por detrás de la hora GPS, así que la hora mostrada probablemente es incorrecta.",
     clockSetBack:
       "El reloj del dispositivo marcaba {{amount}} antes de una hora que la app ya había visto, así que la imagen puede ser más reciente de lo que indica.",
-    clockConfirmed: "La hora de los satélites confirmó el reloj del dispositivo.",
-    none: "Sin posición GPS: el archivo no indica ningún lugar.",
-    off: "Ubicación desactivada: el archivo no indica ningún lugar.",
-    simulated: "Esta captura es simulada: su posición no es real.",
-    proves:
-      "Una coincidencia prueba que estos bytes son los que describe este manifiesto. No prueba quién tomó la imagen ni que el reloj y el GPS del dispositivo fueran correctos, y quien rehaga ambos archivos puede hacer que coincidan. Enviar pronto el hash a la otra parte protege contra eso.",
-    fieldsDiffer:
-      "El archivo está intacto, pero estos campos del manifiesto difieren de él: {{fields}}.",
-    otherCapture: "El manifiesto pertenece a otra captura, {{name}}.",
+    linesDiffer:
+      "El manifiesto se editó y ya no dice lo mismo que el archivo. Guíate por el archivo y pide el manifiesto original.",
+    lineChanged: "{{line}}: el manifiesto dice {{claimed}}, pero debería decir {{actual}}.",
+    lineAdded: "{{line}}: se añadió al manifiesto y dice {{claimed}}.",
+    lineRemoved: "{{line}}: se quitó del manifiesto. Debería decir {{actual}}.",
+    moreLines: "Otras líneas que difieren: {{number}}.",
+    signatureWrong:
+      "La firma no corresponde a este archivo: se cambió después de firmarlo y se ajustó su manifiesto para que coincidiera. No te fíes de este archivo. Pide el original.",
+    signatureMissing:
+      "El archivo dice que se firmó, pero el manifiesto no tiene firma. No te fíes de este archivo. Pide el archivo y el manifiesto originales.",
+    factsUnusable:
+      "La hora y el lugar guardados en este archivo están dañados o se manipularon. No te fíes de este archivo. Pide el original.",
+    otherCapture:
+      "El manifiesto pertenece a otra captura, {{name}}. Pide el manifiesto de este archivo.",
     stripped:
-      "Los metadatos del archivo han desaparecido o se borró su GPS. Las apps de mensajería y de fotos hacen esto. Pide el archivo original.",
-    bytesDiffer: "Los bytes del archivo difieren de los que describe el manifiesto.",
+      "Se quitaron la hora y el lugar de este archivo. Las apps de mensajería y de fotos hacen esto. Pide el original, enviado como documento o adjunto de correo.",
+    fileChanged:
+      "El archivo se cambió o se dañó después de guardarlo. Pide el original, enviado como documento o adjunto de correo.",
     fileEmpty: "El archivo está vacío (0 bytes). Pídelo de nuevo.",
     expected: "SHA-256 del manifiesto:",
     actual: "SHA-256 del archivo:",
-    manifestEmpty: "El manifiesto está vacío (0 bytes), así que no es JSON.",
-    manifestTooLarge: "El manifiesto supera 1 MB, mucho más que uno real.",
-    notJson: "El manifiesto no es JSON.",
-    unknownVersion: "El manifiesto tiene una versión desconocida: {{found}}.",
-    unknownAlgorithm: "El manifiesto indica un algoritmo desconocido: {{found}}.",
-    fieldsMissing: "Falta un campo obligatorio en el manifiesto: {{fields}}.",
-    fieldsInvalid: "Un campo obligatorio del manifiesto tiene un valor no válido: {{fields}}.",
+    manifestEmpty: "El manifiesto está vacío (0 bytes). Pídelo de nuevo.",
+    manifestTooLarge: "El manifiesto supera 1 MB, mucho más que uno real. Pídelo de nuevo.",
+    notManifest:
+      "Esto no es un manifiesto. Elige el archivo cuyo nombre termina en .manifest.json.",
+    manifestDamaged:
+      "El texto del manifiesto está dañado en la línea {{number}}: se editó o quedó cortado. Pídelo de nuevo.",
+    badEncoding:
+      "El texto del manifiesto no es {{encoding}} válido. Probablemente se volvió a guardar con otra codificación, como Windows-1252. Pídelo de nuevo.",
+    lineRepeated:
+      "El manifiesto tiene esta línea dos veces, así que puede leerse de dos formas: {{lines}}. Pide el manifiesto original.",
+    unknownVersion:
+      "El manifiesto tiene una versión desconocida: {{found}}. Compruébalo con un verificador más reciente.",
+    unknownAlgorithm:
+      "El manifiesto indica un algoritmo desconocido: {{found}}. Pide el manifiesto original.",
+    linesMissing:
+      "Al manifiesto le falta algo necesario para comprobarlo: {{lines}}. Pídelo de nuevo.",
+    linesInvalid: "El manifiesto tiene un valor no válido en: {{lines}}. Pídelo de nuevo.",
     needsManifest:
       "No se eligió ningún manifiesto para este archivo. Añade el que termina en .manifest.json.",
     needsFile: "Esto es un manifiesto. Añade la foto o el vídeo que describe.",
@@ -243,6 +281,44 @@ export const es: Translation = {
     archive: "Esto es un archivo ZIP. Extráelo y elige los archivos que contiene.",
     cannotRead: "No se pudo leer. Si es una carpeta, elige los archivos que contiene.",
     summary: "Coinciden: {{match}}. No coinciden: {{mismatch}}. Sin comprobar: {{other}}.",
+    summaryCautions: "Coinciden con advertencias: {{number}}.",
+    yes: "sí",
+    no: "no",
+    "line-captureId": "Identificador de la captura",
+    "line-fileName": "Nombre del archivo",
+    "line-hash": "SHA-256",
+    "line-sizeBytes": "Tamaño del archivo en bytes",
+    "line-version": "Versión del manifiesto",
+    "line-algorithm": "Tipo de hash",
+    "line-kind": "Foto o vídeo",
+    "line-createdAt": "Hora",
+    "line-tzOffsetMin": "Zona horaria, en minutos respecto a UTC",
+    "line-location": "Posición",
+    "line-locationStatus": "Estado de la posición GPS",
+    "line-fixAgeMs": "Antigüedad de la posición GPS, en milisegundos",
+    "line-worstAccuracyM": "Peor precisión, en metros",
+    "line-mocked": "Posición simulada",
+    "line-altitudeDatum": "Desde dónde se mide la altitud",
+    "line-speedMps": "Velocidad, en metros por segundo",
+    "line-address": "Dirección",
+    "line-addressCached": "Dirección de una consulta anterior",
+    "line-clockStatus": "Estado del reloj",
+    "line-clockOffsetMs": "Error del reloj, en milisegundos",
+    "line-lens": "Objetivo",
+    "line-zoom": "Zoom",
+    "line-orientation": "Cómo se sostenía el dispositivo",
+    "line-widthPx": "Ancho en píxeles",
+    "line-heightPx": "Alto en píxeles",
+    "line-durationSec": "Duración en segundos",
+    "line-stampLines": "Texto marcado en la imagen",
+    "line-texts": "Textos propios del usuario",
+    "line-device": "Dispositivo",
+    "line-platform": "Tipo de dispositivo",
+    "line-appVersion": "Versión de la app",
+    "line-sequence": "Número en la serie",
+    "line-publicKey": "Clave de firma",
+    "line-signature": "Firma",
+    "line-notice": "Aviso sobre las apps de fotos",
   },
   settings: {
     title: "Ajustes",
@@ -280,6 +356,13 @@ export const es: Translation = {
     autoSaveToPhotos: "Guardar siempre en Fotos",
     locale: "Idioma",
     deviceLanguage: "Dispositivo",
+    series: "Serie",
+    noKey: "no disponible",
+    seriesNote: "Esta clave firma y numera tus capturas, lo que las vincula entre sí.",
+    newSeries: "Iniciar una serie nueva",
+    confirmSeries:
+      "¿Iniciar una serie nueva? Las capturas nuevas tendrán otra clave y se numerarán desde 1, y la app olvidará la hora más avanzada que ha visto. Las capturas anteriores siguen siendo válidas.",
+    seriesStarted: "Serie nueva iniciada",
   },
   anchor: {
     TL: "Arriba izquierda",

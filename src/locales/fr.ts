@@ -79,6 +79,8 @@ export const fr: Translation = {
     expandMap: "Afficher la carte",
     photoSaved: "Photo enregistrée",
     videoSaved: "Vidéo enregistrée",
+    savedUnsigned:
+      "Capture enregistrée, mais non signée : la clé de signature n'était pas disponible.",
     silent: "Enregistrement sans son : le microphone est désactivé.",
     lowSpace:
       "Il reste moins de {{megabytes}} Mo. L'enregistrement s'arrêtera quand l'espace manquera.",
@@ -103,7 +105,7 @@ export const fr: Translation = {
     differs:
       "L'horloge de cet appareil diffère de l'heure GPS, et les captures l'indiqueront. Activez la date et l'heure automatiques dans les réglages système.",
     setBack:
-      "L'horloge de cet appareil indique une heure antérieure à une heure déjà vue par l'app, et les captures le signaleront. Activez la date et l'heure automatiques dans les réglages système.",
+      "L'horloge de cet appareil indique une heure antérieure à une heure déjà vue par l'app, et les captures le signaleront. Activez la date et l'heure automatiques dans les réglages système. Si l'horloge est juste à présent et a été très en avance, commencez une nouvelle série dans Réglages.",
   },
   flash: {
     off: "Non",
@@ -168,6 +170,9 @@ export const fr: Translation = {
     coordinates: "Coordonnées",
     fix: "Position GPS",
     fixAge: "Âge de la position",
+    number: "Numéro",
+    key: "Clé de signature",
+    unsigned: "non signée",
     clock: "Horloge",
     clockUnchecked: "non vérifiée",
     clockConfirmed: "confirmée par satellite",
@@ -200,44 +205,79 @@ export const fr: Translation = {
   },
   verdict: {
     match: "Conforme",
+    matchWithCautions: "Conforme, avec réserves",
     mismatch: "Non conforme",
     unreadable: "Manifeste illisible",
-    intact: "L'empreinte, la taille et les données du fichier concordent avec le manifeste.",
-    noFacts:
-      "L'empreinte et la taille concordent. Le fichier ne contient pas de données propres : l'heure et le lieu n'ont pas pu être vérifiés.",
+    intact: "Le fichier n'a pas changé, et son manifeste dit la même chose que lui.",
+    sameHash: "Le fichier est bien celui que décrit ce manifeste.",
+    signed: "Signé sous le numéro {{number}} par la clé {{key}}.",
     renamed: "Le fichier a été renommé. Son nom d'origine est {{name}}.",
     time: "Heure dans le fichier : {{time}}.",
     place: "Lieu dans le fichier : {{place}}.",
     fresh: "La position GPS était à jour.",
-    stale: "La position GPS était périmée : elle datait de {{age}}.",
+    clockConfirmed: "L'heure des satellites a confirmé l'horloge de l'appareil.",
+    wholeClip:
+      "L'heure et le lieu sont ceux du début de la vidéo. Les réserves portent sur toute la vidéo.",
+    inBrowser:
+      "La capture a été prise dans un navigateur web, qui ne distingue pas une caméra ou une position simulée d'une vraie.",
+    proves:
+      "Un résultat conforme montre qu'un fichier n'a pas changé depuis que sa clé l'a signé. Il ne prouve pas qui a pris l'image : une clé n'est pas une personne, et n'importe qui peut créer une nouvelle clé et un lot de captures entièrement nouveau. Une horloge reculée au plus jusqu'à la dernière utilisation de l'app, ou avant une nouvelle série, ne se remarque que si l'heure GPS la contredit. Il peut exister des captures après la dernière présentée. C'est un reçu ou l'empreinte d'une clé, obtenus auparavant, qui rattachent un lot à un jour et à un appareil.",
+    unsigned:
+      "Le fichier n'est pas signé : quelqu'un a donc pu le modifier en même temps que son manifeste. Comparez son SHA-256 à celui que vous avez reçu auparavant.",
+    noFacts:
+      "Ce n'est pas un fichier tel que l'app l'a enregistré : rien ne confirme donc l'heure et le lieu du manifeste. Demandez le fichier original.",
+    simulated:
+      "Cette capture est simulée : sa position n'est pas réelle. Ne vous fiez pas au lieu.",
+    stale:
+      "La position GPS était périmée : elle datait de {{age}}. L'appareil a pu être déplacé depuis.",
     clockDiffers: "La position GPS était périmée : son heure et l'horloge de l'appareil diffèrent.",
+    coarse:
+      "La position est imprécise : sa marge est de {{accuracy}}. Elle indique le secteur, pas l'endroit exact.",
+    none: "Pas de position GPS : le lieu n'est pas indiqué. Cherchez-le dans l'image elle-même.",
+    off: "Localisation désactivée : le lieu n'est pas indiqué. Cherchez-le dans l'image elle-même.",
     clockAhead:
       "L'horloge de l'appareil avançait de {{amount}} sur l'heure GPS : l'heure affichée est donc probablement fausse.",
     clockBehind:
       "L'horloge de l'appareil retardait de {{amount}} sur l'heure GPS : l'heure affichée est donc probablement fausse.",
     clockSetBack:
       "L'horloge de l'appareil retardait de {{amount}} sur une heure déjà vue par l'app : l'image peut donc être plus récente qu'elle ne l'indique.",
-    clockConfirmed: "L'heure des satellites a confirmé l'horloge de l'appareil.",
-    none: "Pas de position GPS : le fichier n'indique aucun lieu.",
-    off: "Localisation désactivée : le fichier n'indique aucun lieu.",
-    simulated: "Cette capture est simulée : sa position n'est pas réelle.",
-    proves:
-      "Un résultat conforme prouve que ces octets sont ceux que décrit ce manifeste. Il ne prouve ni qui a pris l'image, ni que l'horloge et le GPS de l'appareil étaient justes, et quiconque refait les deux fichiers peut les faire concorder. Envoyer tôt l'empreinte à l'autre partie en protège.",
-    fieldsDiffer: "Le fichier est intact, mais ces champs du manifeste en diffèrent : {{fields}}.",
-    otherCapture: "Le manifeste appartient à une autre capture, {{name}}.",
+    linesDiffer:
+      "Le manifeste a été modifié et ne dit plus la même chose que le fichier. Fiez-vous au fichier et demandez le manifeste original.",
+    lineChanged: "{{line}} : le manifeste indique {{claimed}}, mais devrait indiquer {{actual}}.",
+    lineAdded: "{{line}} : ligne ajoutée au manifeste, qui indique {{claimed}}.",
+    lineRemoved: "{{line}} : ligne retirée du manifeste. Elle devrait indiquer {{actual}}.",
+    moreLines: "Autres lignes qui diffèrent : {{number}}.",
+    signatureWrong:
+      "La signature ne correspond pas à ce fichier : il a été modifié après sa signature, et son manifeste a été adapté pour concorder. Ne vous y fiez pas. Demandez l'original.",
+    signatureMissing:
+      "Le fichier indique qu'il a été signé, mais le manifeste n'a pas de signature. Ne vous y fiez pas. Demandez le fichier et le manifeste originaux.",
+    factsUnusable:
+      "L'heure et le lieu enregistrés dans ce fichier sont endommagés ou ont été falsifiés. Ne vous y fiez pas. Demandez l'original.",
+    otherCapture:
+      "Le manifeste appartient à une autre capture, {{name}}. Demandez le manifeste de ce fichier.",
     stripped:
-      "Les métadonnées du fichier ont disparu ou son GPS a été effacé. Les apps de messagerie et de photos le font. Demandez le fichier original.",
-    bytesDiffer: "Les octets du fichier diffèrent de ceux que décrit le manifeste.",
+      "L'heure et le lieu ont été retirés de ce fichier. Les apps de messagerie et de photos le font. Demandez l'original, envoyé comme document ou en pièce jointe d'un e-mail.",
+    fileChanged:
+      "Le fichier a été modifié ou endommagé après son enregistrement. Demandez l'original, envoyé comme document ou en pièce jointe d'un e-mail.",
     fileEmpty: "Le fichier est vide (0 octet). Redemandez-le.",
     expected: "SHA-256 du manifeste :",
     actual: "SHA-256 du fichier :",
-    manifestEmpty: "Le manifeste est vide (0 octet) : ce n'est pas du JSON.",
-    manifestTooLarge: "Le manifeste dépasse 1 Mo, bien plus qu'un vrai.",
-    notJson: "Le manifeste n'est pas du JSON.",
-    unknownVersion: "Le manifeste a une version inconnue : {{found}}.",
-    unknownAlgorithm: "Le manifeste indique un algorithme inconnu : {{found}}.",
-    fieldsMissing: "Un champ obligatoire manque dans le manifeste : {{fields}}.",
-    fieldsInvalid: "Un champ obligatoire du manifeste a une valeur inutilisable : {{fields}}.",
+    manifestEmpty: "Le manifeste est vide (0 octet). Redemandez-le.",
+    manifestTooLarge: "Le manifeste dépasse 1 Mo, bien plus qu'un vrai. Redemandez-le.",
+    notManifest:
+      "Ceci n'est pas un manifeste. Choisissez le fichier dont le nom se termine par .manifest.json.",
+    manifestDamaged:
+      "Le texte du manifeste est endommagé à la ligne {{number}} : il a été modifié ou tronqué. Redemandez-le.",
+    badEncoding:
+      "Le texte du manifeste n'est pas en {{encoding}} valide. Il a sans doute été réenregistré dans un autre encodage, comme Windows-1252. Redemandez-le.",
+    lineRepeated:
+      "Le manifeste contient deux fois cette ligne et peut donc se lire de deux façons : {{lines}}. Demandez le manifeste original.",
+    unknownVersion:
+      "Le manifeste a une version inconnue : {{found}}. Utilisez un outil de vérification plus récent.",
+    unknownAlgorithm:
+      "Le manifeste indique un algorithme inconnu : {{found}}. Demandez le manifeste original.",
+    linesMissing: "Il manque au manifeste ce qu'il faut pour vérifier : {{lines}}. Redemandez-le.",
+    linesInvalid: "Le manifeste a une valeur inutilisable pour : {{lines}}. Redemandez-le.",
     needsManifest:
       "Aucun manifeste n'a été choisi pour ce fichier. Ajoutez celui qui se termine par .manifest.json.",
     needsFile: "Ceci est un manifeste. Ajoutez la photo ou la vidéo qu'il décrit.",
@@ -245,6 +285,44 @@ export const fr: Translation = {
     archive: "Ceci est une archive ZIP. Extrayez-la, puis choisissez ses fichiers.",
     cannotRead: "Lecture impossible. Si c'est un dossier, choisissez les fichiers qu'il contient.",
     summary: "Conformes : {{match}}. Non conformes : {{mismatch}}. Non vérifiés : {{other}}.",
+    summaryCautions: "Conformes avec réserves : {{number}}.",
+    yes: "oui",
+    no: "non",
+    "line-captureId": "Identifiant de la capture",
+    "line-fileName": "Nom du fichier",
+    "line-hash": "SHA-256",
+    "line-sizeBytes": "Taille du fichier en octets",
+    "line-version": "Version du manifeste",
+    "line-algorithm": "Type d'empreinte",
+    "line-kind": "Photo ou vidéo",
+    "line-createdAt": "Heure",
+    "line-tzOffsetMin": "Fuseau horaire, en minutes par rapport à UTC",
+    "line-location": "Position",
+    "line-locationStatus": "État de la position GPS",
+    "line-fixAgeMs": "Âge de la position GPS, en millisecondes",
+    "line-worstAccuracyM": "Pire précision, en mètres",
+    "line-mocked": "Position simulée",
+    "line-altitudeDatum": "Niveau de référence de l'altitude",
+    "line-speedMps": "Vitesse, en mètres par seconde",
+    "line-address": "Adresse",
+    "line-addressCached": "Adresse issue d'une recherche antérieure",
+    "line-clockStatus": "État de l'horloge",
+    "line-clockOffsetMs": "Écart de l'horloge, en millisecondes",
+    "line-lens": "Objectif",
+    "line-zoom": "Zoom",
+    "line-orientation": "Sens dans lequel l'appareil était tenu",
+    "line-widthPx": "Largeur en pixels",
+    "line-heightPx": "Hauteur en pixels",
+    "line-durationSec": "Durée en secondes",
+    "line-stampLines": "Texte du tampon sur l'image",
+    "line-texts": "Textes personnalisés de l'utilisateur",
+    "line-device": "Appareil",
+    "line-platform": "Type d'appareil",
+    "line-appVersion": "Version de l'app",
+    "line-sequence": "Numéro dans la série",
+    "line-publicKey": "Clé de signature",
+    "line-signature": "Signature",
+    "line-notice": "Avis sur les apps de photos",
   },
   settings: {
     title: "Réglages",
@@ -282,6 +360,13 @@ export const fr: Translation = {
     autoSaveToPhotos: "Copie auto dans Photos",
     locale: "Langue",
     deviceLanguage: "Appareil",
+    series: "Série",
+    noKey: "indisponible",
+    seriesNote: "Cette clé signe et numérote vos captures, ce qui les relie entre elles.",
+    newSeries: "Commencer une nouvelle série",
+    confirmSeries:
+      "Commencer une nouvelle série ? Les nouvelles captures auront une nouvelle clé et seront numérotées à partir de 1, et l'app oubliera l'heure la plus tardive qu'elle a vue. Les captures précédentes restent valables.",
+    seriesStarted: "Nouvelle série commencée",
   },
   anchor: {
     TL: "Haut gauche",

@@ -77,6 +77,7 @@ export const it: Translation = {
     expandMap: "Mostra la mappa",
     photoSaved: "Foto salvata",
     videoSaved: "Video salvato",
+    savedUnsigned: "Ripresa salvata, ma non firmata: la chiave di firma non era disponibile.",
     silent: "Registrazione senza audio: il microfono è disattivato.",
     lowSpace: "Restano meno di {{megabytes}} MB. La registrazione si fermerà a spazio esaurito.",
     recordAnyway: "Registra",
@@ -100,7 +101,7 @@ export const it: Translation = {
     differs:
       "L'orologio di questo dispositivo differisce dall'ora GPS, e le riprese lo indicheranno. Attiva data e ora automatiche nelle impostazioni di sistema.",
     setBack:
-      "L'orologio di questo dispositivo segna un'ora precedente a una già vista dall'app, e le riprese lo indicheranno. Attiva data e ora automatiche nelle impostazioni di sistema.",
+      "L'orologio di questo dispositivo segna un'ora precedente a una già vista dall'app, e le riprese lo indicheranno. Attiva data e ora automatiche nelle impostazioni di sistema. Se ora l'orologio è giusto e in passato era molto avanti, inizia una nuova serie in Impostazioni.",
   },
   flash: {
     off: "No",
@@ -163,6 +164,9 @@ export const it: Translation = {
     coordinates: "Coordinate",
     fix: "Posizione GPS",
     fixAge: "Età della posizione",
+    number: "Numero",
+    key: "Chiave di firma",
+    unsigned: "non firmata",
     clock: "Orologio",
     clockUnchecked: "non controllato",
     clockConfirmed: "confermato via satellite",
@@ -195,45 +199,80 @@ export const it: Translation = {
   },
   verdict: {
     match: "Corrisponde",
+    matchWithCautions: "Corrisponde, con avvertenze",
     mismatch: "Non corrisponde",
     unreadable: "Manifesto illeggibile",
-    intact: "L'hash, la dimensione e i dati nel file corrispondono al manifesto.",
-    noFacts:
-      "L'hash e la dimensione corrispondono. Il file non contiene dati propri, quindi non è stato possibile controllare ora e luogo.",
+    intact: "Il file non è cambiato e il suo manifesto dice ciò che dice il file.",
+    sameHash: "Il file è quello descritto da questo manifesto.",
+    signed: "Firmato come numero {{number}} con la chiave {{key}}.",
     renamed: "Il file è stato rinominato. Il nome originale è {{name}}.",
     time: "Ora nel file: {{time}}.",
     place: "Luogo nel file: {{place}}.",
     fresh: "La posizione GPS era attuale.",
-    stale: "La posizione GPS era obsoleta: risaliva a {{age}} prima.",
+    clockConfirmed: "L'ora satellitare ha confermato l'orologio del dispositivo.",
+    wholeClip:
+      "L'ora e il luogo sono quelli dell'inizio del video. Le avvertenze riguardano l'intero video.",
+    inBrowser:
+      "La ripresa è stata fatta in un browser web, che non distingue una fotocamera o una posizione simulata da una reale.",
+    proves:
+      "Una corrispondenza mostra che un file non è cambiato da quando la sua chiave lo ha firmato. Non prova chi ha ripreso l'immagine: una chiave non è una persona, e chiunque può creare una nuova chiave e un insieme di riprese del tutto nuovo. Un orologio riportato indietro al massimo fino all'ultimo uso dell'app, o prima di una nuova serie, si nota solo se l'ora GPS lo contraddice. Possono esistere riprese successive all'ultima mostrata. A legare un insieme a un giorno e a un dispositivo è una ricevuta o l'impronta di una chiave che hai avuto in precedenza.",
+    unsigned:
+      "Non è firmato, quindi qualcuno potrebbe aver modificato insieme il file e il suo manifesto. Confronta il suo SHA-256 con uno ricevuto in precedenza.",
+    noFacts:
+      "Questo non è un file così come lo ha salvato l'app, quindi nulla conferma l'ora e il luogo nel manifesto. Chiedi il file originale.",
+    simulated:
+      "Questa ripresa è simulata: la sua posizione non è reale. Non fare affidamento sul luogo.",
+    stale:
+      "La posizione GPS era obsoleta: risaliva a {{age}} prima. Nel frattempo il dispositivo potrebbe essersi spostato.",
     clockDiffers:
       "La posizione GPS era obsoleta: la sua ora e l'orologio del dispositivo differiscono.",
+    coarse:
+      "La posizione è imprecisa: ha un margine di {{accuracy}}. Indica la zona, non il punto esatto.",
+    none: "Nessuna posizione GPS: il luogo non è indicato. Cercalo nell'immagine stessa.",
+    off: "Posizione disattivata: il luogo non è indicato. Cercalo nell'immagine stessa.",
     clockAhead:
       "L'orologio del dispositivo era avanti di {{amount}} rispetto all'ora GPS, quindi l'ora mostrata è probabilmente errata.",
     clockBehind:
       "L'orologio del dispositivo era indietro di {{amount}} rispetto all'ora GPS, quindi l'ora mostrata è probabilmente errata.",
     clockSetBack:
       "L'orologio del dispositivo era indietro di {{amount}} rispetto a un'ora già vista dall'app, quindi l'immagine può essere più recente di quanto indica.",
-    clockConfirmed: "L'ora satellitare ha confermato l'orologio del dispositivo.",
-    none: "Nessuna posizione GPS: il file non indica un luogo.",
-    off: "Posizione disattivata: il file non indica un luogo.",
-    simulated: "Questa ripresa è simulata: la sua posizione non è reale.",
-    proves:
-      "Una corrispondenza prova che questi byte sono quelli descritti da questo manifesto. Non prova chi ha ripreso l'immagine né che l'orologio e il GPS del dispositivo fossero corretti, e chi rifà entrambi i file può farli corrispondere. Inviare presto l'hash alla controparte protegge da questo.",
-    fieldsDiffer: "Il file è intatto, ma questi campi del manifesto ne differiscono: {{fields}}.",
-    otherCapture: "Il manifesto appartiene a un'altra ripresa, {{name}}.",
+    linesDiffer:
+      "Il manifesto è stato modificato e non dice più ciò che dice il file. Affidati al file e chiedi il manifesto originale.",
+    lineChanged: "{{line}}: il manifesto indica {{claimed}}, ma dovrebbe indicare {{actual}}.",
+    lineAdded: "{{line}}: riga aggiunta al manifesto, che indica {{claimed}}.",
+    lineRemoved: "{{line}}: riga rimossa dal manifesto. Dovrebbe indicare {{actual}}.",
+    moreLines: "Altre righe che differiscono: {{number}}.",
+    signatureWrong:
+      "La firma non corrisponde a questo file: è stato modificato dopo la firma e il manifesto è stato adattato di conseguenza. Non farci affidamento. Chiedi l'originale.",
+    signatureMissing:
+      "Il file dice di essere stato firmato, ma il manifesto non ha una firma. Non farci affidamento. Chiedi il file e il manifesto originali.",
+    factsUnusable:
+      "L'ora e il luogo salvati in questo file sono danneggiati o sono stati manomessi. Non farci affidamento. Chiedi l'originale.",
+    otherCapture:
+      "Il manifesto appartiene a un'altra ripresa, {{name}}. Chiedi il manifesto di questo file.",
     stripped:
-      "I metadati del file sono spariti o il GPS è stato cancellato. Lo fanno le app di messaggi e di foto. Chiedi il file originale.",
-    bytesDiffer: "I byte del file differiscono da quelli descritti dal manifesto.",
+      "L'ora e il luogo sono stati rimossi da questo file. Lo fanno le app di messaggi e di foto. Chiedi l'originale, inviato come documento o allegato email.",
+    fileChanged:
+      "Il file è stato modificato o danneggiato dopo il salvataggio. Chiedi l'originale, inviato come documento o allegato email.",
     fileEmpty: "Il file è vuoto (0 byte). Chiedilo di nuovo.",
     expected: "SHA-256 nel manifesto:",
     actual: "SHA-256 del file:",
-    manifestEmpty: "Il manifesto è vuoto (0 byte), quindi non è JSON.",
-    manifestTooLarge: "Il manifesto supera 1 MB, molto più di uno vero.",
-    notJson: "Il manifesto non è JSON.",
-    unknownVersion: "Il manifesto ha una versione sconosciuta: {{found}}.",
-    unknownAlgorithm: "Il manifesto indica un algoritmo sconosciuto: {{found}}.",
-    fieldsMissing: "Nel manifesto manca un campo obbligatorio: {{fields}}.",
-    fieldsInvalid: "Un campo obbligatorio del manifesto ha un valore inutilizzabile: {{fields}}.",
+    manifestEmpty: "Il manifesto è vuoto (0 byte). Chiedilo di nuovo.",
+    manifestTooLarge: "Il manifesto supera 1 MB, molto più di uno vero. Chiedilo di nuovo.",
+    notManifest: "Questo non è un manifesto. Scegli il file il cui nome termina in .manifest.json.",
+    manifestDamaged:
+      "Il testo del manifesto è danneggiato alla riga {{number}}: è stato modificato o troncato. Chiedilo di nuovo.",
+    badEncoding:
+      "Il testo del manifesto non è {{encoding}} valido. Probabilmente è stato risalvato con un'altra codifica, come Windows-1252. Chiedilo di nuovo.",
+    lineRepeated:
+      "Il manifesto contiene due volte questa riga, quindi si può leggere in due modi: {{lines}}. Chiedi il manifesto originale.",
+    unknownVersion:
+      "Il manifesto ha una versione sconosciuta: {{found}}. Controllalo con uno strumento di verifica più recente.",
+    unknownAlgorithm:
+      "Il manifesto indica un algoritmo sconosciuto: {{found}}. Chiedi il manifesto originale.",
+    linesMissing:
+      "Nel manifesto manca ciò che serve per il controllo: {{lines}}. Chiedilo di nuovo.",
+    linesInvalid: "Il manifesto ha un valore inutilizzabile per: {{lines}}. Chiedilo di nuovo.",
     needsManifest:
       "Non è stato scelto un manifesto per questo file. Aggiungi quello che termina in .manifest.json.",
     needsFile: "Questo è un manifesto. Aggiungi la foto o il video che descrive.",
@@ -242,6 +281,44 @@ export const it: Translation = {
     cannotRead: "Impossibile leggerlo. Se è una cartella, scegli i file al suo interno.",
     summary:
       "Corrispondono: {{match}}. Non corrispondono: {{mismatch}}. Non controllati: {{other}}.",
+    summaryCautions: "Corrispondono con avvertenze: {{number}}.",
+    yes: "sì",
+    no: "no",
+    "line-captureId": "Identificativo della ripresa",
+    "line-fileName": "Nome del file",
+    "line-hash": "SHA-256",
+    "line-sizeBytes": "Dimensione del file in byte",
+    "line-version": "Versione del manifesto",
+    "line-algorithm": "Tipo di hash",
+    "line-kind": "Foto o video",
+    "line-createdAt": "Ora",
+    "line-tzOffsetMin": "Fuso orario, in minuti da UTC",
+    "line-location": "Posizione",
+    "line-locationStatus": "Stato della posizione GPS",
+    "line-fixAgeMs": "Età della posizione GPS, in millisecondi",
+    "line-worstAccuracyM": "Precisione peggiore, in metri",
+    "line-mocked": "Posizione simulata",
+    "line-altitudeDatum": "Da dove è misurata l'altitudine",
+    "line-speedMps": "Velocità, in metri al secondo",
+    "line-address": "Indirizzo",
+    "line-addressCached": "Indirizzo da una ricerca precedente",
+    "line-clockStatus": "Stato dell'orologio",
+    "line-clockOffsetMs": "Errore dell'orologio, in millisecondi",
+    "line-lens": "Obiettivo",
+    "line-zoom": "Zoom",
+    "line-orientation": "Come era tenuto il dispositivo",
+    "line-widthPx": "Larghezza in pixel",
+    "line-heightPx": "Altezza in pixel",
+    "line-durationSec": "Durata in secondi",
+    "line-stampLines": "Testo timbrato sull'immagine",
+    "line-texts": "Testi personali dell'utente",
+    "line-device": "Dispositivo",
+    "line-platform": "Tipo di dispositivo",
+    "line-appVersion": "Versione dell'app",
+    "line-sequence": "Numero nella serie",
+    "line-publicKey": "Chiave di firma",
+    "line-signature": "Firma",
+    "line-notice": "Avviso sulle app di foto",
   },
   settings: {
     title: "Impostazioni",
@@ -279,6 +356,13 @@ export const it: Translation = {
     autoSaveToPhotos: "Salva sempre in Foto",
     locale: "Lingua",
     deviceLanguage: "Dispositivo",
+    series: "Serie",
+    noKey: "non disponibile",
+    seriesNote: "Questa chiave firma e numera le tue riprese, collegandole così tra loro.",
+    newSeries: "Inizia una nuova serie",
+    confirmSeries:
+      "Iniziare una nuova serie? Le nuove riprese avranno una nuova chiave e saranno numerate da 1, e l'app dimenticherà l'ora più avanzata che ha visto. Le riprese precedenti restano valide.",
+    seriesStarted: "Nuova serie iniziata",
   },
   anchor: {
     TL: "Alto sinistra",

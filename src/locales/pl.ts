@@ -78,6 +78,7 @@ export const pl: Translation = {
     expandMap: "Pokaż mapę",
     photoSaved: "Zdjęcie zapisane",
     videoSaved: "Film zapisany",
+    savedUnsigned: "Zapisano, ale bez podpisu: klucz podpisu był niedostępny.",
     silent: "Nagrywanie bez dźwięku: mikrofon jest wyłączony.",
     lowSpace: "Zostało mniej niż {{megabytes}} MB. Nagrywanie zatrzyma się, gdy zabraknie miejsca.",
     recordAnyway: "Nagrywaj",
@@ -100,7 +101,7 @@ export const pl: Translation = {
     differs:
       "Zegar tego urządzenia różni się od czasu GPS, co będzie zaznaczone na ujęciach. Włącz automatyczną datę i godzinę w ustawieniach systemu.",
     setBack:
-      "Zegar tego urządzenia wskazuje czas wcześniejszy niż już odnotowany przez aplikację, co będzie zaznaczone na ujęciach. Włącz automatyczną datę i godzinę w ustawieniach systemu.",
+      "Zegar tego urządzenia wskazuje czas wcześniejszy niż już odnotowany przez aplikację, co będzie zaznaczone na ujęciach. Włącz automatyczną datę i godzinę w ustawieniach systemu. Jeśli zegar chodzi teraz dobrze, a kiedyś bardzo się spieszył, rozpocznij nową serię w Ustawieniach.",
   },
   flash: {
     off: "Wył.",
@@ -164,6 +165,9 @@ export const pl: Translation = {
     coordinates: "Współrzędne",
     fix: "Pozycja GPS",
     fixAge: "Wiek pozycji",
+    number: "Numer",
+    key: "Klucz podpisu",
+    unsigned: "bez podpisu",
     clock: "Zegar",
     clockUnchecked: "niesprawdzony",
     clockConfirmed: "potwierdzony przez satelitę",
@@ -195,50 +199,121 @@ export const pl: Translation = {
   },
   verdict: {
     match: "Zgodny",
+    matchWithCautions: "Zgodny, z zastrzeżeniami",
     mismatch: "Niezgodny",
     unreadable: "Manifest nieczytelny",
-    intact: "Skrót, rozmiar i dane w pliku zgadzają się z manifestem.",
-    noFacts:
-      "Skrót i rozmiar się zgadzają. Plik nie zawiera własnych danych, więc nie dało się sprawdzić czasu ani miejsca.",
+    intact: "Plik jest niezmieniony, a jego manifest podaje to samo co plik.",
+    sameHash: "To ten plik, który opisuje ten manifest.",
+    signed: "Podpisany jako numer {{number}} kluczem {{key}}.",
     renamed: "Zmieniono nazwę pliku. Pierwotna nazwa to {{name}}.",
     time: "Czas w pliku: {{time}}.",
     place: "Miejsce w pliku: {{place}}.",
     fresh: "Pozycja GPS była aktualna.",
-    stale: "Pozycja GPS była nieaktualna: sprzed {{age}}.",
+    clockConfirmed: "Czas satelitarny potwierdził wskazanie zegara urządzenia.",
+    wholeClip: "Czas i miejsce dotyczą początku filmu. Zastrzeżenia obejmują cały film.",
+    inBrowser:
+      "Ujęcie wykonano w przeglądarce, która nie odróżnia symulowanego aparatu ani pozycji od prawdziwych.",
+    proves:
+      "Zgodność pokazuje, że plik nie zmienił się, odkąd podpisano go jego kluczem. Nie dowodzi, kto wykonał ujęcie: klucz to nie osoba, a każdy może utworzyć nowy klucz i zupełnie nowy zestaw ujęć. Cofnięcie zegara najdalej do ostatniego użycia aplikacji albo przed nową serią widać tylko wtedy, gdy przeczy mu czas GPS. Mogą istnieć ujęcia późniejsze niż ostatnie pokazane. Dopiero otrzymane wcześniej potwierdzenie lub odcisk klucza wiąże zestaw z dniem i urządzeniem.",
+    unsigned:
+      "Plik nie jest podpisany, więc ktoś mógł zmienić go razem z manifestem. Porównaj jego SHA-256 z otrzymanym wcześniej.",
+    noFacts:
+      "To nie jest plik w postaci zapisanej przez aplikację, więc nic nie potwierdza czasu ani miejsca z manifestu. Poproś o oryginalny plik.",
+    simulated:
+      "To ujęcie jest symulowane: jego pozycja nie jest prawdziwa. Nie polegaj na podanym miejscu.",
+    stale:
+      "Pozycja GPS była nieaktualna: sprzed {{age}}. Od tego czasu urządzenie mogło zmienić położenie.",
     clockDiffers: "Pozycja GPS była nieaktualna: jej czas różni się od zegara urządzenia.",
+    coarse:
+      "Pozycja jest niedokładna: dokładność to tylko {{accuracy}}. Wskazuje okolicę, a nie konkretny punkt.",
+    none: "Brak pozycji GPS: miejsce nie jest podane. Poszukaj go na samym obrazie.",
+    off: "Lokalizacja wyłączona: miejsce nie jest podane. Poszukaj go na samym obrazie.",
     clockAhead:
       "Zegar urządzenia spieszył się o {{amount}} względem czasu GPS, więc podany czas jest prawdopodobnie błędny.",
     clockBehind:
       "Zegar urządzenia spóźniał się o {{amount}} względem czasu GPS, więc podany czas jest prawdopodobnie błędny.",
     clockSetBack:
       "Zegar urządzenia wskazywał czas o {{amount}} wcześniejszy niż już odnotowany przez aplikację, więc ujęcie może być nowsze, niż podaje.",
-    clockConfirmed: "Czas satelitarny potwierdził wskazanie zegara urządzenia.",
-    none: "Brak pozycji GPS: plik nie podaje miejsca.",
-    off: "Lokalizacja wyłączona: plik nie podaje miejsca.",
-    simulated: "To ujęcie jest symulowane: jego pozycja nie jest prawdziwa.",
-    proves:
-      "Zgodność dowodzi, że to te bajty, które opisuje ten manifest. Nie dowodzi, kto wykonał ujęcie ani że zegar i GPS urządzenia działały poprawnie, a kto utworzy oba pliki od nowa, może je do siebie dopasować. Chroni przed tym wczesne wysłanie skrótu drugiej stronie.",
-    fieldsDiffer: "Plik jest nienaruszony, ale te pola manifestu się od niego różnią: {{fields}}.",
-    otherCapture: "Manifest należy do innego ujęcia, {{name}}.",
+    linesDiffer:
+      "Manifest został zmieniony i nie podaje już tego samego co plik. Polegaj na pliku i poproś o oryginalny manifest.",
+    lineChanged: "{{line}}: manifest podaje {{claimed}}, a powinien podawać {{actual}}.",
+    lineAdded: "{{line}}: dodano do manifestu z wartością {{claimed}}.",
+    lineRemoved: "{{line}}: usunięto z manifestu. Powinno tam być {{actual}}.",
+    moreLines: "Inne różniące się wiersze: {{number}}.",
+    signatureWrong:
+      "Podpis nie pasuje do tego pliku: plik zmieniono po podpisaniu, a manifest do niego dopasowano. Nie polegaj na tym pliku. Poproś o oryginał.",
+    signatureMissing:
+      "Plik podaje, że został podpisany, ale w manifeście nie ma podpisu. Nie polegaj na tym pliku. Poproś o oryginalny plik i manifest.",
+    factsUnusable:
+      "Czas i miejsce zapisane w tym pliku są uszkodzone lub ktoś przy nich manipulował. Nie polegaj na tym pliku. Poproś o oryginał.",
+    otherCapture: "Manifest należy do innego ujęcia, {{name}}. Poproś o manifest tego pliku.",
     stripped:
-      "Metadane pliku zniknęły lub wyczyszczono jego GPS. Robią to komunikatory i aplikacje do zdjęć. Poproś o oryginalny plik.",
-    bytesDiffer: "Bajty pliku różnią się od tych, które opisuje manifest.",
+      "Z tego pliku usunięto czas i miejsce. Robią to komunikatory i aplikacje do zdjęć. Poproś o oryginał wysłany jako dokument lub załącznik do e-maila.",
+    fileChanged:
+      "Plik został zmieniony lub uszkodzony po zapisaniu. Poproś o oryginał wysłany jako dokument lub załącznik do e-maila.",
     fileEmpty: "Plik jest pusty (0 bajtów). Poproś o niego ponownie.",
     expected: "SHA-256 w manifeście:",
     actual: "SHA-256 pliku:",
-    manifestEmpty: "Manifest jest pusty (0 bajtów), więc nie jest to JSON.",
-    manifestTooLarge: "Manifest ma ponad 1 MB, znacznie więcej niż prawdziwy.",
-    notJson: "Manifest nie jest w formacie JSON.",
-    unknownVersion: "Manifest ma nieznaną wersję: {{found}}.",
-    unknownAlgorithm: "Manifest podaje nieznany algorytm: {{found}}.",
-    fieldsMissing: "W manifeście brakuje wymaganego pola: {{fields}}.",
-    fieldsInvalid: "Wymagane pole manifestu ma nieprawidłową wartość: {{fields}}.",
+    manifestEmpty: "Manifest jest pusty (0 bajtów). Poproś o niego ponownie.",
+    manifestTooLarge:
+      "Manifest ma ponad 1 MB, znacznie więcej niż prawdziwy. Poproś o niego ponownie.",
+    notManifest: "To nie jest manifest. Wybierz plik, którego nazwa kończy się na .manifest.json.",
+    manifestDamaged:
+      "Tekst manifestu jest uszkodzony w wierszu {{number}}: został zmieniony lub ucięty. Poproś o niego ponownie.",
+    badEncoding:
+      "Tekst manifestu nie jest poprawnie zapisany w {{encoding}}. Zapewne zapisano go ponownie w innym kodowaniu, np. Windows-1252. Poproś o niego ponownie.",
+    lineRepeated:
+      "Manifest zawiera ten wiersz dwa razy, więc można go odczytać na dwa sposoby: {{lines}}. Poproś o oryginalny manifest.",
+    unknownVersion:
+      "Manifest ma nieznaną wersję: {{found}}. Sprawdź go nowszym narzędziem do weryfikacji.",
+    unknownAlgorithm: "Manifest podaje nieznany algorytm: {{found}}. Poproś o oryginalny manifest.",
+    linesMissing:
+      "W manifeście brakuje danych potrzebnych do sprawdzenia: {{lines}}. Poproś o niego ponownie.",
+    linesInvalid: "Manifest ma nieprawidłową wartość dla: {{lines}}. Poproś o niego ponownie.",
     needsManifest: "Nie wybrano manifestu dla tego pliku. Dodaj ten z końcówką .manifest.json.",
     needsFile: "To jest manifest. Dodaj zdjęcie lub film, który opisuje.",
     emptyFile: "Ten plik jest pusty (0 bajtów). Poproś o niego ponownie.",
     archive: "To jest archiwum ZIP. Rozpakuj je i wybierz pliki ze środka.",
     cannotRead: "Nie udało się odczytać. Jeśli to folder, wybierz pliki ze środka.",
     summary: "Zgodne: {{match}}. Niezgodne: {{mismatch}}. Niesprawdzone: {{other}}.",
+    summaryCautions: "Zgodne z zastrzeżeniami: {{number}}.",
+    yes: "tak",
+    no: "nie",
+    "line-captureId": "Identyfikator ujęcia",
+    "line-fileName": "Nazwa pliku",
+    "line-hash": "SHA-256",
+    "line-sizeBytes": "Rozmiar pliku w bajtach",
+    "line-version": "Wersja manifestu",
+    "line-algorithm": "Rodzaj skrótu",
+    "line-kind": "Zdjęcie lub film",
+    "line-createdAt": "Czas",
+    "line-tzOffsetMin": "Strefa czasowa, w minutach od UTC",
+    "line-location": "Pozycja",
+    "line-locationStatus": "Stan pozycji GPS",
+    "line-fixAgeMs": "Wiek pozycji GPS, w milisekundach",
+    "line-worstAccuracyM": "Najgorsza dokładność, w metrach",
+    "line-mocked": "Pozycja symulowana",
+    "line-altitudeDatum": "Od czego mierzona jest wysokość",
+    "line-speedMps": "Prędkość, w metrach na sekundę",
+    "line-address": "Adres",
+    "line-addressCached": "Adres z wcześniejszego wyszukania",
+    "line-clockStatus": "Stan zegara",
+    "line-clockOffsetMs": "Błąd zegara, w milisekundach",
+    "line-lens": "Obiektyw",
+    "line-zoom": "Zoom",
+    "line-orientation": "Jak trzymano urządzenie",
+    "line-widthPx": "Szerokość w pikselach",
+    "line-heightPx": "Wysokość w pikselach",
+    "line-durationSec": "Czas trwania w sekundach",
+    "line-stampLines": "Tekst stempla na obrazie",
+    "line-texts": "Własne teksty użytkownika",
+    "line-device": "Urządzenie",
+    "line-platform": "Rodzaj urządzenia",
+    "line-appVersion": "Wersja aplikacji",
+    "line-sequence": "Numer w serii",
+    "line-publicKey": "Klucz podpisu",
+    "line-signature": "Podpis",
+    "line-notice": "Uwaga o aplikacjach do zdjęć",
   },
   settings: {
     title: "Ustawienia",
@@ -276,6 +351,13 @@ export const pl: Translation = {
     autoSaveToPhotos: "Autozapis w Zdjęciach",
     locale: "Język",
     deviceLanguage: "Urządzenie",
+    series: "Seria",
+    noKey: "niedostępny",
+    seriesNote: "Ten klucz podpisuje i numeruje Twoje ujęcia, co wiąże je ze sobą.",
+    newSeries: "Rozpocznij nową serię",
+    confirmSeries:
+      "Rozpocząć nową serię? Nowe ujęcia dostaną nowy klucz i będą numerowane od 1, a aplikacja zapomni najpóźniejszy odnotowany czas. Wcześniejsze ujęcia pozostaną ważne.",
+    seriesStarted: "Rozpoczęto nową serię",
   },
   anchor: {
     TL: "Góra, lewo",
