@@ -66,6 +66,7 @@ const config: ExpoConfig = {
         granularPermissions: [],
       },
     ],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     ["expo-sensors", { motionPermission: "Motion drives the level and keeps pictures upright." }],
     [
       "expo-audio",

@@ -1,7 +1,7 @@
 const plainTypeScript = {
   testEnvironment: "node",
   transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
-  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|p-limit|yocto-queue)/)"],
+  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|@noble|p-limit|yocto-queue)/)"],
 };
 
 /** The phone's own code with real Skia. Only the native boundary is replaced. */
@@ -20,7 +20,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/jest/phone/setup.ts"],
   transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|p-limit|yocto-queue|react-error-boundary))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|@noble|p-limit|yocto-queue|react-error-boundary))",
     "/node_modules/@react-native/babel-preset/",
   ],
   moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },

@@ -41,7 +41,7 @@ test("check 3: one changed byte in the exported file gives Mismatch", async () =
   await app.expectText("verify-problem", /No manifest was picked/);
   await app.pick("verify-pick", [manifest]);
   await app.expectText("verdict", "Mismatch");
-  expect(await app.all("verdict-reason").textContent()).toMatch(/bytes differ/);
+  expect(await app.all("verdict-reason").textContent()).toMatch(/changed or damaged/);
 });
 
 test("check 8: select all, delete and confirm leaves the empty state", async () => {

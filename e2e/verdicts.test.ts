@@ -13,7 +13,7 @@ describe.each([
 ])("%s", (_place, options) => {
   test("gives every verdict and its reason, and shows a manifest's text as text", async () => {
     const app = await open(options);
-    for (const { title, files, label, reason } of VERDICT_CASES) {
+    for (const { title, files, label, reason, cautions } of VERDICT_CASES) {
       const picks = await files();
       await app.pick("verify-pick", picks);
       await app.page.getByText(picks[0].name, { exact: true }).waitFor();
@@ -21,8 +21,14 @@ describe.each([
         title,
         verdict: await app.all("verdict").textContent(),
         reason: await app.all("verdict-reason").textContent(),
+        cautions: await app.all("verdict-caution").count(),
       };
-      expect(shown).toEqual({ title, verdict: label, reason: expect.stringMatching(reason) });
+      expect(shown).toEqual({
+        title,
+        verdict: label,
+        reason: expect.stringMatching(reason),
+        cautions,
+      });
       expect(await app.page.locator("img").count()).toBe(0);
     }
   });

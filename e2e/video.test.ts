@@ -94,7 +94,7 @@ test("15 s with a position that moves and then stops: it plays, ticks, turns sta
     { name: "changed.mp4", buffer: changed },
     { name: "m.json", buffer: readFileSync(manifestPath) },
   ]);
-  await app.expectText("verdict-reason", /bytes differ/);
+  await app.expectText("verdict-reason", /changed or damaged/);
   const moved = Buffer.from(
     JSON.stringify({ ...manifest, location: { ...manifest.location, lon: 2 } }),
   );
@@ -102,7 +102,7 @@ test("15 s with a position that moves and then stops: it plays, ticks, turns sta
     { name: "same.mp4", buffer: readFileSync(path) },
     { name: "m.json", buffer: moved },
   ]);
-  await app.expectText("verdict-reason", /differ from it: location/);
+  await app.expectText("verdict-reason", /Position: the manifest says/);
   await app.expectText("verdict", "Mismatch");
 });
 

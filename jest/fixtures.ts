@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { createHash, generateKeyPairSync, randomUUID, sign } from "node:crypto";
 
 import sharp from "sharp";
 
@@ -82,16 +82,41 @@ export const tinyJpeg = () => plainImage(OUTCOME.widthPx, OUTCOME.heightPx).jpeg
 
 const TINY_MOVIE = Buffer.from("\0\0\0\x10ftypisom\0\0\0\0\0\0\0\x10mdat12345678", "latin1");
 
-/** A finished file and its manifest, made by the app's own writers. */
-export const aCapture = async (options = {}) => {
-  const snapshot = aSnapshot(options);
-  const facts = factsOf(snapshot, OUTCOME);
+/** A key made by Node, whose signatures have a high S half of the time, as a browser's do. */
+export const aKey = () => {
+  const { publicKey, privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+  return {
+    publicKey: publicKey.export({ type: "spki", format: "der" }).toString("base64"),
+    sign: (hash) => sign("sha256", Buffer.from(hash), privateKey).toString("base64"),
+  };
+};
+
+export const KEY = aKey();
+
+/** A finished file and its manifest, made by the app's own writers. `key: null` leaves it unsigned. */
+export const aCapture = async ({
+  key = KEY,
+  sequence = 1,
+  facts: changes,
+  picture,
+  ...options
+} = {}) => {
+  const snapshot = {
+    ...aSnapshot(options),
+    numbering: key && { sequence, publicKey: key.publicKey },
+  };
+  const facts = JSON.parse(JSON.stringify(factsOf(snapshot, OUTCOME)));
+  const stated = { ...facts, ...changes };
+  const jpeg = picture ?? (await tinyJpeg());
+  // Only the embedded JSON gets the changes, since the EXIF tags could not hold every one of them.
   const bytes = Buffer.concat(
     facts.kind === "photo"
-      ? photoFile({ jpeg: await tinyJpeg() }, facts, snapshot.device)
-      : [TINY_MOVIE, factsBox(facts)],
+      ? photoFile({ jpeg }, { ...facts, toJSON: () => stated }, snapshot.device)
+      : [TINY_MOVIE, factsBox(stated)],
   );
-  const manifest = manifestOf(facts, sha256(bytes), bytes.length);
+  const manifest = JSON.parse(
+    JSON.stringify(manifestOf(stated, sha256(bytes), bytes.length, key?.sign(sha256(bytes)))),
+  );
   return {
     name: facts.fileName,
     bytes,

@@ -35,6 +35,20 @@ export const exifValidation = (path) =>
 
 export const sha256sum = (path) => run("sha256sum", [path]).slice(0, 64);
 
+/** What OpenSSL says of a manifest's signature, by the steps that the manual gives. */
+export const opensslVerdict = (path, { publicKey, signature }) => {
+  const [key, signed] = [publicKey, signature].map((text) =>
+    scratchFile("der", Buffer.from(text, "base64")),
+  );
+  return run(
+    "openssl",
+    ["dgst", "-sha256", "-keyform", "DER", "-verify", key, "-signature", signed],
+    {
+      input: sha256sum(path),
+    },
+  ).trim();
+};
+
 export const ffmpeg = (...args) => run("ffmpeg", ["-v", "error", "-xerror", "-y", ...args]);
 
 export const ffprobe = (path) =>

@@ -1,8 +1,15 @@
-import { createCaptureIndex, createCaptureQueue, namesOf } from "../src/evidence";
+import { generateKeyPairSync, sign } from "node:crypto";
+
+import { createCaptureIndex, createCaptureQueue, createSeries, namesOf } from "../src/evidence";
 import { withinTime } from "../src/utils";
 import { memoryFile, memoryKeyValues, OUTCOME, tinyJpeg } from "./fixtures";
 
-export const emptyDisk = () => ({ files: new Map(), keys: new Map(), locks: new Set() });
+export const emptyDisk = () => ({
+  files: new Map(),
+  keys: new Map(),
+  locks: new Set(),
+  signingKeys: [],
+});
 
 /**
  * One run of the app over `disk`. `fault(step)` is asked before every step that touches the outside,
@@ -53,6 +60,8 @@ export const startRun = (disk, fault = () => undefined) => {
         () => files.set(name, bytes.subarray(0, bytes.length >> 1)),
       );
     },
+    append: (name, bytes) =>
+      step(`append ${name}`, () => void files.set(name, Buffer.concat([files.get(name), bytes]))),
     rename: (from, to) =>
       step(`rename ${to}`, () => {
         files.set(to, files.get(from));
@@ -93,11 +102,34 @@ export const startRun = (disk, fault = () => undefined) => {
     thumbnail: () => step("thumbnail", () => Buffer.from("small")),
   };
 
+  const series = createSeries({
+    // Like a Web Lock, it is shared by the runs on one disk, and let go when its holder dies.
+    exclusively: (work) => {
+      const done = (disk.seriesLock ?? Promise.resolve()).then(work);
+      disk.seriesLock = Promise.race([done.catch(() => {}), run.killed]);
+      return done;
+    },
+    readCounter: () => step("series read counter", () => disk.counter),
+    writeCounter: (counter) => step("series write counter", () => void (disk.counter = counter)),
+    readKeys: () => step("series read keys", () => disk.signingKeys),
+    writeKeys: (keys) => step("series write keys", () => void (disk.signingKeys = keys)),
+    generateKey: async () => {
+      const { publicKey, privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+      return {
+        point: publicKey.export({ type: "spki", format: "der" }).subarray(-65),
+        secret: privateKey,
+      };
+    },
+    sign: (key, message) =>
+      step("sign", () => sign("sha256", message, { key, dsaEncoding: "ieee-p1363" })),
+  });
+
   run.index = createCaptureIndex({ ...keys, set }, logError);
   run.deps = {
     folder,
     stamper,
     index: run.index,
+    series,
     withLock: async (name, work) => {
       if (disk.locks.has(name)) return;
       disk.locks.add(name);

@@ -3,7 +3,7 @@
 set -eu
 cd "$(dirname "$0")/.."
 sh scripts/system-tools.sh "${CHROMIUM:-chromium}:chromium" exiftool:libimage-exiftool-perl \
-  tesseract:tesseract-ocr ffmpeg:ffmpeg unzip:unzip sha256sum:coreutils
+  tesseract:tesseract-ocr ffmpeg:ffmpeg unzip:unzip sha256sum:coreutils openssl:openssl
 sh scripts/install.sh
 npm run lint
 npm run types

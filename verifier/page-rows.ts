@@ -1,7 +1,7 @@
 import type { ReadableFile } from "../src/evidence/ports";
 import type { CheckRow } from "../src/evidence/verify/check-files";
 import { describeResult } from "../src/evidence/verify/describe-result";
-import { englishText as t } from "../src/evidence/verify/explain";
+import { englishText as t } from "../src/evidence/verify/verdict-text";
 
 type Traits = { className?: string; testId?: string };
 
@@ -32,12 +32,14 @@ export const rowElement = (row: CheckRow<ReadableFile>): HTMLElement => {
   const reasons = result.reasons.map(({ text, hash }) =>
     element("p", {}, `${text} `, ...(hash ? [element("code", {}, hash)] : [])),
   );
-  if (result.note) reasons.push(element("p", { className: "proves" }, result.note));
+  const cautions = result.cautions.map((text) =>
+    element("p", { className: "problem", testId: "verdict-caution" }, text),
+  );
   return element(
     "article",
-    { className: result.verdict },
+    { className: result.tone },
     element("h2", { testId: "verdict" }, result.title),
     name,
-    element("div", { testId: "verdict-reason" }, ...reasons),
+    element("div", { testId: "verdict-reason" }, ...cautions, ...reasons),
   );
 };

@@ -84,10 +84,10 @@ article {
   border: 2px solid var(--signal);
   background: var(--ground);
 }
-article.match {
+article.good {
   --signal: var(--phosphor);
 }
-article.mismatch {
+article.bad {
   --signal: var(--alarm);
 }
 article h2 {

@@ -26,6 +26,7 @@
       </section>
       <p id="summary" role="status" data-testid="verify-summary"></p>
       <div id="rows" aria-live="polite"></div>
+      <p id="proves" class="proves"></p>
       <noscript><p>This page needs JavaScript.</p></noscript>
     </main>
     <!-- script -->

@@ -1,7 +1,9 @@
 import { blobFile } from "../src/browser/blob-file";
+import { verifyWithWebCrypto } from "../src/browser/web-ecdsa";
 import type { ReadableFile } from "../src/evidence/ports";
 import { checkFiles, type CheckRow, withWaiting } from "../src/evidence/verify/check-files";
-import { englishText, summarise, worstFirst } from "../src/evidence/verify/explain";
+import { summarise, worstFirst } from "../src/evidence/verify/summary";
+import { englishText } from "../src/evidence/verify/verdict-text";
 import { rowElement } from "./page-rows";
 
 const byId = <Kind extends HTMLElement>(id: string): Kind => document.getElementById(id) as Kind;
@@ -14,6 +16,7 @@ const show = (found: typeof rows, working: boolean, message = ""): void => {
   rows = found;
   byId("working").hidden = !working;
   byId("summary").textContent = found.length > 1 ? summarise(found, englishText) : message;
+  byId("proves").textContent = found.length > 0 ? englishText("proves") : "";
   byId("rows").replaceChildren(...worstFirst(found).map(rowElement));
 };
 
@@ -27,7 +30,7 @@ const check = async (files: File[]): Promise<void> => {
   onProgress(0);
   show([], true);
   try {
-    const found = await checkFiles(picks, { onProgress, signal });
+    const found = await checkFiles(picks, verifyWithWebCrypto, { onProgress, signal });
     if (!signal.aborted) show(found, false);
   } catch {
     if (!signal.aborted)

@@ -27,10 +27,11 @@ beforeAll(async () => {
   pair = await VERDICT_CASES[0].files();
 });
 
-test.each(VERDICT_CASES)("$title gives $verdict", async ({ files, verdict, reason }) => {
+test.each(VERDICT_CASES)("$title gives $verdict", async ({ files, verdict, reason, cautions }) => {
   expect(await (await post(url, formOf(await files()))).json()).toEqual({
     verdict,
     reason: expect.stringMatching(reason),
+    cautions: Array(cautions).fill(expect.any(String)),
   });
 });
 

@@ -21,7 +21,13 @@ const emitter = () => {
 export const isAndroid = Platform.OS === "android";
 
 export const phone = {
-  stores: { settings: new Map(), index: new Map(), clock: new Map() },
+  stores: {
+    settings: new Map(),
+    index: new Map(),
+    clock: new Map(),
+    series: new Map(),
+    keychain: new Map(),
+  },
   locales: [{ languageCode: "en", regionCode: "DE" }],
 };
 
@@ -29,6 +35,7 @@ export const resetPhone = () =>
   Object.assign(phone, {
     granted: { camera: true, microphone: true, location: true, photos: "allow" },
     satelliteOffsetMs: null,
+    keychainLocked: false,
     asked: [],
     approximate: false,
     locationServices: true,

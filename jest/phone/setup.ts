@@ -38,9 +38,27 @@ jest.mock("expo-sharing", () => ({ shareAsync: async (uri) => void mockPhone().s
 jest.mock("expo-crypto", () => ({
   CryptoDigestAlgorithm: { SHA256: "SHA-256" },
   randomUUID: require("node:crypto").randomUUID,
+  getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
   digest: async (algorithm, bytes) =>
     Uint8Array.from(require("node:crypto").createHash(algorithm).update(bytes).digest()).buffer,
 }));
+
+jest.mock("expo-secure-store", () => {
+  const keychain = (name, { keychainAccessible }) => {
+    if (!/^[\w.-]+$/.test(name)) throw new Error("Invalid key provided to SecureStore");
+    if (keychainAccessible !== "this device only") throw new Error("The key would be in backups");
+    if (mockPhone().keychainLocked) throw new Error("User interaction is not allowed");
+    return mockPhone().stores.keychain;
+  };
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this device only",
+    getItemAsync: async (name, options) => keychain(name, options).get(name) ?? null,
+    setItemAsync: async (name, value, options) => {
+      if (value.length > 2048) throw new Error("The value is too large for some iOS releases");
+      keychain(name, options).set(name, value);
+    },
+  };
+});
 
 jest.mock("react-native-mmkv", () => ({
   createMMKV: ({ id }) => {

@@ -7,5 +7,6 @@ export { cleanUpGallery, deleteCaptures, LISTING_DELAY_MS, retryCapture } from "
 export { addOverlayText, changeOverlayText, removeOverlayText } from "./overlays";
 export { recordVideo } from "./record-video";
 export { saveToPhotos } from "./save-to-photos";
+export { loadSeries, startNewSeries } from "./series";
 export { shareSelection, shareStored } from "./share";
 export { takePhoto } from "./take-photo";

@@ -1,4 +1,10 @@
-import { LISTING_DELAY_MS, removeUnusedBrandFiles, saveToPhotos, showError } from "../actions";
+import {
+  LISTING_DELAY_MS,
+  loadSeries,
+  removeUnusedBrandFiles,
+  saveToPhotos,
+  showError,
+} from "../actions";
 import {
   captureIndex,
   captureQueue,
@@ -16,7 +22,8 @@ import type { FailedCapture, ReadyCapture, Settings } from "../validation";
 
 const showOutcome = (capture: ReadyCapture | FailedCapture): void => {
   if (capture.status === "failed") return showWarning(i18n.t(`failure.${capture.failure}`));
-  showMinorToast(i18n.t(`camera.${capture.kind}Saved`));
+  if (capture.keyFingerprint) showMinorToast(i18n.t(`camera.${capture.kind}Saved`));
+  else showWarning(i18n.t("camera.savedUnsigned"));
   if (useSettings.getState().autoSaveToPhotos) void saveToPhotos([capture]);
 };
 
@@ -32,6 +39,7 @@ export const launch = async (): Promise<void> => {
   warnOnClose(() => captureQueue.pending() > 0);
   onOtherTabChange("index", captureIndex.refresh);
   onOtherTabChange("settings", reloadSettings);
+  void loadSeries();
   protectStorage().catch(logError("protecting the storage"));
   clearExports().catch(logError("removing old ZIPs"));
 

@@ -10,17 +10,18 @@ import { phone } from "../../jest/phone/phone";
 import { captureIndex } from "../services";
 import { reloadSettings, useSettings } from "../stores";
 
-// jest/release-1.0.0 is what that release stored: a photo, a clip, an interrupted photo, a logo,
-// the index and the settings. Never regenerate it. Add a folder for each release that changes a format.
-
-const RELEASE = "jest/release-1.0.0";
-const entriesOf = (store) =>
-  Object.entries(JSON.parse(readFileSync(`${RELEASE}/${store}.json`, "utf8")));
+// Each jest/release-* folder is what that release stored: a photo, a clip, an interrupted photo, a
+// logo, and its key-value stores. Never regenerate one. Add one for each release that changes a format.
 
 test.each([
-  ["with its index", ["settings", "index"]],
-  ["from its folder alone", ["settings"]],
-])("what 1.0.0 stored opens whole, %s", async (_how, stores) => {
+  ["1.0.0", "with its index", ["settings", "index"], 1],
+  ["1.0.0", "from its folder alone", ["settings"], 1],
+  ["1.1.0", "with its index", ["settings", "index", "clock", "series", "keychain"], 0],
+  ["1.1.0", "from its folder alone", ["settings", "keychain"], 0],
+])("what %s stored opens whole, %s", async (version, _how, stores, unsigned) => {
+  const RELEASE = `jest/release-${version}`;
+  const entriesOf = (store) =>
+    Object.entries(JSON.parse(readFileSync(`${RELEASE}/${store}.json`, "utf8")));
   cpSync(`${RELEASE}/documents`, join(disk.root, "documents"), { recursive: true });
   for (const store of stores)
     entriesOf(store).forEach(([key, value]) => phone.stores[store].set(key, value));
@@ -54,6 +55,7 @@ test.each([
     await press("capture-tile", tile);
     await press("verify-capture");
     await expectText("verdict", "Match");
+    expect(screen.queryAllByText(/It is not signed/)).toHaveLength(unsigned);
     expect(screen.getByText(captureIndex.all()[tile].fileName)).toBeOnTheScreen();
     await press("back");
     await press("back");

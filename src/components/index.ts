@@ -10,7 +10,7 @@ export { type Option, OptionTree } from "./option-tree/OptionTree";
 export { PanelButton } from "./panel-button/PanelButton";
 export { ProgressBar } from "./progress-bar/ProgressBar";
 export { RangeSlider } from "./range-slider/RangeSlider";
-export { Readout } from "./readout/Readout";
+export { Readout, TEXT_TONES } from "./readout/Readout";
 export { ScreenErrorBoundary } from "./screen-error-boundary/ScreenErrorBoundary";
 export { StampPreview } from "./stamp-preview/StampPreview";
 export { StateCard } from "./state-card/StateCard";

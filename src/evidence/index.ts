@@ -37,6 +37,8 @@ export {
   type StampedPhoto,
   type TaskOptions,
 } from "./ports";
+export { createSeries, type KeyPair, type Series, type SeriesStorage } from "./series/series";
+export { keyFingerprint, type VerifyEcdsa } from "./series/signature";
 export { fitInside, overlaps, placeAtAnchor, type Rect, type Size } from "./stamp/geometry";
 export {
   layoutStamp,
@@ -54,10 +56,11 @@ export {
   wantsMap,
 } from "./stamp/stamp-text";
 export { checkFiles, checkPair, type CheckRow, withWaiting } from "./verify/check-files";
-export { describeResult } from "./verify/describe-result";
-export { summarise, type VerdictText, worstFirst } from "./verify/explain";
+export { describeResult, type ResultTone } from "./verify/describe-result";
 export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
+export { summarise, worstFirst, worstTone } from "./verify/summary";
 export type { Verdict } from "./verify/verdict";
+export type { VerdictText } from "./verify/verdict-text";
 export { containerTags } from "./video/container-tags";
 export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";
 export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";

@@ -29,6 +29,7 @@ export type Folder<File extends ReadableFile = ReadableFile> = {
   open(name: string): Promise<File | null>;
   /** Not atomic: see `writeWhole`. */
   write(name: string, parts: Bytes[]): Promise<void>;
+  append(name: string, bytes: Bytes): Promise<void>;
   rename(from: string, to: string): Promise<void>;
   /** Removing a file that is not there succeeds. */
   remove(name: string): Promise<void>;

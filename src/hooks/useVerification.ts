@@ -10,7 +10,14 @@ import {
   type TaskOptions,
   withWaiting,
 } from "../evidence";
-import { captureFolder, discardPicked, i18n, pickFiles, type StoredFile } from "../services";
+import {
+  captureFolder,
+  discardPicked,
+  i18n,
+  pickFiles,
+  type StoredFile,
+  verifyEcdsa,
+} from "../services";
 import { type Task, useTask } from "./useTask";
 
 export type Row = CheckRow<StoredFile>;
@@ -45,6 +52,7 @@ export const useVerification = (fileName: string | undefined): Verification => {
         await checkPair(
           file,
           await openExisting(captureFolder, namesOf(fileName).manifest),
+          verifyEcdsa,
           options,
         ),
       ];
@@ -61,7 +69,7 @@ export const useVerification = (fileName: string | undefined): Verification => {
       (files) => {
         if (files.length === 0) return;
         picked.current.push(...files);
-        check((options) => checkFiles(withWaiting(rows, files), options));
+        check((options) => checkFiles(withWaiting(rows, files), verifyEcdsa, options));
       },
       showError("checking files", i18n.t("verify.cannotRead")),
     );

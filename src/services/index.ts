@@ -40,6 +40,7 @@ export { pickFromPhotos } from "./pickers/photo-picker";
 export { positionSource } from "./position/position";
 export { practiceSource } from "./position/practice-position";
 export { type Position, trackPosition } from "./position/tracker";
+export { series, verifyEcdsa } from "./series/series-storage";
 export { shareFile } from "./share/share";
 export { clearExports, shareBundle } from "./share/share-bundle";
 export { playShutterSound } from "./sound/shutter-sound";

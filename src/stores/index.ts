@@ -4,9 +4,11 @@ export {
   dismissNotice,
   showExplanation,
   showMinorToast,
+  showResultToast,
   showToast,
   showWarning,
   useNotices,
 } from "./notices";
 export { currentSensors, setPractice, useSensors } from "./sensors";
+export { useSeries } from "./series";
 export { changeSettings, reloadSettings, useSettings } from "./settings";

@@ -1,8 +1,10 @@
 import { create } from "zustand";
 
+import type { ResultTone } from "../evidence";
+
 export type Notice = {
   text: string;
-  tone: "info" | "problem";
+  tone: ResultTone;
   action?: { label: string; run(): void };
 };
 
@@ -14,15 +16,17 @@ export const useNotices = create<{ notice: Notice | null; question: Question | n
   question: null,
 }));
 
-export const showToast = (text: string): void =>
-  useNotices.setState({ notice: { text, tone: "info" } });
+export const showResultToast = (text: string, tone: ResultTone): void =>
+  useNotices.setState({ notice: { text, tone } });
+
+export const showToast = (text: string): void => showResultToast(text, "good");
 
 export const showWarning = (text: string, action?: Notice["action"]): void =>
-  useNotices.setState({ notice: { text, tone: "problem", action } });
+  useNotices.setState({ notice: { text, tone: "caution", action } });
 
 /** News that can wait: it never pushes a problem off the screen. */
 export const showMinorToast = (text: string): void => {
-  if (useNotices.getState().notice?.tone !== "problem") showToast(text);
+  if ((useNotices.getState().notice?.tone ?? "good") === "good") showToast(text);
 };
 
 export const dismissNotice = (): void => useNotices.setState({ notice: null });

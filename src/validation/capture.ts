@@ -19,6 +19,9 @@ const finishedSchema = captureFactsSchema.extend({
   ...outcomeSchema.omit({ stampLines: true }).shape,
   sha256: z.string(),
   sizeBytes: z.int(),
+  /** Both are absent when it is not signed. */
+  sequence: z.int().optional(),
+  keyFingerprint: z.string().optional(),
 });
 
 /** How many launches have tried to finish it. */

@@ -15,7 +15,7 @@ export const altitudeDatumSchema = z.enum(["sea-level", "unknown"]);
 /** What the device knew about time and place at one instant. */
 export const timeAndPlaceSchema = z.object({
   createdAt: instant,
-  tzOffsetMin: z.int(),
+  tzOffsetMin: z.int().min(-1440).max(1440),
   location: locationFixSchema.nullable(),
   locationStatus: z.enum(["fresh", "stale", "none", "off"]),
   fixAgeMs: z.int().nonnegative().nullable(),
@@ -50,6 +50,13 @@ export const outcomeSchema = z.object({
   stampLines: z.array(z.string()),
 });
 
+/** A capture's place in its installation's series. */
+export const numberingSchema = z.object({
+  sequence: z.int().positive(),
+  /** Base64 of the DER SubjectPublicKeyInfo of a P-256 key. */
+  publicKey: z.base64().min(1),
+});
+
 /** Written inside the file before it is hashed, and again in its manifest. */
 export const factsSchema = z.object({
   version: z.literal(1),
@@ -59,12 +66,19 @@ export const factsSchema = z.object({
   ...outcomeSchema.shape,
   device: z.string(),
   appVersion: z.string(),
+  // Release 1.0.0 wrote none of the rest, and an unsigned capture has no numbering.
+  ...numberingSchema.partial().shape,
+  /** `ios`, `android` or `web`. */
+  platform: z.string().optional(),
+  /** The user's own texts on the frame. */
+  texts: z.array(z.string()).optional(),
 });
 
 /** A manifest as this app writes it. */
 export const manifestSchema = factsSchema.extend({
   hash: z.string().regex(/^[0-9a-f]{64}$/),
   sizeBytes: z.int().nonnegative(),
+  signature: z.string().optional(),
   notice: z.string(),
 });
 
@@ -78,5 +92,6 @@ export type Lens = Shot["lens"];
 export type Orientation = Shot["orientation"];
 /** A video's `timeAndPlace` covers the whole clip, and takes the place of the snapshot's. */
 export type Outcome = z.infer<typeof outcomeSchema> & { timeAndPlace?: TimeAndPlace };
+export type Numbering = z.infer<typeof numberingSchema>;
 export type Facts = z.infer<typeof factsSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;

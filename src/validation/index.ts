@@ -21,6 +21,7 @@ export {
   type LocationFix,
   type Manifest,
   manifestSchema,
+  type Numbering,
   type Orientation,
   type Outcome,
   type Shot,
@@ -50,6 +51,7 @@ export {
   timelineEntrySchema,
   type Witness,
 } from "./sensors";
+export { counterSchema, phoneKeysSchema } from "./series";
 export {
   defaultSettings,
   type FlashMode,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { timeAndPlaceSchema, shotSchema } from "./facts";
+import { numberingSchema, shotSchema, timeAndPlaceSchema } from "./facts";
 import { overlaySettingsSchema } from "./settings";
 
 export const CLOCK_MARKS = {
@@ -38,8 +38,15 @@ const snapshotSchema = z.object({
   shot: shotSchema,
   timeAndPlace: stampTimeAndPlaceSchema,
   style: stampStyleSchema,
-  device: z.object({ make: z.string(), model: z.string(), appVersion: z.string() }),
+  device: z.object({
+    make: z.string(),
+    model: z.string(),
+    appVersion: z.string(),
+    platform: z.string().optional(),
+  }),
   photoQuality: z.number(),
+  /** Asked for at the press, and added once it is stored. Absent when there was no key. */
+  numbering: numberingSchema.optional(),
 });
 
 /** In a `.snapshot` file, the time and place are under the key `moment`. */

@@ -11,7 +11,8 @@ export type Option = {
   /** Drawn one step in, as part of the row above. */
   nested?: boolean;
   testID: string;
-  onPress(): void;
+  /** Absent for a row that only shows its value. */
+  onPress?(): void;
 };
 
 type Props = { title?: string; options: Option[] };
@@ -25,7 +26,8 @@ export const OptionTree = ({ title, options }: Props): ReactElement => (
     {options.map(({ label, value, note, nested, testID, onPress }, at) => (
       <Pressable
         key={testID}
-        role="button"
+        role={onPress ? "button" : undefined}
+        disabled={!onPress}
         testID={testID}
         onPress={onPress}
         className="flex-row active:bg-divider"

@@ -22,6 +22,8 @@ const UNJOINED: TextStyle = { fontVariant: ["no-common-ligatures"] };
 
 export type Tone = keyof typeof TONES;
 
+export const TEXT_TONES = { good: "normal", caution: "caution", bad: "alarm" } as const;
+
 type Props = Omit<TextProps, "style"> & {
   tone?: Tone;
   size?: keyof typeof SIZES;

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissNotice, useNotices } from "../../stores";
 import { PanelButton } from "../panel-button/PanelButton";
-import { Readout } from "../readout/Readout";
+import { Readout, TEXT_TONES } from "../readout/Readout";
 
-const SHOWN_FOR_MS = { info: 4000, problem: 8000 };
+const SHOWN_FOR_MS = { good: 4000, caution: 8000, bad: 8000 };
+const BORDERS = { good: "border-phosphor", caution: "border-caution", bad: "border-alarm" };
 const BELOW_HEADER = 68;
 
 /** The latest notice. Presses go through it, unless it has a button. */
@@ -30,13 +31,9 @@ export const Toast = (): ReactElement | null => {
     >
       <View
         role="alert"
-        className={`w-full max-w-sm gap-2 border-2 bg-ground px-4 py-2 ${tone === "info" ? "border-phosphor" : "border-caution"}`}
+        className={`w-full max-w-sm gap-2 border-2 bg-ground px-4 py-2 ${BORDERS[tone]}`}
       >
-        <Readout
-          testID="toast"
-          tone={tone === "info" ? "normal" : "caution"}
-          className="text-center"
-        >
+        <Readout testID="toast" tone={TEXT_TONES[tone]} className="text-center">
           {text}
         </Readout>
         {action ? <PanelButton label={action.label} onPress={action.run} /> : null}

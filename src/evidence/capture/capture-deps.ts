@@ -1,5 +1,6 @@
 import type { FailedCapture, ReadyCapture } from "../../validation";
 import type { Folder, LogError, MediaStamper } from "../ports";
+import type { Series } from "../series/series";
 import type { CaptureIndex } from "./capture-index";
 
 /** What the capture steps are handed. */
@@ -7,6 +8,7 @@ export type CaptureDeps = {
   folder: Folder;
   index: CaptureIndex;
   stamper: MediaStamper;
+  series: Series;
   /** Runs `work` unless this or another tab is already working on that capture. */
   withLock(fileName: string, work: () => Promise<void>): Promise<void>;
   isOutOfSpace(error: unknown): Promise<boolean>;

@@ -1,5 +1,6 @@
 import { aSnapshot, deferred, memoryFile, sensorsWith, sha256 } from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
+import { verifyWithWebCrypto } from "../../browser/web-ecdsa";
 import { checkPair } from "../verify/check-files";
 import { removeCaptures, removeMissing } from "./removal";
 
@@ -23,6 +24,7 @@ const expectReadyAndCorrect = async (disk, run, snapshot, frame) => {
   const row = await checkPair(
     memoryFile(fileName, bytes),
     memoryFile("m", disk.files.get(`${fileName}.manifest.json`)),
+    verifyWithWebCrypto,
   );
   expect(row.finding).toMatchObject({ verdict: "match", facts: { fileName } });
 };
@@ -45,7 +47,7 @@ test("the steps come in order, and the hash is of the bytes read back", async ()
   const { run, names } = await withCaptures(1);
   const steps = run.steps
     .map((step) => step.replace(names[0], "X"))
-    .filter((step) => !/^(open|remove)/.test(step));
+    .filter((step) => !/^(open|remove|series)/.test(step));
   expect(steps).toEqual([
     "index processing",
     "write X.snapshot",
@@ -54,6 +56,7 @@ test("the steps come in order, and the hash is of the bytes read back", async ()
     "write X.part",
     "rename X",
     "hash X",
+    "sign",
     "write X.manifest.json.part",
     "rename X.manifest.json",
     "thumbnail",

@@ -19,6 +19,9 @@ export const MAX_WAITING = 10;
 /** A picture taken later than this is refused rather than given the time of the press. */
 const EXPOSURE_LIMIT_MS = 10_000;
 
+/** A key store that takes longer than this is done without, and the capture is saved unsigned. */
+const NUMBER_LIMIT_MS = 3_000;
+
 export type ShutterState = "free" | "exposing" | "busy";
 
 export type CaptureQueue = {
@@ -41,7 +44,7 @@ export type CaptureQueue = {
 };
 
 export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
-  const { folder, index, withLock, withinTime, logError } = deps;
+  const { folder, index, series, withLock, withinTime, logError } = deps;
   const state = createStore(() => ({ exposing: false, pending: 0 }));
 
   // One at a time, but a photo does not wait the minutes that a long clip takes.
@@ -56,13 +59,17 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
 
   /** Stores what recovery would need after a kill, then finishes the capture. */
   const storeAndFinish = async (
-    snapshot: Snapshot,
+    atPress: Snapshot,
     exposing: Promise<Exposure>,
     map: Promise<Bytes | null | undefined> | undefined,
   ): Promise<void> => {
-    const entry = entryFromSnapshot(snapshot);
+    const entry = entryFromSnapshot(atPress);
     const names = namesOf(entry.fileName);
     index.put(entry);
+    const { numbering, sign } =
+      (await withinTime(NUMBER_LIMIT_MS, series.next()).catch(logError("numbering a capture"))) ??
+      {};
+    const snapshot = { ...atPress, numbering };
     // Without its snapshot on disk a capture cannot survive a kill, but it can still succeed.
     await folder
       .write(names.snapshot, [utf8(asciiJson(toStoredSnapshot(snapshot)))])
@@ -80,7 +87,7 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
       return markError(deps, entry, error, "camera");
     }
     await mapStored;
-    return finishInTurn({ snapshot, entry, exposure });
+    return finishInTurn({ snapshot, entry, exposure, sign });
   };
 
   const take: CaptureQueue["take"] = (snapshot, startCamera, fetchMap) => {

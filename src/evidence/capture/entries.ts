@@ -8,6 +8,7 @@ import {
   type Snapshot,
 } from "../../validation";
 import { deviceName } from "../file/manifest";
+import { keyFingerprint } from "../series/signature";
 import { kindOf, timeInName } from "./names";
 
 export const entryFromSnapshot = ({ shot, timeAndPlace, device }: Snapshot): ProcessingCapture => ({
@@ -16,7 +17,12 @@ export const entryFromSnapshot = ({ shot, timeAndPlace, device }: Snapshot): Pro
 });
 
 export const entryFromManifest = (manifest: Manifest): ReadyCapture =>
-  readyCaptureSchema.parse({ ...manifest, sha256: manifest.hash, status: "ready" });
+  readyCaptureSchema.parse({
+    ...manifest,
+    sha256: manifest.hash,
+    keyFingerprint: manifest.publicKey && keyFingerprint(manifest.publicKey),
+    status: "ready",
+  });
 
 /** For files whose facts are all lost. It keeps them in the gallery, dated by their name. */
 export const entryFromName = (fileName: string): CaptureName => ({

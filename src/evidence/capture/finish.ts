@@ -1,9 +1,10 @@
-import type { Facts, Outcome, ProcessingCapture, Snapshot } from "../../validation";
+import type { Facts, Manifest, Outcome, ProcessingCapture, Snapshot } from "../../validation";
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import { factsBox } from "../file/facts-box";
 import { factsOf, manifestBytes, manifestOf } from "../file/manifest";
 import { photoFile } from "../file/photo-file";
 import type { Bytes, Exposure } from "../ports";
+import type { SignHash } from "../series/series";
 import { wantsMap } from "../stamp/stamp-text";
 import type { CaptureDeps } from "./capture-deps";
 import { entryFromManifest } from "./entries";
@@ -11,8 +12,14 @@ import { openExisting, readWhole, writeWhole } from "./folder-io";
 import { namesOf, partialName } from "./names";
 import { markError, markReady } from "./status";
 
-/** A capture that is being recovered has no exposure: its raw file is in the folder. */
-export type FinishJob = { snapshot: Snapshot; entry: ProcessingCapture; exposure?: Exposure };
+export type FinishJob = {
+  snapshot: Snapshot;
+  entry: ProcessingCapture;
+  /** Absent in recovery, where the raw file is in the folder. */
+  exposure?: Exposure;
+  /** Absent when the snapshot's key cannot be had. */
+  sign?: SignHash;
+};
 
 type Stamped = { facts: Facts; thumbnail?: Bytes };
 
@@ -44,24 +51,54 @@ const writeVideo = async (
 };
 
 const writeStamped = async (deps: CaptureDeps, job: FinishJob): Promise<Stamped> => {
-  const { fileName, kind } = job.snapshot.shot;
+  const { fileName, kind, captureId } = job.snapshot.shot;
   // A file under its final name was written whole, so its own facts complete the capture.
   const written = await deps.folder.open(fileName);
   const facts = written && embeddedFacts(await readEdges(written)).facts;
-  if (facts) return { facts };
+  if (facts?.captureId === captureId) return { facts };
 
   const map = wantsMap(job.snapshot) ? await readWhole(deps.folder, namesOf(fileName).map) : null;
   return (kind === "photo" ? writePhoto : writeVideo)(deps, job, map);
 };
 
-/** Draw, write, hash the bytes read back, write the manifest, and only then say ready. */
+/** A file that names a key and has no signature would be a Mismatch. A video's last box counts. */
+const removeNumbering = async (
+  { folder }: CaptureDeps,
+  { snapshot }: FinishJob,
+  named: Facts,
+): Promise<Facts> => {
+  const { sequence, publicKey, ...facts } = named;
+  const { fileName } = facts;
+  if (facts.kind === "video") await folder.append(fileName, factsBox(facts));
+  else {
+    const photo = await openExisting(folder, fileName);
+    await writeWhole(
+      folder,
+      fileName,
+      photoFile({ jpeg: await photo.read(0, photo.size) }, facts, snapshot.device),
+    );
+  }
+  return facts;
+};
+
+/** Hashes the bytes read back from storage, and signs the hash. */
+const makeManifest = async (deps: CaptureDeps, job: FinishJob, facts: Facts): Promise<Manifest> => {
+  const stored = await openExisting(deps.folder, facts.fileName);
+  const hash = await stored.sha256();
+  if (!facts.publicKey) return manifestOf(facts, hash, stored.size);
+  const signature = await job.sign?.(hash).catch(deps.logError("signing a capture"));
+  return signature
+    ? manifestOf(facts, hash, stored.size, signature)
+    : makeManifest(deps, job, await removeNumbering(deps, job, facts));
+};
+
+/** Draw, write, hash, sign, write the manifest, and only then say ready. */
 export const finishCapture = async (deps: CaptureDeps, job: FinishJob): Promise<void> => {
   const { folder } = deps;
   const { fileName } = job.entry;
   try {
     const { facts, thumbnail } = await writeStamped(deps, job);
-    const stored = await openExisting(folder, fileName);
-    const manifest = manifestOf(facts, await stored.sha256(), stored.size);
+    const manifest = await makeManifest(deps, job, facts);
     await writeWhole(folder, namesOf(fileName).manifest, [manifestBytes(manifest)]);
     await markReady(deps, entryFromManifest(manifest), thumbnail);
   } catch (error) {

@@ -28,9 +28,16 @@ export const recoverCapture = async (
       return tidy();
     case "markReady":
       return markReady(deps, plan.entry);
-    case "finish":
-      deps.index.put(plan.entry);
-      return finish(plan);
+    case "finish": {
+      const { entry, snapshot } = plan;
+      deps.index.put(entry);
+      const signer = snapshot.numbering && deps.series.signerFor(snapshot.numbering.publicKey);
+      return finish({
+        entry,
+        snapshot,
+        sign: await signer?.catch(deps.logError("reading the signing key")),
+      });
+    }
     case "markFailed":
       return markFailed(deps, plan.entry);
   }

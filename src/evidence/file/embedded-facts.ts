@@ -1,9 +1,10 @@
-import { type Facts, factsSchema, parseStored } from "../../validation";
+import { type Facts, factsSchema } from "../../validation";
 import type { Bytes, ReadableFile } from "../ports";
-import { decodeText } from "./text";
 import { ASCII_COMMENT_PREFIX, EXIF_POINTER, GPS_POINTER, USER_COMMENT } from "./exif";
 import { FACTS_BOX_TYPE } from "./facts-box";
 import { APP1, EXIF_SIGNATURE, isJpeg, jpegSegments, startsWithText } from "./jpeg-segments";
+import { parseStrictJson } from "./strict-json";
+import { decodeText } from "./text";
 import { readTiffValue } from "./tiff-reader";
 
 /** The facts lie within this many bytes of a photo's start or a video's end. */
@@ -15,7 +16,11 @@ const GPS_LATITUDE = 0x02;
 export type FileEdges = { head: Bytes; tail: Bytes };
 
 export type Embedded = {
-  facts: Facts | undefined;
+  facts?: Facts;
+  /** The same as the file holds them, with any fields that a later release has added. */
+  allFacts?: Record<string, unknown>;
+  /** Facts are there, but cannot be used. */
+  damaged?: boolean;
   /** A photo or video whose facts are gone, or a located photo whose GPS tags are blank. */
   stripped: boolean;
 };
@@ -30,18 +35,27 @@ export const readEdges = async (file: ReadableFile): Promise<FileEdges> => {
   return { head, tail };
 };
 
+const readFacts = (bytes: Bytes): Omit<Embedded, "stripped"> => {
+  const json = parseStrictJson(decodeText(bytes));
+  const value = "value" in json ? json.value : undefined;
+  const facts = factsSchema.safeParse(value).data;
+  return facts ? { facts, allFacts: value as Record<string, unknown> } : { damaged: true };
+};
+
 const inPhoto = (head: Bytes): Embedded => {
   const tiff = jpegSegments(head)
     .find(({ marker, payload }) => marker === APP1 && startsWithText(payload, EXIF_SIGNATURE))
     ?.payload.subarray(EXIF_SIGNATURE.length);
-  const comment = tiff && readTiffValue(tiff, EXIF_POINTER, USER_COMMENT);
-  if (!tiff || !comment) return { facts: undefined, stripped: true };
+  const comment =
+    tiff && readTiffValue(tiff, EXIF_POINTER, USER_COMMENT)?.subarray(ASCII_COMMENT_PREFIX.length);
+  // Other cameras and editors put comments of their own there.
+  if (!tiff || !comment || !startsWithText(comment, "{")) return { stripped: true };
 
-  const facts = parseStored(factsSchema, decodeText(comment.subarray(ASCII_COMMENT_PREFIX.length)));
+  const found = readFacts(comment);
   const blank = [GPS_LATITUDE_REF, GPS_LATITUDE].some(
     (tag) => !readTiffValue(tiff, GPS_POINTER, tag)?.some((byte) => byte !== 0),
   );
-  return { facts, stripped: Boolean(facts?.location) && blank };
+  return { ...found, stripped: Boolean(found.facts?.location) && blank };
 };
 
 const inMovie = (tail: Bytes): Embedded => {
@@ -49,14 +63,13 @@ const inMovie = (tail: Bytes): Embedded => {
     if (tail[at] !== FACTS_BOX_TYPE[0] || !FACTS_BOX_TYPE.every((byte, i) => tail[at + i] === byte))
       continue;
     const end = at - 4 + new DataView(tail.buffer, tail.byteOffset).getUint32(at - 4);
-    const text = decodeText(tail.subarray(at + FACTS_BOX_TYPE.length, end));
-    return { facts: parseStored(factsSchema, text), stripped: false };
+    return { ...readFacts(tail.subarray(at + FACTS_BOX_TYPE.length, end)), stripped: false };
   }
-  return { facts: undefined, stripped: true };
+  return { stripped: true };
 };
 
 /** What a file says about itself. Any bytes may be passed; this never throws. */
 export const embeddedFacts = ({ head, tail }: FileEdges): Embedded => {
   if (isJpeg(head)) return inPhoto(head);
-  return isMovie(head) ? inMovie(tail) : { facts: undefined, stripped: false };
+  return isMovie(head) ? inMovie(tail) : { stripped: false };
 };

@@ -86,7 +86,7 @@ test("every tag is there, and ExifTool validates the file", async () => {
     GPSStatus: "A",
     GPSHPositioningError: 5,
   });
-  const { hash, sizeBytes, notice, ...facts } = manifest;
+  const { hash, sizeBytes, signature, notice, ...facts } = manifest;
   expect(JSON.parse(tags.UserComment)).toEqual(facts);
 });
 

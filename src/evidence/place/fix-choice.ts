@@ -15,15 +15,20 @@ export const witnessOf = ({ location, arrival }: HeldFix): Witness => ({
   arrival,
 });
 
+/** A backlog of fixes a second apart is within 2 s of being in step, but it arrives all at once. */
+const follows = (before: Witness, after: Witness): boolean => {
+  const stepMs = after.timeMs - before.timeMs;
+  return stepMs > 0 && after.arrival.monotonicMs - before.arrival.monotonicMs > stepMs / 5;
+};
+
 const isLiveRun = (run: Witness[]): boolean => {
-  const [first, last] = [run[0], run[LIVE_RUN - 1]];
-  if (!first || !last) return false;
+  const [first, second, third] = run;
+  if (!first || !second || !third) return false;
   const lags = run.map(({ timeMs, arrival }) => arrival.monotonicMs - timeMs);
   return (
-    run.every(({ timeMs }, at) => timeMs > (run[at - 1]?.timeMs ?? -Infinity)) &&
-    Math.max(...lags) - Math.min(...lags) <= IN_STEP_WITHIN_MS &&
-    // A backlog of fixes a second apart, delivered at once, would pass the check above.
-    last.arrival.monotonicMs - first.arrival.monotonicMs > (last.timeMs - first.timeMs) / 2
+    follows(first, second) &&
+    follows(second, third) &&
+    Math.max(...lags) - Math.min(...lags) <= IN_STEP_WITHIN_MS
   );
 };
 

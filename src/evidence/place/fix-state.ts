@@ -14,7 +14,9 @@ export type FixState = {
 };
 
 export const fixStateOf = (stated: TimeAndPlace & { clockDiffers?: boolean }): FixState => {
-  const { location, locationStatus, mocked } = stated;
+  const { location, mocked } = stated;
+  const locationStatus =
+    location || stated.locationStatus === "off" ? stated.locationStatus : "none";
   const ageMs = stated.fixAgeMs ?? 0;
   const accuracyM = stated.worstAccuracyM ?? location?.accuracyM ?? 0;
   const coarse = locationStatus === "fresh" && isCoarse({ accuracyM });

@@ -42,6 +42,10 @@ const coordinatesText = ({ timeAndPlace, style }: Stamp): string => {
   return fix.quality === "stale" ? `${place} ${stalenessText(fix, style.words)}` : place;
 };
 
+/** The user's own texts, as the stamp shows them. */
+export const customTexts = (stamp: Stamp): string[] =>
+  stampBlocks(stamp, false).flatMap(({ role, text }) => (role === "custom" ? [text] : []));
+
 /** Whether a map belongs on this stamp at all. */
 export const wantsMap = ({ timeAndPlace, style }: Stamp): boolean =>
   style.showMap && timeAndPlace.locationStatus === "fresh";

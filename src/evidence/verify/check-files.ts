@@ -1,5 +1,6 @@
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import type { HashOptions, ReadableFile, TaskOptions } from "../ports";
+import type { VerifyEcdsa } from "../series/signature";
 import { manifestFinder, type PickedManifest } from "./pair-files";
 import { MAX_MANIFEST_BYTES, readManifest } from "./read-manifest";
 import { sortFiles } from "./sort-files";
@@ -29,14 +30,16 @@ const openManifest = async <File extends ReadableFile>(
 export const checkPair = async <File extends ReadableFile>(
   file: File,
   manifest: File,
+  verify: VerifyEcdsa,
   { onProgress, signal }: TaskOptions = {},
 ): Promise<CheckRow<File>> => {
   const { reading } = await openManifest(manifest);
   const finding =
     "claims" in reading
-      ? judge(
+      ? await judge(
           await examine(file, { signal, onProgress: (done) => onProgress?.(done / file.size) }),
           reading,
+          verify,
         )
       : unreadable(reading);
   return { name: file.name, finding, file, manifest };
@@ -45,6 +48,7 @@ export const checkPair = async <File extends ReadableFile>(
 /** Sorts picked files into captures and manifests, pairs them, and gives every one a row. */
 export const checkFiles = async <File extends ReadableFile>(
   picks: File[],
+  verify: VerifyEcdsa,
   { onProgress, signal }: TaskOptions = {},
 ): Promise<CheckRow<File>[]> => {
   const sorted = await sortFiles(picks);
@@ -59,7 +63,10 @@ export const checkFiles = async <File extends ReadableFile>(
   const rows = sorted.unreadable.map((pick) => problem(pick, "cannotRead"));
   const [onlyFile, onlyManifest] = [files[0], manifests[0]];
   if (onlyFile && onlyManifest && files.length === 1 && manifests.length === 1) {
-    return [await checkPair(onlyFile, onlyManifest.picked, { onProgress, signal }), ...rows];
+    return [
+      await checkPair(onlyFile, onlyManifest.picked, verify, { onProgress, signal }),
+      ...rows,
+    ];
   }
 
   const manifestsOf = manifestFinder(manifests);
@@ -79,7 +86,7 @@ export const checkFiles = async <File extends ReadableFile>(
         unpaired.delete(manifest);
         rows.push({
           name: file.name,
-          finding: judge(examined, manifest.reading),
+          finding: await judge(examined, manifest.reading, verify),
           file,
           manifest: manifest.picked,
         });

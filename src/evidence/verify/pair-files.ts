@@ -15,15 +15,18 @@ export const manifestFinder = <File extends ReadableFile>(
     if ("claims" in reading)
       keys.push(
         `hash ${reading.claims.hash}`,
-        `id ${reading.claims.captureId}`,
-        `name ${reading.claims.fileName}`,
+        `id ${JSON.stringify(reading.claims.captureId)}`,
+        `name ${JSON.stringify(reading.claims.fileName)?.slice(1, -1)}`,
       );
     for (const key of keys) byKey.set(key, [...(byKey.get(key) ?? []), manifest]);
   }
   return ({ name, sha256, facts }) => {
     const found = (...keys: string[]): PickedManifest<File>[] =>
       Array.from(new Set(keys.flatMap((key) => byKey.get(key) ?? [])));
-    const byContent = found(`hash ${sha256}`, ...(facts ? [`id ${facts.captureId}`] : []));
+    const byContent = found(
+      `hash ${sha256}`,
+      ...(facts ? [`id ${JSON.stringify(facts.captureId)}`] : []),
+    );
     return byContent.length > 0 ? byContent : found(`name ${name}`);
   };
 };

@@ -1,20 +1,25 @@
 import { z } from "zod";
 
-import { decodeText } from "../file/text";
+import { parseStrictJson } from "../file/strict-json";
+import { decodeStrictly, decodeText, encodingOf } from "../file/text";
 import type { Bytes } from "../ports";
 
 export const MAX_MANIFEST_BYTES = 1024 * 1024;
 
-/** Only these eleven fields are required. Whether their values are true is the verdict's business. */
-const claimsSchema = z.looseObject({
+/** Without these nothing can be checked. Whether the other lines are right is for the verdict. */
+const claimsSchema = z.object({
   version: z.literal(1),
-  captureId: z.string().toLowerCase(),
-  fileName: z.string(),
   algorithm: z.literal("SHA-256"),
   hash: z
     .string()
     .toLowerCase()
     .regex(/^[0-9a-f]{64}$/),
+});
+
+/** What every manifest has. It is all that can be asked of one whose file holds no facts. */
+const completeSchema = claimsSchema.extend({
+  captureId: z.string(),
+  fileName: z.string(),
   sizeBytes: z.number(),
   createdAt: z.string(),
   location: z.looseObject({}).nullable(),
@@ -23,43 +28,51 @@ const claimsSchema = z.looseObject({
   appVersion: z.string(),
 });
 
-export type Claims = z.infer<typeof claimsSchema>;
+export type Claims = z.infer<typeof claimsSchema> & Record<string, unknown>;
 
 export type Unreadable =
-  | { reason: "manifestEmpty" | "manifestTooLarge" | "notJson" }
-  | { reason: "unknownVersion" | "unknownAlgorithm"; found: string }
-  | { reason: "fieldsMissing" | "fieldsInvalid"; fields: string[] };
+  | { reason: "manifestEmpty" | "manifestTooLarge" | "notManifest" }
+  | { reason: "manifestDamaged"; number: number }
+  | { reason: "badEncoding"; encoding: string }
+  | { reason: "unknownVersion" | "unknownAlgorithm"; found: unknown }
+  | { reason: "lineRepeated" | "linesMissing" | "linesInvalid"; keys: string[] };
 
 export type ManifestReading = { claims: Claims } | Unreadable;
 
-const shown = (value: unknown): string =>
-  typeof value === "object" && value !== null ? "…" : JSON.stringify(value).slice(0, 40);
-
-const parseJson = (bytes: Bytes): unknown => {
-  try {
-    return JSON.parse(decodeText(bytes));
-  } catch {
-    return undefined;
-  }
+const faultIn = (given: Record<string, unknown>, schema: z.ZodType): Unreadable | undefined => {
+  const keys = schema.safeParse(given).error?.issues.map(({ path }) => String(path[0])) ?? [];
+  const missing = keys.filter((key) => !(key in given));
+  if (keys.includes("version") && "version" in given)
+    return { reason: "unknownVersion", found: given.version };
+  if (keys.includes("algorithm") && "algorithm" in given)
+    return { reason: "unknownAlgorithm", found: given.algorithm };
+  if (missing.length > 0) return { reason: "linesMissing", keys: missing };
+  return keys.length > 0 ? { reason: "linesInvalid", keys } : undefined;
 };
+
+export const incompleteness = (claims: Claims): Unreadable | undefined =>
+  faultIn(claims, completeSchema);
 
 /** Pass at most `MAX_MANIFEST_BYTES + 1` bytes; more are not needed to refuse it. */
 export const readManifest = (bytes: Bytes): ManifestReading => {
   if (bytes.length === 0) return { reason: "manifestEmpty" };
   if (bytes.length > MAX_MANIFEST_BYTES) return { reason: "manifestTooLarge" };
-  const json = parseJson(bytes);
-  if (json === undefined) return { reason: "notJson" };
+  if (!looksLikeJsonObject(bytes)) return { reason: "notManifest" };
+  let text: string;
+  try {
+    text = decodeStrictly(bytes);
+  } catch {
+    return { reason: "badEncoding", encoding: encodingOf(bytes).toUpperCase() };
+  }
+  const json = parseStrictJson(text);
+  if ("brokenAtLine" in json) return { reason: "manifestDamaged", number: json.brokenAtLine };
+  if ("repeatedKeys" in json) return { reason: "lineRepeated", keys: json.repeatedKeys };
 
-  const { data: claims, error } = claimsSchema.safeParse(json);
-  if (claims) return { claims };
-  const given = z.looseObject({}).safeParse(json).data ?? {};
-  const wrong = (field: string): boolean =>
-    field in given && error.issues.some(({ path }) => path[0] === field);
-  if (wrong("version")) return { reason: "unknownVersion", found: shown(given.version) };
-  if (wrong("algorithm")) return { reason: "unknownAlgorithm", found: shown(given.algorithm) };
-  const required = Object.keys(claimsSchema.shape);
-  const fields = required.filter((field) => !(field in given));
-  return fields.length > 0
-    ? { reason: "fieldsMissing", fields }
-    : { reason: "fieldsInvalid", fields: required.filter(wrong) };
+  const given = json.value as Record<string, unknown>;
+  // Not a copy, which would leave out a line named `__proto__`.
+  return (
+    faultIn(given, claimsSchema) ?? { claims: Object.assign(given, claimsSchema.parse(given)) }
+  );
 };
+
+export const looksLikeJsonObject = (bytes: Bytes): boolean => /^\s*\{/.test(decodeText(bytes));

@@ -1,8 +1,8 @@
 import { BUNDLE_EXTRAS } from "../export/bundle-notes";
 import { isMovie } from "../file/embedded-facts";
 import { isJpeg, startsWithText } from "../file/jpeg-segments";
-import { decodeText } from "../file/text";
 import type { ReadableFile } from "../ports";
+import { looksLikeJsonObject } from "./read-manifest";
 
 /** What a picked file is, judged by its first bytes and only then by its name. */
 export type FileKind = "media" | "manifest" | "archive" | "other" | "unreadable";
@@ -15,9 +15,7 @@ const kindOfFile = async (file: ReadableFile): Promise<FileKind> => {
   if (!head) return "unreadable";
   if (isJpeg(head) || isMovie(head)) return "media";
   if (startsWithText(head, "PK\x03\x04")) return "archive";
-  return /^\s*\{/.test(decodeText(head)) || /\.json(\.txt)?$/i.test(file.name)
-    ? "manifest"
-    : "other";
+  return looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(file.name) ? "manifest" : "other";
 };
 
 export const sortFiles = async <File extends ReadableFile>(

@@ -1,12 +1,26 @@
 import fc from "fast-check";
 
-import { aCapture, memoryFile, SEED, sensorsWith } from "../../../jest/fixtures";
+import {
+  aCapture,
+  aKey,
+  clockAt,
+  KEY,
+  memoryFile,
+  NOON,
+  SEED,
+  sensorsWith,
+  sha256,
+} from "../../../jest/fixtures";
 import { VERDICT_CASES } from "../../../jest/verdict-cases";
+import { verifyWithWebCrypto } from "../../browser/web-ecdsa";
+import { embeddedFacts } from "../file/embedded-facts";
 import { checkFiles, checkPair, withWaiting } from "./check-files";
-import { describeResult, reasonText } from "./describe-result";
-import { englishText } from "./explain";
+import { describeResult, reasonText, toneOf } from "./describe-result";
 import { isSafeVerifierUrl } from "./online-reply";
+import { summarise } from "./summary";
+import { englishText } from "./verdict-text";
 
+const check = (picks) => checkFiles(picks, verifyWithWebCrypto);
 const filesOf = ({ name, bytes, manifestText }) => [
   memoryFile(name, bytes),
   memoryFile(`${name}.manifest.json`, manifestText),
@@ -15,12 +29,17 @@ const outcomes = (rows) => rows.map((row) => [row.name, row.problem ?? row.findi
 
 test.each(VERDICT_CASES)(
   "$title gives $verdict, picked in either order",
-  async ({ files, verdict, reason }) => {
+  async ({ files, verdict, reason, cautions }) => {
     const picks = (await files()).map(({ name, buffer }) => memoryFile(name, buffer));
     for (const order of [picks, picks.toReversed()]) {
-      const rows = await checkFiles(order);
+      const rows = await check(order);
       expect(rows).toMatchObject([{ finding: { verdict } }]);
-      expect(reasonText(describeResult(rows[0].finding, englishText))).toMatch(reason);
+      const result = describeResult(rows[0].finding, englishText);
+      expect(reasonText(result)).toMatch(reason);
+      expect([result.cautions.length, result.tone === "good"]).toEqual([
+        cautions,
+        verdict === "match" && cautions === 0,
+      ]);
     }
   },
 );
@@ -35,7 +54,7 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
     for (const [at, change] of changes.entries()) {
       const bytes = Buffer.from(capture.bytes);
       bytes[at] ^= change;
-      expect(await checkFiles(filesOf({ ...capture, bytes }))).toMatchObject([
+      expect(await check(filesOf({ ...capture, bytes }))).toMatchObject([
         { finding: { verdict: "mismatch" } },
       ]);
     }
@@ -43,7 +62,7 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
 
   test("no changed fact still matches", async () => {
     const capture = await aCapture({ kind });
-    const { notice, ...stated } = capture.manifest;
+    const stated = capture.manifest;
     const paths = [
       ...Object.keys(stated).map((key) => [key]),
       ...Object.keys(stated.location).map((key) => ["location", key]),
@@ -70,7 +89,8 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
         const manifestText = JSON.stringify(manifest);
         fc.pre(manifestText !== JSON.stringify(capture.manifest));
         expect(
-          (await checkPair(...filesOf({ ...capture, manifestText }))).finding.verdict,
+          (await checkPair(...filesOf({ ...capture, manifestText }), verifyWithWebCrypto)).finding
+            .verdict,
         ).not.toBe("match");
       }),
       { ...SEED, numRuns: 1500 },
@@ -78,11 +98,90 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
   });
 });
 
+test.each(["photo", "video"])(
+  "no edit to a %s and its manifest, without the key, is a clean Match under that key",
+  async (kind) => {
+    const capture = await aCapture({ kind });
+    const [other, forgersKey] = [await aCapture({ kind }), aKey()];
+    const replaced = (from, to) => (bytes) =>
+      Buffer.from(bytes.toString("latin1").replace(from, to), "latin1");
+    const fileEdit = fc.oneof(
+      fc.tuple(fc.nat(capture.bytes.length - 1), fc.integer({ min: 1, max: 255 })).map(
+        ([at, bits]) =>
+          (bytes) =>
+            Buffer.from(bytes).map((byte, i) => (i === at ? byte ^ bits : byte)),
+      ),
+      fc.nat(capture.bytes.length - 1).map((length) => (bytes) => bytes.subarray(0, length)),
+      fc.uint8Array({ minLength: 1 }).map((extra) => (bytes) => Buffer.concat([bytes, extra])),
+      fc.constantFrom(
+        replaced("12:00:01.000Z", "09:00:01.000Z"),
+        replaced('"lat":51', '"lat":48'),
+        replaced('"sequence":1', '"sequence":7'),
+        replaced('"publicKey"', '"publicKex"'),
+        replaced(KEY.publicKey, forgersKey.publicKey),
+      ),
+    );
+    const signing = fc.constantFrom(
+      () => capture.manifest.signature,
+      () => other.manifest.signature,
+      () => undefined,
+      forgersKey.sign,
+    );
+    const outcomes = new Set();
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fileEdit, { minLength: 1, maxLength: 3 }),
+        signing,
+        async (edits, signatureOf) => {
+          const bytes = edits.reduce((before, edit) => edit(before), capture.bytes);
+          fc.pre(!bytes.equals(capture.bytes));
+          // The best manifest that a forger can write: it says whatever the file now says.
+          const stated = embeddedFacts({ head: bytes, tail: bytes }).allFacts ?? capture.manifest;
+          const hash = sha256(bytes);
+          const manifestText = JSON.stringify({
+            ...stated,
+            notice: capture.manifest.notice,
+            hash,
+            sizeBytes: bytes.length,
+            signature: signatureOf(hash),
+          });
+          const { finding } = await checkPair(
+            ...filesOf({ ...capture, bytes, manifestText }),
+            verifyWithWebCrypto,
+          );
+          outcomes.add(toneOf(finding));
+          expect(toneOf(finding) === "good" && finding.facts.publicKey === KEY.publicKey).toBe(
+            false,
+          );
+        },
+      ),
+      { ...SEED, numRuns: 1500 },
+    );
+    // The forger does get a green Match, but only under a key of their own.
+    expect([...outcomes].sort()).toEqual(["bad", "caution", "good"]);
+  },
+);
+
+test("the summary of forty indoor photos counts their cautions", async () => {
+  const kinds = [
+    [16, { clock: clockAt(NOON + 47_000) }],
+    [15, { sensors: sensorsWith({}, { held: null }) }],
+    [8, { sensors: sensorsWith({ accuracyM: 250 }) }],
+    [1, {}],
+  ];
+  const captures = await Promise.all(
+    kinds.flatMap(([count, options]) => Array.from({ length: count }, () => aCapture(options))),
+  );
+  expect(summarise(await check(captures.flatMap(filesOf)), englishText)).toBe(
+    "Match: 40. Mismatch: 0. Not checked: 0. Matches with cautions: 39.",
+  );
+});
+
 test("several pairs are paired by content, whatever they are called", async () => {
   const [a, b, c, d, e] = await Promise.all(
     [1, 2, 3, 4, 5].map((lat) => aCapture({ sensors: sensorsWith({ lat }) })),
   );
-  const rows = await checkFiles([
+  const rows = await check([
     memoryFile("1.json", c.manifestText),
     memoryFile(b.name, a.bytes),
     memoryFile(a.name, b.bytes),
@@ -110,7 +209,7 @@ test("an edited manifest beside the true one gets a row of its own", async () =>
     "forged.json",
     JSON.stringify({ ...capture.manifest, address: "Elsewhere" }),
   );
-  expect(outcomes(await checkFiles([...filesOf(capture), forged]))).toEqual([
+  expect(outcomes(await check([...filesOf(capture), forged]))).toEqual([
     [capture.name, "match"],
     [capture.name, "mismatch"],
   ]);
@@ -118,7 +217,7 @@ test("an edited manifest beside the true one gets a row of its own", async () =>
 
 test("picks that make no pair name the cause, and wait for their other half", async () => {
   const [photo, manifest] = filesOf(await aCapture());
-  const problems = async (picks) => (await checkFiles(picks)).map((row) => row.problem);
+  const problems = async (picks) => (await check(picks)).map((row) => row.problem);
   expect(await problems([memoryFile("a.jpg", "")])).toEqual(["emptyFile"]);
   expect(await problems([manifest, filesOf(await aCapture())[1]])).toEqual([
     "needsFile",
@@ -129,9 +228,9 @@ test("picks that make no pair name the cause, and wait for their other half", as
     ["cannotRead"],
   );
 
-  const alone = await checkFiles([photo]);
+  const alone = await check([photo]);
   expect(outcomes(alone)).toEqual([[photo.name, "needsManifest"]]);
-  const paired = await checkFiles(withWaiting(alone, [manifest]));
+  const paired = await check(withWaiting(alone, [manifest]));
   expect(outcomes(paired)).toEqual([[photo.name, "match"]]);
   expect(withWaiting(paired, [manifest])).toEqual([manifest]);
 });

@@ -22,7 +22,7 @@ import { formatZoom, stampStyleOf } from "../../services";
 import { useSettings } from "../../stores";
 import type { CaptureFacts, ReadyCapture } from "../../validation";
 
-type Props = { capture: CaptureFacts & Partial<Pick<ReadyCapture, "durationSec" | "sha256">> };
+type Props = { capture: CaptureFacts & Partial<Omit<ReadyCapture, "status">> };
 
 export const FactsPanel = ({ capture }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -87,6 +87,15 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
       <FactRow label={t("camera.zoom")} value={formatZoom(capture.zoom)} />
       {durationSec ? (
         <FactRow label={t("detail.duration")} value={formatClipLength(durationSec)} />
+      ) : null}
+      {capture.sequence ? (
+        <FactRow label={t("detail.number")} value={String(capture.sequence)} />
+      ) : null}
+      {capture.keyFingerprint ? (
+        <FactRow exact label={t("detail.key")} value={capture.keyFingerprint} />
+      ) : null}
+      {sha256 && !capture.keyFingerprint ? (
+        <FactRow label={t("detail.key")} value={t("detail.unsigned")} tone="caution" />
       ) : null}
       <FactRow exact label={t("detail.file")} value={capture.fileName} />
       {sha256 ? <FactRow exact label="SHA-256" value={sha256} /> : null}

@@ -5,6 +5,7 @@ import { MenuScreen, OptionTree, Readout } from "../../components";
 import { thisDevice } from "../../services";
 import { useCamera, useSettings } from "../../stores";
 import type { ScreenProps } from "../routes";
+import { SeriesOptions } from "./SeriesOptions";
 import { settingOptions } from "./setting-options";
 
 export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactElement => {
@@ -21,6 +22,7 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactElement 
       <OptionTree title={t("settings.stamp")} options={stamp} />
       <OptionTree title={t("settings.overlays")} options={[editor, ...overlays]} />
       <OptionTree title={t("settings.camera")} options={camera} />
+      <SeriesOptions />
       <OptionTree title={t("settings.app")} options={app} />
       <Readout size="small" tone="muted">
         {t("onboarding.privacy")}

@@ -1,43 +1,50 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionRow, PanelButton, ProgressBar, Readout } from "../../components";
+import { ActionRow, PanelButton, ProgressBar, Readout, TEXT_TONES } from "../../components";
+import type { ResultTone } from "../../evidence";
 import { useTask } from "../../hooks";
 import { checkOnline, type StoredFile, verifierUrl } from "../../services";
-import { askToConfirm, showToast, showWarning } from "../../stores";
+import { askToConfirm, showResultToast } from "../../stores";
 import { logError } from "../../utils";
 
-type Props = { file: StoredFile; manifest: StoredFile };
+type Props = { file: StoredFile; manifest: StoredFile; localTone: ResultTone };
 
 /** The server's answer is shown beside the local verdict and never replaces it. */
-export const OnlineCheck = (pair: Props): ReactElement => {
+export const OnlineCheck = ({ localTone, ...pair }: Props): ReactElement => {
   const { t } = useTranslation();
   const upload = useTask();
-  const [answer, setAnswer] = useState<string>();
+  const [answer, setAnswer] = useState<{ text: string; tone: ResultTone }>();
 
-  const show = (text: string, tell: (text: string) => void): void => {
-    setAnswer(text);
-    tell(text);
+  const show = (text: string, tone: ResultTone): void => {
+    setAnswer({ text, tone });
+    showResultToast(text, tone);
   };
   const start = async (): Promise<void> => {
     const url = verifierUrl();
-    if (!url) return show(t("verify.onlineUnavailable"), showWarning);
+    if (!url) return show(t("verify.onlineUnavailable"), "caution");
     if (!(await askToConfirm(t("verify.consent", { host: new URL(url).host }), t("verify.upload"))))
       return;
     setAnswer(undefined);
     upload.run(async (options) => {
       const verdict = await checkOnline(url, pair, options);
       if (options.signal.aborted) return;
-      if (verdict) show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), showToast);
-      else show(t("verify.onlineUnavailable"), showWarning);
+      if (!verdict) return show(t("verify.onlineUnavailable"), "caution");
+      // The server's Match is no cleaner than the one found here.
+      const tones = {
+        match: localTone === "good" ? "good" : "caution",
+        mismatch: "bad",
+        unreadable: "caution",
+      } as const;
+      show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), tones[verdict]);
     }, logError("checking online"));
   };
 
   return (
     <>
       {answer ? (
-        <Readout testID="online-verdict" tone="caution">
-          {answer}
+        <Readout testID="online-verdict" tone={TEXT_TONES[answer.tone]}>
+          {answer.text}
         </Readout>
       ) : null}
       {upload.progress === null ? (

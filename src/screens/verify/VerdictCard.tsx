@@ -29,7 +29,7 @@ export const VerdictCard = ({ row }: Props): ReactElement => {
   }
 
   const { finding, file, manifest } = row;
-  const { title, tone, reasons, note } = describeResult(finding, t);
+  const { title, tone, cautions, reasons } = describeResult(finding, t);
   const { border, band } = LOOKS[tone];
   return (
     <View className={`border-2 bg-ground ${border}`}>
@@ -45,6 +45,9 @@ export const VerdictCard = ({ row }: Props): ReactElement => {
       <View className="gap-3 p-3">
         {name}
         <View testID="verdict-reason" className="gap-1">
+          {cautions.map((text) => (
+            <Readout key={text} testID="verdict-caution" tone="caution">{`${text} `}</Readout>
+          ))}
           {reasons.map(({ text, hash }) => (
             <View key={text}>
               <Readout selectable>{`${text} `}</Readout>
@@ -55,13 +58,8 @@ export const VerdictCard = ({ row }: Props): ReactElement => {
               ) : null}
             </View>
           ))}
-          {note ? (
-            <Readout size="small" tone="muted" className="pt-2">
-              {note}
-            </Readout>
-          ) : null}
         </View>
-        {file ? <OnlineCheck file={file} manifest={manifest} /> : null}
+        {file ? <OnlineCheck file={file} manifest={manifest} localTone={tone} /> : null}
       </View>
     </View>
   );

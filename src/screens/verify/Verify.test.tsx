@@ -22,10 +22,11 @@ const pick = async (files) => {
 
 test("picked files get every verdict, and the picker's copies go on leaving", async () => {
   await openVerify();
-  for (const { files, label, reason } of VERDICT_CASES) {
+  for (const { files, label, reason, cautions } of VERDICT_CASES) {
     await pick(await files());
     await expectText("verdict", label);
     await expectText("verdict-reason", reason);
+    expect(screen.queryAllByTestId("verdict-caution")).toHaveLength(cautions);
   }
   await press("back");
   await waitFor(() =>
@@ -34,7 +35,7 @@ test("picked files get every verdict, and the picker's copies go on leaving", as
 });
 
 test("a file over 32 MB is hashed by the streaming digest", async () => {
-  const { name, bytes, manifest } = await aCapture();
+  const { name, bytes, manifest } = await aCapture({ key: null });
   const buffer = Buffer.concat([bytes], 33 * 1024 * 1024);
   await openVerify();
   await pick([

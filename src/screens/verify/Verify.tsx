@@ -2,9 +2,9 @@ import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
-import { summarise, worstFirst } from "../../evidence";
+import { describeResult, summarise, worstFirst, worstTone } from "../../evidence";
 import { useVerdictText, useVerification } from "../../hooks";
-import { showToast, showWarning } from "../../stores";
+import { showResultToast } from "../../stores";
 import type { ScreenProps } from "../routes";
 import { VerdictCard } from "./VerdictCard";
 
@@ -14,12 +14,12 @@ export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
   const { rows, progress, cancel, pick } = useVerification(route.params?.fileName);
 
   const [first] = rows;
-  const allMatch = rows.every((row) => "finding" in row && row.finding.verdict === "match");
-  const single = first && "finding" in first ? verdictText(first.finding.verdict) : undefined;
+  const single =
+    first && "finding" in first ? describeResult(first.finding, verdictText).headline : undefined;
   const result = rows.length > 1 ? summarise(rows, verdictText) : single;
   useEffect(() => {
-    if (result) (allMatch ? showToast : showWarning)(result);
-  }, [rows, result, allMatch]);
+    if (result) showResultToast(result, worstTone(rows));
+  }, [rows, result]);
 
   const footer =
     progress === null ? (
@@ -37,6 +37,11 @@ export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
       {worstFirst(rows).map((row, at) => (
         <VerdictCard key={`${at} ${row.name}`} row={row} />
       ))}
+      {rows.length > 0 ? (
+        <Readout size="small" tone="muted">
+          {verdictText("proves")}
+        </Readout>
+      ) : null}
     </MenuScreen>
   );
 };

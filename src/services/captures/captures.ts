@@ -6,6 +6,7 @@ import type { FailedCapture, ReadyCapture } from "../../validation";
 import { isOutOfSpace } from "../files/files";
 import { captureFolder } from "../files/folders";
 import { openKeyValues } from "../key-values/key-values";
+import { series } from "../series/series-storage";
 import { stamper } from "../stamper/stamper";
 import { withCaptureLock } from "../tabs/tabs";
 
@@ -23,6 +24,7 @@ export const captureDeps: CaptureDeps = {
   folder: captureFolder,
   index: captureIndex,
   stamper,
+  series,
   withLock: withCaptureLock,
   isOutOfSpace,
   withinTime,

@@ -8,4 +8,5 @@ export const thisDevice: Device = {
   make: manufacturer || osName || "Unknown",
   model: modelName || (Platform.OS === "web" ? "Web browser" : "Unknown"),
   appVersion: version,
+  platform: Platform.OS,
 };

@@ -72,6 +72,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
       if (file.size !== parts.reduce((sum, { length }) => sum + length, 0))
         throw new Error(`${name} was cut short`);
     },
+    append: (name, bytes) => fileAt(name).write(bytes, { append: true }),
     rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
     remove: async (name) => {
       const file = fileAt(name);

@@ -35,6 +35,12 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
       for (const part of parts) await writable.write(part);
       await writable.close();
     },
+    append: async (name, data) => {
+      const handle = await handleOf(name);
+      const writable = await handle.createWritable({ keepExistingData: true });
+      await writable.write({ type: "write", position: (await handle.getFile()).size, data });
+      await writable.close();
+    },
     rename: async (from, to) =>
       ((await handleOf(from)) as MovableHandle).move(await directory(), to),
     remove: async (name) => {

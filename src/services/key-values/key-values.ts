@@ -2,7 +2,7 @@ import { createMMKV } from "react-native-mmkv";
 
 import type { KeyValues } from "../../evidence";
 
-export type StoreId = "settings" | "index" | "clock";
+export type StoreId = "settings" | "index" | "clock" | "series";
 
 export const openKeyValues = (id: StoreId): KeyValues => {
   const store = createMMKV({ id });
