@@ -1,7 +1,9 @@
 const plainTypeScript = {
   testEnvironment: "node",
   transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
-  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|@noble|p-limit|yocto-queue)/)"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!(@exodus/bytes|@noble|@zip.js|p-limit|yocto-queue)/)",
+  ],
 };
 
 /** The phone's own code with real Skia. Only the native boundary is replaced. */

@@ -15,6 +15,7 @@ describe.each([
     const app = await open(options);
     for (const { title, files, label, reason, cautions } of VERDICT_CASES) {
       const picks = await files();
+      await app.page.reload();
       await app.pick("verify-pick", picks);
       await app.page.getByText(picks[0].name, { exact: true }).waitFor();
       const shown = {

@@ -62,6 +62,7 @@ export const startRun = (disk, fault = () => undefined) => {
     },
     append: (name, bytes) =>
       step(`append ${name}`, () => void files.set(name, Buffer.concat([files.get(name), bytes]))),
+    copyIn: async (source, name) => folder.write(name, [await source.read(0, source.size)]),
     rename: (from, to) =>
       step(`rename ${to}`, () => {
         files.set(to, files.get(from));

@@ -1,6 +1,6 @@
 import type { ReadableFile } from "../src/evidence/ports";
-import type { CheckRow } from "../src/evidence/verify/check-files";
 import { describeResult } from "../src/evidence/verify/describe-result";
+import type { CheckRow } from "../src/evidence/verify/set-rows";
 import { englishText as t } from "../src/evidence/verify/verdict-text";
 
 type Traits = { className?: string; testId?: string };

@@ -61,6 +61,11 @@ export class File extends Entry {
     fs.renameSync(this.path, target.path);
     this.path = target.path;
   }
+  async copy(target, { overwrite } = {}) {
+    if (target.exists && !overwrite) throw new Error("The destination exists");
+    disk.beforeWrite(target.name);
+    await fs.promises.copyFile(this.path, target.path);
+  }
   async digest(algorithm) {
     return createHash(algorithm).update(fs.readFileSync(this.path)).digest("hex");
   }

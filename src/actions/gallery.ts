@@ -1,29 +1,39 @@
-import { removeCaptures, removeMissing } from "../evidence";
-import { captureDeps, captureQueue, clearExports, i18n } from "../services";
+import { refreshEntry, removeCaptures, removeMissing, type TaskOptions } from "../evidence";
+import { captureDeps, captureQueue, i18n, removeExportsSoon } from "../services";
 import { askToConfirm, showToast, showWarning } from "../stores";
 import { logError } from "../utils";
-import type { Capture } from "../validation";
+import { type Capture, isReady } from "../validation";
 import { showError } from "./errors";
 
 /** Asks first. It gives true once all of them are gone. */
-export const deleteCaptures = async (captures: Capture[]): Promise<boolean> => {
+export const deleteCaptures = async (
+  captures: Capture[],
+  options?: TaskOptions,
+): Promise<boolean> => {
   const total = captures.length;
-  if (
-    !(await askToConfirm(
-      i18n.t("gallery.confirmDelete", { count: total }),
-      i18n.t("common.delete"),
-    ))
-  )
-    return false;
+  const number = captures.filter(
+    (capture) => !isReady(capture) || !(capture.exported || capture.added),
+  ).length;
+  const question = [
+    i18n.t("gallery.confirmDelete", { count: total }),
+    ...(number > 0 ? [i18n.t("gallery.neverExported", { number })] : []),
+  ];
+  if (!(await askToConfirm(question.join("\n\n"), i18n.t("common.delete"), "danger"))) return false;
+
   const done = await removeCaptures(
     captureDeps,
     captures.map(({ fileName }) => fileName),
+    options,
   );
-  await clearExports().catch(logError("removing old ZIPs"));
+  removeExportsSoon();
   if (done === total) showToast(i18n.t("gallery.deleted", { number: done }));
   else showWarning(i18n.t("gallery.partlyDeleted", { done, total }));
   return done === total;
 };
+
+/** Shows a capture as its folder records it, which may be with its manifest lost. */
+export const checkStoredCapture = (fileName: string): void =>
+  void refreshEntry(captureDeps, fileName).catch(logError("reading a stored manifest"));
 
 export const retryCapture = (fileName: string): Promise<void> =>
   captureQueue.retry(fileName).catch(showError("retrying a capture"));

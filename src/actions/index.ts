@@ -1,3 +1,4 @@
+export { addToGallery } from "./add-to-gallery";
 export { changeBrand, pickBrand, removeBrand, removeUnusedBrandFiles } from "./brands";
 export { startPractice, switchLens, switchMode } from "./camera";
 export { checkClockNow } from "./clock";

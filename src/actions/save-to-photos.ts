@@ -2,12 +2,12 @@ import { openExisting } from "../evidence";
 import { addToPhotos, askPermission, captureFolder, i18n, openSystemSettings } from "../services";
 import { showToast, showWarning } from "../stores";
 import { logError } from "../utils";
-import type { Capture } from "../validation";
-import { allReady } from "./share";
+import { type Capture, isReady } from "../validation";
 
 /** It never throws: a capture does not depend on its copy in Photos. */
 export const saveToPhotos = async (captures: Capture[]): Promise<void> => {
-  if (!addToPhotos || !allReady(captures)) return;
+  if (!addToPhotos) return;
+  if (!captures.every(isReady)) return showWarning(i18n.t("share.notReady"));
   if (!(await askPermission("photos").catch(logError("asking for the photo library")))) {
     const action = openSystemSettings && {
       label: i18n.t("common.openSettings"),

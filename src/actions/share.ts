@@ -1,31 +1,82 @@
-import { openExisting, type TaskOptions } from "../evidence";
-import { captureFolder, i18n, shareBundle, shareFile } from "../services";
-import { showToast, showWarning } from "../stores";
+import {
+  compactTime,
+  mapWithProgress,
+  openExisting,
+  receiptText,
+  refreshEntry,
+  someOf,
+  type TaskOptions,
+} from "../evidence";
+import {
+  captureDeps,
+  captureFolder,
+  captureIndex,
+  i18n,
+  shareBundle,
+  shareFile,
+  shareText,
+  verdictText,
+} from "../services";
+import { askToConfirm, showToast, showWarning, useSettings } from "../stores";
 import { type Capture, isReady, type ReadyCapture } from "../validation";
 import { showError } from "./errors";
 
-/** Leaving some out without a word would send less evidence than the user believes. */
-export const allReady = (captures: Capture[]): captures is ReadyCapture[] => {
-  const ready = captures.every(isReady);
-  if (!ready) showWarning(i18n.t("share.notReady"));
-  return ready;
+const MAX_NAMED = 8;
+
+const markExported = (captures: ReadyCapture[]): Promise<unknown> =>
+  captureIndex.inBulk(() =>
+    mapWithProgress(captures, async ({ fileName }) => {
+      const entry = captureIndex.get(fileName);
+      if (isReady(entry) && !entry.exported) captureIndex.put({ ...entry, exported: true });
+    }),
+  );
+
+/** Those that can be sent, as the folder records them. It names the others, and asks before leaving them out. */
+const sendable = async (captures: Capture[], options?: TaskOptions): Promise<ReadyCapture[]> => {
+  const entries = await captureIndex.inBulk(() =>
+    mapWithProgress(captures, ({ fileName }) => refreshEntry(captureDeps, fileName), {
+      signal: options?.signal,
+    }),
+  );
+  const ready = entries.filter(isReady);
+  const others = captures.flatMap(({ fileName }, at) => (isReady(entries[at]) ? [] : fileName));
+  if (others.length === 0) return ready;
+  const text = i18n.t("share.leftOut", { names: someOf(others, verdictText, MAX_NAMED) });
+  if (ready.length === 0) showWarning(text);
+  return ready.length > 0 && (await askToConfirm(text, i18n.t("share.sendRest"))) ? ready : [];
 };
 
-export const shareStored = (name: string, mimeType: string): Promise<void> =>
-  openExisting(captureFolder, name)
-    .then((file) => shareFile(file, mimeType))
-    .then(
-      (result) => showToast(i18n.t(`share.${result}`)),
-      showError("sharing a file", i18n.t("share.failed")),
-    );
+export const shareStored = async (name: string, mimeType: string): Promise<void> => {
+  try {
+    const result = await shareFile(await openExisting(captureFolder, name), mimeType);
+    if (result !== "cancelled") await markExported([captureIndex.get(name)].filter(isReady));
+    showToast(i18n.t(`share.${result}`));
+  } catch (error) {
+    showError("sharing a file", i18n.t("share.failed"))(error);
+  }
+};
 
+/** Shares one ZIP with all that a recipient needs. */
 export const shareSelection = async (
   captures: Capture[],
-  progress: Required<TaskOptions>,
+  options: Required<TaskOptions>,
 ): Promise<void> => {
-  if (!allReady(captures)) return;
-  const result = await shareBundle(captures, progress);
-  (result === "zipTooBig" || result === "zipNoSpace" ? showWarning : showToast)(
-    i18n.t(`share.${result}`),
-  );
+  const ready = await sendable(captures, options);
+  if (ready.length === 0) return;
+  const includePage = useSettings.getState().zipIncludesPage;
+  const result = await shareBundle(ready, { ...options, includePage });
+  if (result === "offered" || result === "downloaded") await markExported(ready);
+  (result === "zipNoSpace" ? showWarning : showToast)(i18n.t(`share.${result}`));
+};
+
+export const shareReceipt = async (captures: Capture[]): Promise<void> => {
+  try {
+    const ready = await sendable(captures);
+    if (ready.length === 0) return;
+    const text = receiptText(ready, (key, values) => i18n.t(`receipt.${key}`, { replace: values }));
+    const result = await shareText(text, `receipt-${compactTime(new Date().toISOString())}.txt`);
+    showToast(i18n.t(`share.${result}`));
+  } catch (error) {
+    showError("sharing a receipt", i18n.t("share.failed"))(error);
+  }
 };

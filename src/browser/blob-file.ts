@@ -45,8 +45,10 @@ const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): 
   return hasher.digest("hex");
 };
 
+export type BlobFile = ReadableFile & { content: File };
+
 /** A browser's file, for the app and the verifier page. Phones never import this. */
-export const blobFile = (content: File): ReadableFile & { content: File } => ({
+export const blobFile = (content: File): BlobFile => ({
   name: content.name,
   size: content.size,
   content,

@@ -1,11 +1,19 @@
+export {
+  addCapture,
+  type AddOutcome,
+  type CheckedCapture,
+  checkedCaptures,
+} from "./capture/add-capture";
 export type { CaptureDeps } from "./capture/capture-deps";
 export { createCaptureIndex } from "./capture/capture-index";
-export { createCaptureQueue, type ShutterState } from "./capture/capture-queue";
+export { createCaptureQueue, type IndexState, type ShutterState } from "./capture/capture-queue";
 export { openExisting, readWhole, writeWhole } from "./capture/folder-io";
 export { compactTime, MIME_TYPES, namesOf, partialName } from "./capture/names";
 export { removeCaptures, removeMissing } from "./capture/removal";
 export { createSnapshot } from "./capture/snapshot";
+export { refreshEntry } from "./capture/stored-entry";
 export { type BundleOutput, bundleRefusal, planBundle, writeBundle } from "./export/bundle";
+export { receiptText } from "./export/receipt";
 export {
   type BrandRefusal,
   judgeBrandFile,
@@ -15,6 +23,7 @@ export {
 export { factsBox } from "./file/facts-box";
 export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
 export { photoFile } from "./file/photo-file";
+export { mapWithProgress } from "./map-with-progress";
 export { clockMarkOf, nextLatestSeen } from "./place/clock-check";
 export { formatAccuracy, formatCoordinates } from "./place/coordinates";
 export { metresBetween, type Point } from "./place/distance";
@@ -55,11 +64,14 @@ export {
   stalenessText,
   wantsMap,
 } from "./stamp/stamp-text";
-export { checkFiles, checkPair, type CheckRow, withWaiting } from "./verify/check-files";
-export { describeResult, type ResultTone } from "./verify/describe-result";
+export { asPicked, type OpenArchive, type PickedFile } from "./verify/archive";
+export { type CheckSet, createCheckSet, EMPTY_REPORT, type SetReport } from "./verify/check-set";
+export type { ReasonLine, ResultTone } from "./verify/describe-result";
+export { describeSet, type RowView, type SetView, someOf } from "./verify/describe-set";
 export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
-export { summarise, worstFirst, worstTone } from "./verify/summary";
-export type { Verdict } from "./verify/verdict";
+export type { VerdictRow } from "./verify/set-rows";
+export { examineFile, openManifest } from "./verify/sort-files";
+export { judge, type Verdict } from "./verify/verdict";
 export type { VerdictText } from "./verify/verdict-text";
 export { containerTags } from "./video/container-tags";
 export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";

@@ -30,6 +30,8 @@ export type Folder<File extends ReadableFile = ReadableFile> = {
   /** Not atomic: see `writeWhole`. */
   write(name: string, parts: Bytes[]): Promise<void>;
   append(name: string, bytes: Bytes): Promise<void>;
+  /** Not atomic. */
+  copyIn(source: File, name: string): Promise<void>;
   rename(from: string, to: string): Promise<void>;
   /** Removing a file that is not there succeeds. */
   remove(name: string): Promise<void>;

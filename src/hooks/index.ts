@@ -1,7 +1,7 @@
 export { useAttitude } from "./useAttitude";
 export { useCaptures } from "./useCaptures";
 export { useClockWatch } from "./useClockWatch";
-export { useFileUri } from "./useFileUri";
+export { useFileUri, useOpenedUri } from "./useFileUri";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
 export { useShutter, useShutterState } from "./useShutter";
@@ -9,6 +9,5 @@ export { useStampPainter } from "./useStampPainter";
 export { useTask } from "./useTask";
 export { useTimeAndPlace } from "./useTimeAndPlace";
 export { useTracking } from "./useTracking";
-export { useVerdictText } from "./useVerdictText";
-export { type Row, useVerification } from "./useVerification";
+export { useVerification } from "./useVerification";
 export { useVolumeShutter } from "./useVolumeShutter";

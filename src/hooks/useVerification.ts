@@ -1,78 +1,103 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { showError } from "../actions";
 import {
-  checkFiles,
-  checkPair,
-  type CheckRow,
+  asPicked,
+  type CheckSet,
+  createCheckSet,
+  EMPTY_REPORT,
   namesOf,
   openExisting,
+  type PickedFile,
+  type SetReport,
   type TaskOptions,
-  withWaiting,
 } from "../evidence";
 import {
   captureFolder,
+  discardOpenedArchives,
   discardPicked,
   i18n,
+  openArchive,
   pickFiles,
   type StoredFile,
   verifyEcdsa,
 } from "../services";
+import { useDroppedFiles } from "./useDroppedFiles";
 import { type Task, useTask } from "./useTask";
 
-export type Row = CheckRow<StoredFile>;
+export type Verification = Pick<Task, "progress" | "cancel"> & {
+  report: SetReport<StoredFile>;
+  pick(): void;
+  paste(text: string): void;
+  clear(): void;
+};
 
-export type Verification = Pick<Task, "progress" | "cancel"> & { rows: Row[]; pick(): void };
+type Session = { set: CheckSet<StoredFile>; copies: StoredFile[] };
 
-/** Checks the capture with this name if one is given, and then whatever is picked. */
+const newSession = (): Session => ({
+  set: createCheckSet({ verify: verifyEcdsa, openArchive }),
+  copies: [],
+});
+
+/** A set that starts with the stored capture of this name, if one is given, and grows with each pick. */
 export const useVerification = (fileName: string | undefined): Verification => {
-  const [rows, setRows] = useState<Row[]>([]);
+  const [session, setSession] = useState(newSession);
+  const [report, setReport] = useState<SetReport<StoredFile>>(EMPTY_REPORT);
   const { progress, run, cancel } = useTask();
-  const picked = useRef<StoredFile[]>([]);
 
   const check = useCallback(
-    (work: (options: TaskOptions) => Promise<Row[]>) => {
-      setRows([]);
+    (work: (options: TaskOptions) => Promise<SetReport<StoredFile>>) =>
       run(
         async (options) => {
-          const found = await work(options);
-          if (!options.signal.aborted) setRows(found);
+          const grown = await work(options);
+          if (!options.signal.aborted) setReport(grown);
         },
         showError("checking files", i18n.t("verify.cannotRead")),
-      );
-    },
+      ),
     [run],
   );
 
+  const [{ set: firstSet }] = useState(session);
   useEffect(() => {
     if (fileName === undefined) return;
-    check(async (options) => {
-      const file = await openExisting(captureFolder, fileName);
-      return [
-        await checkPair(
-          file,
-          await openExisting(captureFolder, namesOf(fileName).manifest),
-          verifyEcdsa,
-          options,
-        ),
-      ];
-    });
-  }, [fileName, check]);
-
-  useEffect(() => {
-    const copies = picked.current;
-    return () => copies.forEach(discardPicked);
-  }, []);
-
-  const pick = (): void =>
-    void pickFiles(true).then(
-      (files) => {
-        if (files.length === 0) return;
-        picked.current.push(...files);
-        check((options) => checkFiles(withWaiting(rows, files), verifyEcdsa, options));
-      },
-      showError("checking files", i18n.t("verify.cannotRead")),
+    const open = (name: string): Promise<StoredFile> => openExisting(captureFolder, name);
+    check(async (options) =>
+      firstSet.add(
+        (await Promise.all([fileName, namesOf(fileName).manifest].map(open))).map(asPicked),
+        options,
+      ),
     );
+  }, [fileName, firstSet, check]);
 
-  return { rows, progress, cancel, pick };
+  useEffect(
+    () => () => {
+      session.copies.forEach(discardPicked);
+      discardOpenedArchives();
+    },
+    [session],
+  );
+
+  const add = (picks: PickedFile<StoredFile>[]): void => {
+    if (picks.length > 0) check((options) => session.set.add(picks, options));
+  };
+  useDroppedFiles(add);
+
+  return {
+    report,
+    progress,
+    cancel,
+    pick: () =>
+      void pickFiles(true).then(
+        (files) => {
+          session.copies.push(...files);
+          add(files.map(asPicked));
+        },
+        showError("picking files", i18n.t("verify.cannotRead")),
+      ),
+    paste: (text) => check(() => session.set.addText(text)),
+    clear: () => {
+      setSession(newSession());
+      setReport(EMPTY_REPORT);
+    },
+  };
 };

@@ -9,7 +9,12 @@ export type Notice = {
 };
 
 /** Without `accept` there is nothing to decide, and the dialog only closes. */
-export type Question = { text: string; accept?: string; answer(accepted: boolean): void };
+export type Question = {
+  text: string;
+  accept?: string;
+  look?: "danger";
+  answer(accepted: boolean): void;
+};
 
 export const useNotices = create<{ notice: Notice | null; question: Question | null }>(() => ({
   notice: null,
@@ -42,7 +47,7 @@ const openDialog = (question: Omit<Question, "answer">): Promise<boolean> =>
   });
 
 /** Opens the confirmation dialog, and gives true if its accepting button is pressed. */
-export const askToConfirm = (text: string, accept: string): Promise<boolean> =>
-  openDialog({ text, accept });
+export const askToConfirm = (text: string, accept: string, look?: "danger"): Promise<boolean> =>
+  openDialog({ text, accept, look });
 
 export const showExplanation = (text: string): void => void openDialog({ text });

@@ -22,6 +22,11 @@ const finishedSchema = captureFactsSchema.extend({
   /** Both are absent when it is not signed. */
   sequence: z.int().optional(),
   keyFingerprint: z.string().optional(),
+  texts: z.array(z.string()).optional(),
+  /** It came from a checked set, and not from this camera. */
+  added: z.literal(true).optional(),
+  /** It has been handed to a share sheet. Only the index knows this. */
+  exported: z.literal(true).optional(),
 });
 
 /** How many launches have tried to finish it. */

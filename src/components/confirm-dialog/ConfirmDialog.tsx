@@ -30,7 +30,7 @@ export const ConfirmDialog = (): ReactElement | null => {
                 <PanelButton label={t("common.cancel")} testID="decline" onPress={decline} />
               ) : null}
               <PanelButton
-                look="main"
+                look={question.look ?? "main"}
                 label={question.accept ?? t("common.close")}
                 testID="confirm"
                 onPress={() => question.answer(true)}

@@ -4,6 +4,7 @@ import { type Capture, captureSchema, parseStored } from "../../validation";
 import type { KeyValues, LogError } from "../ports";
 
 const PREFIX = "capture.";
+const BULK_GROUP = 250;
 
 export type CaptureIndex = {
   /** Newest first. The same array comes back until something changes. */
@@ -13,6 +14,8 @@ export type CaptureIndex = {
   drop(fileName: string): void;
   /** Picks up what another browser tab has stored. */
   refresh(): void;
+  /** While `work` runs, listeners hear of changes in groups and not one by one. */
+  inBulk<T>(work: () => Promise<T>): Promise<T>;
   subscribe(listener: () => void): () => void;
 };
 
@@ -23,8 +26,11 @@ export type CaptureIndex = {
 export const createCaptureIndex = (store: KeyValues, logError: LogError): CaptureIndex => {
   const parsed = new Map<string, { text: string | undefined; capture: Capture | undefined }>();
   const unsaved = new Map<string, Capture>();
-  // Undefined until the list is asked for.
-  const list = createStore<{ sorted?: Capture[] }>(() => ({}));
+  const revision = createStore(() => 0);
+  let sorted: Capture[] | undefined;
+  /** The names that have changed since `sorted` was made. */
+  const changed = new Set<string>();
+  let [bulkJobs, untold] = [0, 0];
 
   const get = (fileName: string): Capture | undefined => {
     if (unsaved.has(fileName)) return unsaved.get(fileName);
@@ -40,25 +46,42 @@ export const createCaptureIndex = (store: KeyValues, logError: LogError): Captur
   const newestFirst = (captures: Capture[]): Capture[] =>
     captures.sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0));
 
+  const storedNames = (): string[] =>
+    store.keys().flatMap((key) => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []));
+
   const all = (): Capture[] => {
-    const state = list.getState();
-    if (state.sorted) return state.sorted;
-    const stored = store
-      .keys()
-      .flatMap((key) => (key.startsWith(PREFIX) ? [key.slice(PREFIX.length)] : []));
-    const names = new Set([...stored, ...unsaved.keys()]);
-    return (state.sorted = newestFirst(Array.from(names).flatMap((name) => get(name) ?? [])));
+    if (sorted && changed.size === 0) return sorted;
+    const toRead = sorted ? changed : new Set([...storedNames(), ...unsaved.keys()]);
+    const kept = sorted?.filter(({ fileName }) => !changed.has(fileName)) ?? [];
+    sorted = newestFirst([...Array.from(toRead).flatMap((name) => get(name) ?? []), ...kept]);
+    changed.clear();
+    return sorted;
   };
 
-  const changed = (fileName: string, capture?: Capture): void => {
-    const others = list.getState().sorted?.filter((other) => other.fileName !== fileName);
-    list.setState({ sorted: others && capture ? newestFirst([capture, ...others]) : others });
+  const tell = (): void => {
+    untold = 0;
+    revision.setState((before) => before + 1, true);
+  };
+
+  const markChanged = (fileName: string): void => {
+    changed.add(fileName);
+    if (bulkJobs === 0 || (untold += 1) >= BULK_GROUP) tell();
   };
 
   return {
     all,
     get,
-    refresh: () => list.setState({ sorted: undefined }),
+    refresh: () => {
+      sorted = undefined;
+      tell();
+    },
+    inBulk: (work) => {
+      bulkJobs += 1;
+      return work().finally(() => {
+        bulkJobs -= 1;
+        tell();
+      });
+    },
     put: (capture) => {
       try {
         store.set(PREFIX + capture.fileName, JSON.stringify(capture));
@@ -67,14 +90,14 @@ export const createCaptureIndex = (store: KeyValues, logError: LogError): Captur
         logError("storing an index entry")(error);
         unsaved.set(capture.fileName, capture);
       }
-      changed(capture.fileName, capture);
+      markChanged(capture.fileName);
     },
     drop: (fileName) => {
       store.remove(PREFIX + fileName);
       unsaved.delete(fileName);
       parsed.delete(fileName);
-      changed(fileName);
+      markChanged(fileName);
     },
-    subscribe: list.subscribe,
+    subscribe: revision.subscribe,
   };
 };

@@ -1,7 +1,6 @@
+import { findingOf } from "../../../jest/checking";
 import { aSnapshot, deferred, memoryFile, sensorsWith, sha256 } from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
-import { verifyWithWebCrypto } from "../../browser/web-ecdsa";
-import { checkPair } from "../verify/check-files";
 import { removeCaptures, removeMissing } from "./removal";
 
 const manifestIn = (disk, { shot }) => JSON.parse(disk.files.get(`${shot.fileName}.manifest.json`));
@@ -21,12 +20,11 @@ const expectReadyAndCorrect = async (disk, run, snapshot, frame) => {
     ...timeAndPlace,
     stampLines: [frame],
   });
-  const row = await checkPair(
+  const finding = await findingOf(
     memoryFile(fileName, bytes),
     memoryFile("m", disk.files.get(`${fileName}.manifest.json`)),
-    verifyWithWebCrypto,
   );
-  expect(row.finding).toMatchObject({ verdict: "match", facts: { fileName } });
+  expect(finding).toMatchObject({ verdict: "match", facts: { fileName } });
 };
 
 const withCaptures = async (count) => {

@@ -1,17 +1,17 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import { type CaptureKind, type Snapshot, toStoredSnapshot } from "../../validation";
+import { type Snapshot, toStoredSnapshot } from "../../validation";
 import { asciiJson, utf8 } from "../file/text";
+import { mapWithProgress } from "../map-with-progress";
 import type { Bytes, Exposure } from "../ports";
 import type { CaptureDeps } from "./capture-deps";
 import { entryFromSnapshot } from "./entries";
 import { finishCapture, type FinishJob } from "./finish";
 import { writeWhole } from "./folder-io";
-import { capturesToRecover } from "./inspect";
-import { kindOf, namesOf } from "./names";
+import { capturesToRecover, type ListedCapture } from "./inspect";
+import { namesOf } from "./names";
 import { recoverCapture } from "./recovery";
-import type { RecoveryTrigger } from "./recovery-plan";
 import { markError } from "./status";
 
 export const MAX_WAITING = 10;
@@ -24,7 +24,11 @@ const NUMBER_LIMIT_MS = 3_000;
 
 export type ShutterState = "free" | "exposing" | "busy";
 
+/** Until it is `complete`, the folder may hold captures that the index lacks. */
+export type IndexState = "unchecked" | "rebuilding" | "complete";
+
 export type CaptureQueue = {
+  indexState(): IndexState;
   shutter(): ShutterState;
   /** Captures accepted and not yet ready or failed. */
   pending(): number;
@@ -45,12 +49,19 @@ export type CaptureQueue = {
 
 export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
   const { folder, index, series, withLock, withinTime, logError } = deps;
-  const state = createStore(() => ({ exposing: false, pending: 0 }));
+  const state = createStore(() => ({
+    exposing: false,
+    pending: 0,
+    indexState: "unchecked" as IndexState,
+  }));
 
   // One at a time, but a photo does not wait the minutes that a long clip takes.
   const lanes = { photo: pLimit(1), video: pLimit(1) };
   const finishInTurn = (job: FinishJob): Promise<void> =>
-    lanes[job.entry.kind](() => finishCapture(deps, job));
+    lanes[job.entry.kind](() => {
+      if (job.entry.attempts) index.put(job.entry);
+      return finishCapture(deps, job);
+    });
 
   const shutter = (): ShutterState => {
     const { exposing, pending } = state.getState();
@@ -105,22 +116,38 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
       .finally(() => state.setState(({ pending }) => ({ pending: pending - 1 })));
   };
 
-  const recoverOne = (fileName: string, trigger: RecoveryTrigger): Promise<void> =>
-    withLock(fileName, () => recoverCapture(deps, fileName, trigger, finishInTurn));
+  const recover = async (): Promise<void> => {
+    const jobs: Promise<void>[] = [];
+    /** Resolves once the capture is in the index, without waiting for it to be finished. */
+    const startRecovery = (listed: ListedCapture): Promise<void> =>
+      new Promise((indexed) => {
+        const finish = (job: FinishJob): Promise<void> => {
+          indexed();
+          return finishInTurn(job);
+        };
+        const recovery = withLock(listed[0], () => recoverCapture(deps, listed, "launch", finish));
+        jobs.push(recovery.catch(logError("recovering a capture")).then(indexed));
+      });
+
+    try {
+      const captures = await capturesToRecover(deps);
+      if (captures.some(([fileName]) => !index.get(fileName)))
+        state.setState({ indexState: "rebuilding" });
+      await index.inBulk(() => mapWithProgress(captures, startRecovery));
+    } finally {
+      state.setState({ indexState: "complete" });
+    }
+    await Promise.all(jobs);
+  };
 
   return {
     shutter,
     pending: () => state.getState().pending,
     take,
-    recover: async () => {
-      const names = await capturesToRecover(deps);
-      const recoverAll = async (kind: CaptureKind): Promise<void> => {
-        for (const name of names.filter((each) => kindOf(each) === kind))
-          await recoverOne(name, "launch").catch(logError("recovering a capture"));
-      };
-      await Promise.all([recoverAll("photo"), recoverAll("video")]);
-    },
-    retry: (fileName) => recoverOne(fileName, "retry"),
+    indexState: () => state.getState().indexState,
+    recover,
+    retry: (fileName) =>
+      withLock(fileName, () => recoverCapture(deps, [fileName, []], "retry", finishInTurn)),
     subscribe: state.subscribe,
   };
 };

@@ -1,15 +1,15 @@
 import {
   type Capture,
   type Facts,
-  type Manifest,
-  manifestSchema,
+  type ReadyCapture,
   type Snapshot,
   storedSnapshotSchema,
 } from "../../validation";
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import type { CaptureDeps } from "./capture-deps";
 import { readJson } from "./folder-io";
-import { namesOf, ownerOf } from "./names";
+import { filesByOwner, namesOf } from "./names";
+import { readStoredEntry } from "./stored-entry";
 
 /** What the index and the folder hold of one capture. */
 export type FoundCapture = {
@@ -19,7 +19,8 @@ export type FoundCapture = {
   hasRaw?: boolean;
   /** Also true for a manifest that is damaged. */
   hasManifestFile?: boolean;
-  manifest?: Manifest;
+  /** From a manifest that is whole. */
+  stored?: ReadyCapture;
   snapshot?: Snapshot;
   /** Those inside the media file. */
   facts?: Facts;
@@ -40,8 +41,8 @@ export const inspectCapture = async (
   const found = { fileName, indexed: index.get(fileName), hasMedia: media !== null };
   if (wasFinished(found.indexed)) return found;
 
-  const manifest = media && (await readJson(folder, names.manifest, manifestSchema));
-  if (manifest?.fileName === fileName) return { ...found, hasManifestFile: true, manifest };
+  const stored = media && (await readStoredEntry(folder, media));
+  if (stored) return { ...found, hasManifestFile: true, stored };
 
   const facts = media && embeddedFacts(await readEdges(media)).facts;
   return {
@@ -53,18 +54,28 @@ export const inspectCapture = async (
   };
 };
 
+/** A capture's name, and its files as they were listed. */
+export type ListedCapture = [fileName: string, files: string[]];
+
 /** The captures that need a look at launch: all but those that are ready, with no work files. */
-export const capturesToRecover = async ({ folder, index }: CaptureDeps): Promise<string[]> => {
-  const listed = new Set(await folder.list());
-  const owners = new Set(index.all().map(({ fileName }) => fileName));
-  for (const name of listed) {
-    const owner = ownerOf(name);
-    if (owner) owners.add(owner);
-  }
-  const needsWork = (fileName: string): boolean => {
-    const { thumbnail, snapshot } = namesOf(fileName);
-    return !wasFinished(index.get(fileName)) || !listed.has(thumbnail) || listed.has(snapshot);
-  };
+export const capturesToRecover = async ({
+  folder,
+  index,
+}: CaptureDeps): Promise<ListedCapture[]> => {
+  const listed = filesByOwner(await folder.list());
+  for (const { fileName } of index.all()) listed.set(fileName, listed.get(fileName) ?? []);
+  const needsWork = ([fileName, files]: ListedCapture): boolean =>
+    !wasFinished(index.get(fileName)) ||
+    !files.includes(namesOf(fileName).thumbnail) ||
+    leftoversIn([fileName, files]).length > 0;
   // Newest first, so that a rebuilt gallery fills from the top.
-  return Array.from(owners).filter(needsWork).sort().reverse();
+  return Array.from(listed)
+    .filter(needsWork)
+    .sort(([a], [b]) => (a < b ? 1 : -1));
+};
+
+/** The files that a finished capture does not need. */
+export const leftoversIn = ([fileName, files]: ListedCapture): string[] => {
+  const { manifest, thumbnail, added } = namesOf(fileName);
+  return files.filter((name) => ![fileName, manifest, thumbnail, added].includes(name));
 };

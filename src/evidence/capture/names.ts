@@ -16,13 +16,25 @@ export const kindOf = (fileName: string): CaptureKind =>
 /** The capture that a file in the folder belongs to. */
 export const ownerOf = (name: string): string | undefined => CAPTURE_NAME.exec(name)?.[0];
 
+export const isCaptureName = (name: string): boolean => ownerOf(name) === name;
+
+/** A listing of the folder, by the capture that each file belongs to. */
+export const filesByOwner = (listing: string[]): Map<string, string[]> => {
+  const files = new Map<string, string[]>();
+  for (const name of listing) {
+    const owner = ownerOf(name);
+    if (owner) files.set(owner, [...(files.get(owner) ?? []), name]);
+  }
+  return files;
+};
+
 export const timeInName = (fileName: string): string =>
   fileName.replace(CAPTURE_NAME, "$1-$2-$3T$4:$5:$6.000Z");
 
 export const partialName = (name: string): string => `${name}.part`;
 
 export type CaptureNames = Record<
-  "manifest" | "thumbnail" | "snapshot" | "raw" | "map" | "timeline",
+  "manifest" | "thumbnail" | "snapshot" | "raw" | "map" | "timeline" | "added",
   string
 >;
 
@@ -34,17 +46,12 @@ export const namesOf = (fileName: string): CaptureNames => ({
   raw: kindOf(fileName) === "video" ? `${fileName}.unstamped.mp4` : `${fileName}.raw`,
   map: `${fileName}.map`,
   timeline: `${fileName}.timeline`,
+  // An empty file, which says that the capture came from a checked set.
+  added: `${fileName}.added`,
 });
 
 /** The files that only an unfinished capture needs. The snapshot goes last. */
 export const workFilesOf = (fileName: string): string[] => {
   const { raw, map, timeline, snapshot } = namesOf(fileName);
   return [raw, map, timeline, snapshot];
-};
-
-/** Every name that a capture can leave in the folder, the media file first. */
-export const allFilesOf = (fileName: string): string[] => {
-  const { manifest, thumbnail, map, raw } = namesOf(fileName);
-  const partials = [fileName, manifest, thumbnail, map, raw].map(partialName);
-  return [fileName, ...workFilesOf(fileName), ...partials, thumbnail, manifest];
 };

@@ -5,7 +5,7 @@ import {
   type ReadyCapture,
   type Snapshot,
 } from "../../validation";
-import { entryFromManifest, entryFromName, entryFromSnapshot } from "./entries";
+import { entryFromName, entryFromSnapshot } from "./entries";
 import { type FoundCapture, wasFinished } from "./inspect";
 import { kindOf } from "./names";
 
@@ -16,6 +16,8 @@ export type RecoveryTrigger = "launch" | "retry";
 
 export type RecoveryPlan =
   | { action: "leave" }
+  /** Remove what an interrupted deletion or addition has left. */
+  | { action: "discard" }
   /** Make its thumbnail if that is lost, and remove its work files. */
   | { action: "tidy" }
   /** Only its index entry was lost. */
@@ -27,7 +29,7 @@ export type RecoveryPlan =
 
 /** What to do with one capture. The first rule that applies wins. */
 export const planRecovery = (found: FoundCapture, trigger: RecoveryTrigger): RecoveryPlan => {
-  const { fileName, indexed, hasMedia, hasRaw, hasManifestFile, manifest, snapshot, facts } = found;
+  const { fileName, indexed, hasMedia, hasRaw, hasManifestFile, stored, snapshot, facts } = found;
   const hasPixels = hasMedia || hasRaw;
   const hadManifest = hasMedia && hasManifestFile;
   const hasFailed = indexed?.status === "failed";
@@ -37,9 +39,8 @@ export const planRecovery = (found: FoundCapture, trigger: RecoveryTrigger): Rec
 
   // A ready capture whose file is gone is for the gallery's cleanup to count.
   if (wasFinished(indexed)) return { action: hasMedia ? "tidy" : "leave" };
-  if (manifest)
-    return { action: indexed ? "markReady" : "reindex", entry: entryFromManifest(manifest) };
-  if (!indexed && !snapshot && !hasPixels) return { action: "leave" };
+  if (stored) return { action: indexed ? "markReady" : "reindex", entry: stored };
+  if (!indexed && !snapshot && !hasPixels) return { action: "discard" };
   // A file that once had its manifest is never hashed into a new one.
   if (snapshot && hasPixels && !hadManifest && (trigger === "retry" || !waitsForRetry)) {
     const entry = { ...entryFromSnapshot(snapshot), attempts: attempts + 1 };

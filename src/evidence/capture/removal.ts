@@ -1,18 +1,61 @@
+import { mapWithProgress } from "../map-with-progress";
+import type { TaskOptions } from "../ports";
 import type { CaptureDeps } from "./capture-deps";
-import { wasFinished } from "./inspect";
-import { allFilesOf } from "./names";
+import { type ListedCapture, wasFinished } from "./inspect";
+import { filesByOwner, namesOf } from "./names";
+import { refreshEntry } from "./stored-entry";
 
-/** Removes captures with all their files, and counts them. One being worked on is left alone. */
-export const removeCaptures = async (deps: CaptureDeps, fileNames: string[]): Promise<number> => {
+/** The media file goes first: what a kill leaves after that is discarded at the next launch. */
+export const removeListed = async (
+  { folder, index }: CaptureDeps,
+  [fileName, files]: ListedCapture,
+): Promise<void> => {
+  const { raw, snapshot } = namesOf(fileName);
+  const first = [snapshot, raw].filter((name) => files.includes(name));
+  for (const name of [...first, fileName]) await folder.remove(name);
+  await Promise.all(
+    files.filter((name) => name !== fileName && !first.includes(name)).map(folder.remove),
+  );
+  index.drop(fileName);
+};
+
+/** Whether these files are only the remains of a capture, with no picture among them. */
+const isStray = ({ index }: CaptureDeps, [fileName, files]: ListedCapture): boolean => {
+  const { raw, snapshot } = namesOf(fileName);
+  return !index.get(fileName) && ![fileName, raw, snapshot].some((name) => files.includes(name));
+};
+
+/**
+ * Removes captures with all their files, and any stray files, and counts the captures. One that
+ * is being worked on is left alone.
+ */
+export const removeCaptures = async (
+  deps: CaptureDeps,
+  fileNames: string[],
+  options?: TaskOptions,
+): Promise<number> => {
   const { folder, index, withLock, logError } = deps;
+  // One that is being worked on now may have other files by the time its lock is free.
+  const wanted = fileNames.filter((fileName) => index.get(fileName)?.status !== "processing");
+  const listed = filesByOwner(await folder.list());
   let removed = 0;
-  for (const fileName of fileNames) {
-    await withLock(fileName, async () => {
-      for (const name of allFilesOf(fileName)) await folder.remove(name);
-      index.drop(fileName);
+  const remove = (fileName: string): Promise<void> =>
+    withLock(fileName, async () => {
+      await removeListed(deps, [fileName, listed.get(fileName) ?? []]);
       removed += 1;
     }).catch(logError("deleting a capture"));
-  }
+  const removeIfStray = (capture: ListedCapture): Promise<void> =>
+    withLock(capture[0], async () => {
+      if (isStray(deps, capture)) await removeListed(deps, capture);
+    }).catch(logError("removing stray files"));
+
+  await index.inBulk(async () => {
+    await mapWithProgress(
+      Array.from(listed).filter((capture) => isStray(deps, capture)),
+      removeIfStray,
+    );
+    await mapWithProgress(wanted, remove, options);
+  });
   return removed;
 };
 
@@ -22,13 +65,16 @@ export const removeMissing = async (deps: CaptureDeps): Promise<number> => {
   // Read before listing: a capture that becomes ready meanwhile may be absent from the listing.
   const finished = index.all().filter(wasFinished);
   const listed = new Set(await folder.list());
-  const gone = finished.filter(({ fileName }) => !listed.has(fileName));
   const missing: string[] = [];
-  for (const capture of gone) {
+  for (const capture of finished) {
+    const { fileName } = capture;
+    if (listed.has(fileName) && listed.has(namesOf(fileName).manifest)) continue;
     // A listing taken while other files come and go can skip an entry.
-    if (await folder.open(capture.fileName)) continue;
-    index.put({ ...capture, status: "missing" });
-    missing.push(capture.fileName);
+    if (await folder.open(fileName)) await refreshEntry(deps, fileName);
+    else if (index.get(fileName)) {
+      index.put({ ...capture, status: "missing" });
+      missing.push(fileName);
+    }
   }
-  return removeCaptures(deps, missing);
+  return missing.length > 0 ? removeCaptures(deps, missing) : 0;
 };

@@ -1,6 +1,6 @@
 export const SUMS_NAME = "SHA256SUMS";
 export const NOTE_NAME = "HOW-TO-CHECK.txt";
-export const BUNDLE_EXTRAS = [SUMS_NAME, NOTE_NAME];
+export const PAGE_NAME = "VERIFY.html";
 
 export const checkingNote = (example: string): string =>
   `HOW TO CHECK THESE FILES

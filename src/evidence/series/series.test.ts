@@ -1,8 +1,7 @@
+import { findingOf } from "../../../jest/checking";
 import { aCapture, aSnapshot, deferred, memoryFile } from "../../../jest/fixtures";
 import { opensslVerdict, scratchFile } from "../../../jest/judges";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
-import { verifyWithWebCrypto } from "../../browser/web-ecdsa";
-import { checkPair } from "../verify/check-files";
 
 const manifestsIn = (disk) =>
   [...disk.files]
@@ -16,7 +15,7 @@ const findingsIn = (disk) =>
       const files = [fileName, `${fileName}.manifest.json`].map((name) =>
         memoryFile(name, disk.files.get(name)),
       );
-      return (await checkPair(...files, verifyWithWebCrypto)).finding;
+      return findingOf(...files);
     }),
   );
 

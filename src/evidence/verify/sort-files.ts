@@ -1,37 +1,76 @@
-import { BUNDLE_EXTRAS } from "../export/bundle-notes";
-import { isMovie } from "../file/embedded-facts";
+import { NOTE_NAME, PAGE_NAME, SUMS_NAME } from "../export/bundle-notes";
+import { embeddedFacts, isMovie, readEdges } from "../file/embedded-facts";
 import { isJpeg, startsWithText } from "../file/jpeg-segments";
-import type { ReadableFile } from "../ports";
-import { looksLikeJsonObject } from "./read-manifest";
+import { decodeText } from "../file/text";
+import type { HashOptions, ReadableFile } from "../ports";
+import { type HashList, readHashList } from "./hash-list";
+import {
+  looksLikeJsonObject,
+  type ManifestReading,
+  MAX_MANIFEST_BYTES,
+  readManifest,
+} from "./read-manifest";
+import type { ExaminedFile } from "./verdict";
 
-/** What a picked file is, judged by its first bytes and only then by its name. */
-export type FileKind = "media" | "manifest" | "archive" | "other" | "unreadable";
-
+/** What systems add to folders and ZIPs, and the note and page that the app adds. */
+const IGNORED_NAMES = [".DS_Store", "Thumbs.db", "desktop.ini", NOTE_NAME, PAGE_NAME].map((name) =>
+  name.toLowerCase(),
+);
+const MAX_LIST_BYTES = 16 * 1024 * 1024;
 const SNIFF_BYTES = 256;
 
-const kindOfFile = async (file: ReadableFile): Promise<FileKind> => {
-  // The row of an unreadable file shows the failure.
-  const head = await file.read(0, SNIFF_BYTES).catch(() => undefined);
-  if (!head) return "unreadable";
-  if (isJpeg(head) || isMovie(head)) return "media";
-  if (startsWithText(head, "PK\x03\x04")) return "archive";
-  return looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(file.name) ? "manifest" : "other";
+export const baseName = (path: string): string => path.split(/[/\\]/).pop() ?? path;
+
+export const isIgnored = (path: string): boolean => {
+  // A second download is called "name (1).ending".
+  const name = baseName(path)
+    .replace(/ ?\(\d+\)(?=\.\w+$)/, "")
+    .toLowerCase();
+  return (
+    name.startsWith("._") || IGNORED_NAMES.includes(name) || /(^|[/\\])__MACOSX([/\\]|$)/.test(path)
+  );
 };
 
-export const sortFiles = async <File extends ReadableFile>(
-  picks: File[],
-): Promise<Record<FileKind, File[]>> => {
-  const sorted: Record<FileKind, File[]> = {
-    media: [],
-    manifest: [],
-    archive: [],
-    other: [],
-    unreadable: [],
-  };
-  const wanted = picks.filter(({ name }) => picks.length <= 2 || !BUNDLE_EXTRAS.includes(name));
-  for (const pick of wanted) sorted[await kindOfFile(pick)].push(pick);
-  // Beside a single photo or video, the one other file is meant as its manifest, whatever it holds.
-  if (wanted.length === 2 && sorted.media.length === 1)
-    sorted.manifest.push(...sorted.other.splice(0));
-  return sorted;
+/** What a file is, by its first bytes and only then by its name. */
+export type SortedFile =
+  | { kind: "archive" }
+  | { kind: "manifest"; reading: ManifestReading }
+  | { kind: "list"; list: HashList }
+  | { kind: "media" | "other"; examined: ExaminedFile };
+
+export const examineFile = async (
+  file: ReadableFile,
+  name: string,
+  options: HashOptions,
+): Promise<ExaminedFile> => ({
+  name,
+  size: file.size,
+  ...embeddedFacts(await readEdges(file)),
+  sha256: await file.sha256(options),
+});
+
+export const openManifest = async (file: ReadableFile): Promise<ManifestReading> =>
+  readManifest(await file.read(0, MAX_MANIFEST_BYTES + 1));
+
+export const sortFile = async (
+  file: ReadableFile,
+  name: string,
+  options: HashOptions,
+): Promise<SortedFile> => {
+  const head = await file.read(0, SNIFF_BYTES);
+  if (isJpeg(head) || isMovie(head))
+    return { kind: "media", examined: await examineFile(file, name, options) };
+  if (startsWithText(head, "PK\x03\x04") || startsWithText(head, "PK\x05\x06"))
+    return { kind: "archive" };
+  if (looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(name))
+    return { kind: "manifest", reading: await openManifest(file) };
+
+  const mayBeText = file.size <= MAX_LIST_BYTES && !decodeText(head).includes("\0");
+  const entries = mayBeText ? readHashList(decodeText(await file.read(0, file.size))) : [];
+  if (entries.length > 0)
+    return {
+      kind: "list",
+      list: { kind: name.startsWith(SUMS_NAME) ? "sums" : "receipt", entries },
+    };
+  return { kind: "other", examined: await examineFile(file, name, options) };
 };

@@ -53,7 +53,7 @@ const mismatch = (
 });
 
 /** What the manifest of this file should say. Of a file with no facts, only the size is known. */
-const expectedLines = (
+export const expectedLines = (
   { facts, allFacts, size, sha256 }: ExaminedFile,
   claims: Claims,
 ): Record<string, unknown> => ({

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { aCheckSet, findingOf } from "../../../jest/checking";
 import {
   aCapture,
   aKey,
@@ -10,17 +11,17 @@ import {
   SEED,
   sensorsWith,
   sha256,
+  tinyJpeg,
 } from "../../../jest/fixtures";
 import { VERDICT_CASES } from "../../../jest/verdict-cases";
-import { verifyWithWebCrypto } from "../../browser/web-ecdsa";
 import { embeddedFacts } from "../file/embedded-facts";
-import { checkFiles, checkPair, withWaiting } from "./check-files";
+import { asPicked } from "./archive";
 import { describeResult, reasonText, toneOf } from "./describe-result";
+import { summarise } from "./describe-set";
 import { isSafeVerifierUrl } from "./online-reply";
-import { summarise } from "./summary";
 import { englishText } from "./verdict-text";
 
-const check = (picks) => checkFiles(picks, verifyWithWebCrypto);
+const check = async (files) => (await aCheckSet().add(files.map(asPicked))).rows;
 const filesOf = ({ name, bytes, manifestText }) => [
   memoryFile(name, bytes),
   memoryFile(`${name}.manifest.json`, manifestText),
@@ -88,10 +89,9 @@ describe.each(["photo", "video"])("for a %s", (kind) => {
         holder[path.at(-1)] = alter(holder[path.at(-1)]);
         const manifestText = JSON.stringify(manifest);
         fc.pre(manifestText !== JSON.stringify(capture.manifest));
-        expect(
-          (await checkPair(...filesOf({ ...capture, manifestText }), verifyWithWebCrypto)).finding
-            .verdict,
-        ).not.toBe("match");
+        expect((await findingOf(...filesOf({ ...capture, manifestText }))).verdict).not.toBe(
+          "match",
+        );
       }),
       { ...SEED, numRuns: 1500 },
     );
@@ -145,10 +145,7 @@ test.each(["photo", "video"])(
             sizeBytes: bytes.length,
             signature: signatureOf(hash),
           });
-          const { finding } = await checkPair(
-            ...filesOf({ ...capture, bytes, manifestText }),
-            verifyWithWebCrypto,
-          );
+          const finding = await findingOf(...filesOf({ ...capture, bytes, manifestText }));
           outcomes.add(toneOf(finding));
           expect(toneOf(finding) === "good" && finding.facts.publicKey === KEY.publicKey).toBe(
             false,
@@ -191,7 +188,7 @@ test("several pairs are paired by content, whatever they are called", async () =
     memoryFile("alone.jpg", d.bytes),
     memoryFile("spare.json", e.manifestText),
     memoryFile("broken.json", "{"),
-    memoryFile("SHA256SUMS", "sums"),
+    memoryFile("HOW-TO-CHECK.txt", "note"),
   ]);
   expect(outcomes(rows)).toEqual([
     [b.name, "match"],
@@ -215,7 +212,7 @@ test("an edited manifest beside the true one gets a row of its own", async () =>
   ]);
 });
 
-test("picks that make no pair name the cause, and wait for their other half", async () => {
+test("picks that make no pair name the cause", async () => {
   const [photo, manifest] = filesOf(await aCapture());
   const problems = async (picks) => (await check(picks)).map((row) => row.problem);
   expect(await problems([memoryFile("a.jpg", "")])).toEqual(["emptyFile"]);
@@ -223,16 +220,13 @@ test("picks that make no pair name the cause, and wait for their other half", as
     "needsFile",
     "needsFile",
   ]);
-  expect(await problems([memoryFile("a.zip", "PK\x03\x04")])).toEqual(["archive"]);
+  expect(await problems([memoryFile("a.zip", "PK\x03\x04")])).toEqual(["zipDamaged"]);
   expect(await problems([{ ...photo, read: () => Promise.reject(new Error("a folder")) }])).toEqual(
     ["cannotRead"],
   );
 
-  const alone = await check([photo]);
-  expect(outcomes(alone)).toEqual([[photo.name, "needsManifest"]]);
-  const paired = await check(withWaiting(alone, [manifest]));
-  expect(outcomes(paired)).toEqual([[photo.name, "match"]]);
-  expect(withWaiting(paired, [manifest])).toEqual([manifest]);
+  expect(await problems([photo])).toEqual(["needsManifest"]);
+  expect(await problems([memoryFile("IMG_1.jpg", await tinyJpeg())])).toEqual(["notCapture"]);
 });
 
 test.each([

@@ -76,10 +76,35 @@ export const verdictWording = {
   needsManifest: "No manifest was picked for this file. Add the one that ends in .manifest.json.",
   needsFile: "This is a manifest. Add the photo or video that it describes.",
   emptyFile: "This file is empty (0 bytes). Ask for it again.",
-  archive: "This is a ZIP archive. Extract it, then pick the files inside.",
+  notCapture:
+    "This is not a file as the app saved it: it holds no time or place. Messaging and photo apps remove them. Ask for the original, sent as a document or an email attachment.",
   cannotRead: "This could not be read. If it is a folder, pick the files inside it.",
+  zipDamaged: "This ZIP is damaged or was cut short. Ask for it again.",
+  zipEncrypted: "This ZIP has a password. Extract it, then pick the files inside.",
+  zipTooLarge:
+    "This ZIP holds over 100,000 files, or would expand to over 100 times its size. No real set does, so it was not opened.",
+  zipNoSpace: "There is not enough free space to open this ZIP.",
+  zipEmpty: "This ZIP holds no captures or manifests.",
+  zipNested: "This ZIP is inside another one. Extract it, then pick it.",
+  notList: "The pasted text holds no SHA-256 hashes. Paste the whole receipt.",
   summary: "Match: {{match}}. Mismatch: {{mismatch}}. Not checked: {{other}}.",
   summaryCautions: "Matches with cautions: {{number}}.",
+
+  seriesRange: "Key {{key}}: numbers {{first}} to {{last}}.",
+  seriesGaps: "Numbers not present under the key {{key}}: {{numbers}}.",
+  gapsNote: "A gap may be another job or a deleted shot. You can ask the sender about it.",
+  severalKeys:
+    "These captures were signed by {{number}} different keys, so by several devices or series. Ask the sender why.",
+  outOfOrder:
+    "Number {{number}} under the key {{key}} has an earlier time than number {{previous}}. The device's clock was changed between them.",
+  numberRepeated:
+    "Two different captures have the number {{number}} under the key {{key}}. The app never does that.",
+  sums: "SHA256SUMS",
+  receipt: "Receipt",
+  listAgrees: "{{list}}: it lists the same files as this set.",
+  listLacking: "{{list}}: listed, but not in this set: {{names}}.",
+  listExtra: "{{list}}: in this set, but not listed: {{names}}.",
+  andMore: "and {{number}} more",
 
   yes: "yes",
   no: "no",

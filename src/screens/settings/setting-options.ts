@@ -110,6 +110,7 @@ export const settingOptions = (
       ),
     ],
     app: [
+      toggle("zipIncludesPage", t("settings.zipIncludesPage"), t("settings.zipPageNote")),
       cycle("locale", t("settings.locale"), shape.locale.options, (locale) =>
         locale === "device" ? t("settings.deviceLanguage") : LANGUAGE_NAMES[locale],
       ),

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { showError } from "../../actions";
 import { ActionRow, PanelButton, ProgressBar, Readout, TEXT_TONES } from "../../components";
-import type { ResultTone } from "../../evidence";
+import type { PickedFile, ResultTone } from "../../evidence";
 import { useTask } from "../../hooks";
 import { checkOnline, type StoredFile, verifierUrl } from "../../services";
 import { askToConfirm, showResultToast } from "../../stores";
-import { logError } from "../../utils";
 
-type Props = { file: StoredFile; manifest: StoredFile; localTone: ResultTone };
+type Props = Record<"file" | "manifest", PickedFile<StoredFile>> & { localTone: ResultTone };
 
 /** The server's answer is shown beside the local verdict and never replaces it. */
-export const OnlineCheck = ({ localTone, ...pair }: Props): ReactElement => {
+export const OnlineCheck = ({ file, manifest, localTone }: Props): ReactElement => {
   const { t } = useTranslation();
   const upload = useTask();
   const [answer, setAnswer] = useState<{ text: string; tone: ResultTone }>();
@@ -26,18 +26,22 @@ export const OnlineCheck = ({ localTone, ...pair }: Props): ReactElement => {
     if (!(await askToConfirm(t("verify.consent", { host: new URL(url).host }), t("verify.upload"))))
       return;
     setAnswer(undefined);
-    upload.run(async (options) => {
-      const verdict = await checkOnline(url, pair, options);
-      if (options.signal.aborted) return;
-      if (!verdict) return show(t("verify.onlineUnavailable"), "caution");
-      // The server's Match is no cleaner than the one found here.
-      const tones = {
-        match: localTone === "good" ? "good" : "caution",
-        mismatch: "bad",
-        unreadable: "caution",
-      } as const;
-      show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), tones[verdict]);
-    }, logError("checking online"));
+    upload.run(
+      async (options) => {
+        const pair = { file: await file.open(), manifest: await manifest.open() };
+        const verdict = await checkOnline(url, pair, options);
+        if (options.signal.aborted) return;
+        if (!verdict) return show(t("verify.onlineUnavailable"), "caution");
+        // The server's Match is no cleaner than the one found here.
+        const tones = {
+          match: localTone === "good" ? "good" : "caution",
+          mismatch: "bad",
+          unreadable: "caution",
+        } as const;
+        show(t("verify.onlineVerdict", { verdict: t(`verdict.${verdict}`) }), tones[verdict]);
+      },
+      showError("checking online", t("verify.onlineUnavailable")),
+    );
   };
 
   return (

@@ -27,6 +27,8 @@ test("picked files get every verdict, and the picker's copies go on leaving", as
     await expectText("verdict", label);
     await expectText("verdict-reason", reason);
     expect(screen.queryAllByTestId("verdict-caution")).toHaveLength(cautions);
+    await press("verify-clear");
+    await waitFor(() => expect(screen.queryByTestId("verdict")).toBeNull());
   }
   await press("back");
   await waitFor(() =>

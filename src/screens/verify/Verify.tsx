@@ -1,47 +1,82 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
 
+import { addToGallery, showError } from "../../actions";
 import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
-import { describeResult, summarise, worstFirst, worstTone } from "../../evidence";
-import { useVerdictText, useVerification } from "../../hooks";
+import { checkedCaptures, describeSet, EMPTY_REPORT } from "../../evidence";
+import { useTask, useVerification } from "../../hooks";
+import { verdictText } from "../../services";
 import { showResultToast } from "../../stores";
 import type { ScreenProps } from "../routes";
-import { VerdictCard } from "./VerdictCard";
+import { ReceiptField } from "./ReceiptField";
+import { SetSummary } from "./SetSummary";
+import { VerdictRowCard } from "./VerdictRowCard";
+
+/** An ordinary set is drawn whole. A larger one is drawn as it is scrolled. */
+const ROWS_AT_FIRST = 100;
 
 export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
-  const { t } = useTranslation();
-  const verdictText = useVerdictText();
-  const { rows, progress, cancel, pick } = useVerification(route.params?.fileName);
+  const { t, i18n } = useTranslation();
+  const { report, progress, cancel, pick, paste, clear } = useVerification(route.params?.fileName);
+  const adding = useTask();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the words follow the language
+  const view = useMemo(() => describeSet(report, verdictText), [report, i18n.language]);
+  const addable = useMemo(() => checkedCaptures(report.rows), [report]);
+  const isEmpty = report === EMPTY_REPORT;
 
-  const [first] = rows;
-  const single =
-    first && "finding" in first ? describeResult(first.finding, verdictText).headline : undefined;
-  const result = rows.length > 1 ? summarise(rows, verdictText) : single;
   useEffect(() => {
-    if (result) showResultToast(result, worstTone(rows));
-  }, [rows, result]);
+    if (view.rows.length > 0) showResultToast(view.headline, view.tone);
+  }, [view]);
 
+  const add = (): void =>
+    adding.run(
+      (options) => addToGallery(addable, options),
+      showError("adding captures", t("verify.addNoSpace")),
+    );
   const footer =
-    progress === null ? (
+    progress !== null ? (
+      <ProgressBar label={t("verify.checking")} fraction={progress} onCancel={cancel} />
+    ) : adding.progress !== null ? (
+      <ProgressBar label={t("verify.adding")} fraction={adding.progress} onCancel={adding.cancel} />
+    ) : (
       <ActionRow>
+        {isEmpty ? null : (
+          <PanelButton label={t("verify.clear")} testID="verify-clear" onPress={clear} />
+        )}
+        {addable.some(({ facts }) => facts.fileName !== route.params?.fileName) ? (
+          <PanelButton label={t("verify.addToGallery")} testID="add-to-gallery" onPress={add} />
+        ) : null}
         <PanelButton look="main" label={t("verify.pick")} testID="verify-pick" onPress={pick} />
       </ActionRow>
-    ) : (
-      <ProgressBar label={t("verify.checking")} fraction={progress} onCancel={cancel} />
     );
+
   return (
-    <MenuScreen title={t("verify.title")} footer={footer}>
-      <Readout testID="verify-summary" tone={rows.length > 1 ? "normal" : "muted"}>
-        {rows.length > 1 ? result : t("verify.intro")}
-      </Readout>
-      {worstFirst(rows).map((row, at) => (
-        <VerdictCard key={`${at} ${row.name}`} row={row} />
-      ))}
-      {rows.length > 0 ? (
-        <Readout size="small" tone="muted">
-          {verdictText("proves")}
-        </Readout>
-      ) : null}
+    <MenuScreen title={t("verify.title")} footer={footer} scrolls={false}>
+      <FlatList
+        data={view.rows}
+        keyExtractor={({ name }, at) => `${at} ${name}`}
+        initialNumToRender={ROWS_AT_FIRST}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-3xl gap-2 self-center p-4"
+        ListHeaderComponent={
+          isEmpty ? <Readout tone="muted">{t("verify.intro")}</Readout> : <SetSummary view={view} />
+        }
+        renderItem={({ item }) => <VerdictRowCard view={item} alone={view.rows.length === 1} />}
+        ListFooterComponent={
+          <View className="gap-4 pt-2">
+            <ReceiptField
+              disabled={progress !== null || adding.progress !== null}
+              onSubmit={paste}
+            />
+            {isEmpty ? null : (
+              <Readout size="small" tone="muted">
+                {verdictText("proves")}
+              </Readout>
+            )}
+          </View>
+        }
+      />
     </MenuScreen>
   );
 };

@@ -67,12 +67,15 @@ export const openFolder = (folder: FolderName): AppFolder => {
     },
     write: async (name, parts) => {
       const file = fileAt(name);
+      if (parts.length === 0) file.create({ overwrite: true });
       for (const [at, part] of parts.entries()) await file.write(part, { append: at > 0 });
       // Android's write can stop short on a full disk without an error.
       if (file.size !== parts.reduce((sum, { length }) => sum + length, 0))
         throw new Error(`${name} was cut short`);
     },
     append: (name, bytes) => fileAt(name).write(bytes, { append: true }),
+    copyIn: ({ content }, name) =>
+      new File(String(content)).copy(fileAt(name), { overwrite: true }),
     rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
     remove: async (name) => {
       const file = fileAt(name);

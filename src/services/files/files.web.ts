@@ -1,5 +1,5 @@
 import { blobFile } from "../../browser/blob-file";
-import { partialName } from "../../evidence";
+import { type Bytes, partialName } from "../../evidence";
 import { once } from "../../utils";
 import { browserDirectory, createWritable, isNamed } from "./browser-paths";
 import { probeRoom } from "./browser-room";
@@ -19,7 +19,19 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
   const directory = once(() => browserDirectory(folder));
   const handleOf = async (name: string): Promise<FileSystemFileHandle> =>
     (await directory()).getFileHandle(name);
+  const write = async (name: string, parts: (Bytes | Blob)[]): Promise<void> => {
+    const writable = await createWritable(directory(), name);
+    try {
+      for (const part of parts) await writable.write(part);
+      await writable.close();
+    } catch (error) {
+      await writable.abort();
+      throw error;
+    }
+  };
   return {
+    write,
+    copyIn: ({ content }, name) => write(name, [content as File]),
     writer: (name) => createWritable(directory(), name),
     list: async () => {
       const names: string[] = [];
@@ -30,11 +42,6 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
       handleOf(name)
         .then((handle) => handle.getFile())
         .then(blobFile, nullIfAbsent),
-    write: async (name, parts) => {
-      const writable = await createWritable(directory(), name);
-      for (const part of parts) await writable.write(part);
-      await writable.close();
-    },
     append: async (name, data) => {
       const handle = await handleOf(name);
       const writable = await handle.createWritable({ keepExistingData: true });

@@ -17,6 +17,7 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import type { VerdictText } from "../../evidence";
 import { translations } from "../../locales";
 import {
   type Language,
@@ -40,6 +41,10 @@ void i18n.use(initReactI18next).init({
   // Values are shown as text and never as markup, so escaping them would only garble them.
   interpolation: { escapeValue: false },
 });
+
+/** Passed as `replace`, a file's name or a manifest's text can never act as an i18next option. */
+export const verdictText: VerdictText = (key, values) =>
+  i18n.t(`verdict.${key}`, { replace: values });
 
 export const deviceRegion = (): string | null => getLocales()[0].regionCode;
 

@@ -7,6 +7,7 @@ import {
   planBundle,
   writeBundle,
 } from "../../evidence";
+import { logError } from "../../utils";
 import type { ReadyCapture } from "../../validation";
 import { hasRoom } from "../files/files";
 import { captureFolder, exportFolder } from "../files/folders";
@@ -17,14 +18,17 @@ export const clearExports = async (): Promise<void> => {
   for (const name of await exportFolder.list()) await exportFolder.remove(name);
 };
 
+export const removeExportsSoon = (): void =>
+  void clearExports().catch(logError("removing old ZIPs"));
+
 export const shareBundle = async (
   captures: ReadyCapture[],
-  progress: Pick<BundleOutput, "onProgress" | "signal">,
-): Promise<ShareResult | "zipTooBig" | "zipNoSpace"> => {
+  progress: Pick<BundleOutput, "onProgress" | "signal"> & { includePage: boolean },
+): Promise<ShareResult | "zipNoSpace"> => {
   await clearExports();
   const bundle = await planBundle(captureFolder, captures);
   const refusal = await bundleRefusal(bundle, hasRoom);
-  if (refusal) return refusal;
+  if (refusal) return "zipNoSpace";
 
   const name = `evidence-${compactTime(new Date().toISOString())}.zip`;
   let complete = false;

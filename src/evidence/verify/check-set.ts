@@ -1,0 +1,127 @@
+import { mapWithProgress } from "../map-with-progress";
+import type { ReadableFile, TaskOptions } from "../ports";
+import type { VerifyEcdsa } from "../series/signature";
+import type { OpenArchive, PickedFile } from "./archive";
+import { compareLists, type ListComparison, readHashList } from "./hash-list";
+import { pairFiles, type Pairing, type SetFile, type SetManifest } from "./pair-files";
+import { type Contents, emptyContents, readPicks } from "./read-picks";
+import { type SeriesRange, seriesRanges } from "./series-ranges";
+import { type CheckRow, loneRows, type VerdictRow } from "./set-rows";
+import { type Finding, judge } from "./verdict";
+
+export type SetReport<File> = {
+  rows: CheckRow<File>[];
+  series: SeriesRange[];
+  lists: ListComparison[];
+};
+
+export const EMPTY_REPORT: SetReport<never> = { rows: [], series: [], lists: [] };
+
+/** Everything picked so far. Each call gives the report on all of it. */
+export type CheckSet<File> = {
+  /** Files and ZIPs. A pick that is cancelled adds nothing. */
+  add(picks: PickedFile<File>[], options?: TaskOptions): Promise<SetReport<File>>;
+  /** A receipt that was pasted. */
+  addText(text: string): Promise<SetReport<File>>;
+};
+
+export type SetTools<File> = { verify: VerifyEcdsa; openArchive: OpenArchive<File> };
+
+/** Keeps the first of those with the same key. */
+const distinct = <T>(items: T[], keyOf: (item: T, at: number) => string): T[] => {
+  const seen = new Set<string>();
+  return items.filter((item, at) => seen.size < seen.add(keyOf(item, at)).size);
+};
+
+export const createCheckSet = <File extends ReadableFile>({
+  verify,
+  openArchive,
+}: SetTools<File>): CheckSet<File> => {
+  let contents = emptyContents<File>();
+  const findings = new Map<string, Finding>();
+
+  const rowOf = async ([file, manifest]: Pairing<File>["pairs"][number]): Promise<
+    VerdictRow<File>
+  > => {
+    const { picked, examined } = file;
+    const key = `${examined.sha256} ${manifest.key}`;
+    const finding = findings.get(key) ?? (await judge(examined, manifest.reading, verify));
+    findings.set(key, finding);
+    return { name: picked.name, finding, file: picked, examined, manifest: manifest.picked };
+  };
+
+  /** Reports on the set with `added` in it, and keeps that unless it was cancelled. */
+  const grow = async (
+    added: Contents<File>,
+    { signal, onProgress }: TaskOptions,
+  ): Promise<SetReport<File>> => {
+    const grown = {
+      files: distinct([...contents.files, ...added.files], ({ examined }) =>
+        examined.size ? examined.sha256 : examined.name,
+      ),
+      manifests: distinct([...contents.manifests, ...added.manifests], ({ key }) => key),
+      lists: [...contents.lists, ...added.lists],
+      problems: distinct(
+        [...contents.problems, ...added.problems],
+        ({ name, problem }) => problem + name,
+      ),
+    };
+    const pairing = pairFiles(...withStrayManifest(grown));
+    const judged = await mapWithProgress(pairing.pairs, rowOf, { signal, onProgress });
+    // A manifest and a re-saved copy of it both match, and are one capture.
+    const rows = distinct(judged, ({ finding }, at) =>
+      finding.verdict === "match" ? finding.hash : String(at),
+    );
+    contents = grown;
+    return {
+      rows: [...rows, ...loneRows(pairing), ...grown.problems],
+      series: seriesRanges(
+        rows.flatMap(({ finding }) => (finding.verdict === "match" && finding.facts) || []),
+      ),
+      lists: compareLists(
+        grown.lists,
+        grown.files.flatMap(({ isMedia, examined }) => (isMedia ? examined : [])),
+      ),
+    };
+  };
+
+  return {
+    add: async (picks, { signal, onProgress } = {}) => {
+      const added = await readPicks(picks, openArchive, {
+        signal,
+        onProgress: (done) => onProgress?.(0.9 * done),
+      });
+      return grow(added, { signal, onProgress: (done) => onProgress?.(0.9 + 0.1 * done) });
+    },
+    addText: async (text) => {
+      const entries = readHashList(text);
+      const report = await grow(
+        { ...emptyContents(), lists: entries.length > 0 ? [{ kind: "receipt", entries }] : [] },
+        {},
+      );
+      return entries.length > 0
+        ? report
+        : { ...report, rows: [...report.rows, { name: "", problem: "notList" }] };
+    },
+  };
+};
+
+/** Beside a single photo or video, the one other file is meant as its manifest, whatever it holds. */
+const withStrayManifest = <File>({
+  files,
+  manifests,
+}: Contents<File>): [SetFile<File>[], SetManifest<File>[]] => {
+  const [media, others] = [
+    files.filter(({ isMedia }) => isMedia),
+    files.filter(({ isMedia }) => !isMedia),
+  ];
+  if (manifests.length > 0 || media.length !== 1 || others.length !== 1) return [files, manifests];
+  return [
+    media,
+    others.map(({ picked, examined }) => ({
+      picked,
+      key: examined.sha256,
+      reading: { reason: picked.size ? "notManifest" : "manifestEmpty" },
+    })),
+  ];
+};

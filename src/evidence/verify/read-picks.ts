@@ -1,0 +1,87 @@
+import { mapWithProgress } from "../map-with-progress";
+import type { ReadableFile, TaskOptions } from "../ports";
+import type { OpenArchive, PickedFile } from "./archive";
+import type { HashList } from "./hash-list";
+import type { SetFile, SetManifest } from "./pair-files";
+import type { ProblemRow } from "./set-rows";
+import { baseName, isIgnored, sortFile } from "./sort-files";
+
+export type Contents<File> = {
+  files: SetFile<File>[];
+  manifests: SetManifest<File>[];
+  lists: HashList[];
+  problems: ProblemRow[];
+};
+
+export const emptyContents = <File>(): Contents<File> => ({
+  files: [],
+  manifests: [],
+  lists: [],
+  problems: [],
+});
+
+const wanted = <File>(picks: PickedFile<File>[]): PickedFile<File>[] =>
+  picks
+    .filter(({ name }) => !isIgnored(name))
+    .map((pick) => ({ ...pick, name: baseName(pick.name) }));
+
+/** Reads and hashes each picked file, and each file in a picked ZIP. A bad one spoils only its own row. */
+export const readPicks = async <File extends ReadableFile>(
+  picks: PickedFile<File>[],
+  openArchive: OpenArchive<File>,
+  { signal, onProgress }: TaskOptions,
+): Promise<Contents<File>> => {
+  const contents = emptyContents<File>();
+  const totalBytes = picks.reduce((sum, { size }) => sum + size, 1);
+  let doneBytes = 0;
+
+  /** Gives the ZIPs among them. */
+  const readAll = async (some: PickedFile<File>[]): Promise<PickedFile<File>[]> => {
+    const sorted = await mapWithProgress(
+      some,
+      async (picked) => {
+        let counted = 0;
+        const count = (bytes: number): void => {
+          [doneBytes, counted] = [doneBytes + bytes - counted, bytes];
+          onProgress?.(Math.min(1, doneBytes / totalBytes));
+        };
+        // The file's row shows the failure.
+        const found = await picked
+          .open()
+          .then((file) => sortFile(file, picked.name, { signal, onProgress: count }))
+          .catch(() => undefined);
+        return { picked, found };
+      },
+      { signal },
+    );
+
+    return sorted.flatMap(({ picked, found }) => {
+      const { name } = picked;
+      if (!found) contents.problems.push({ name, problem: "cannotRead" });
+      else if (found.kind === "archive") return picked;
+      else if (found.kind === "list") contents.lists.push(found.list);
+      else if (found.kind === "manifest") {
+        const { reading } = found;
+        contents.manifests.push({
+          picked,
+          reading,
+          key: ("claims" in reading ? "" : name) + JSON.stringify(reading),
+        });
+      } else
+        contents.files.push({ picked, examined: found.examined, isMedia: found.kind === "media" });
+      return [];
+    });
+  };
+
+  for (const { name, open } of await readAll(wanted(picks))) {
+    const entries = await open()
+      .then((zip) => openArchive(zip, { signal }))
+      .catch(() => "cannotRead" as const);
+    const inside = typeof entries === "string" ? [] : wanted(entries);
+    if (inside.length === 0)
+      contents.problems.push({ name, problem: typeof entries === "string" ? entries : "zipEmpty" });
+    for (const nested of await readAll(inside))
+      contents.problems.push({ name: nested.name, problem: "zipNested" });
+  }
+  return contents;
+};
