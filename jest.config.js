@@ -1,9 +1,9 @@
 const plainTypeScript = {
   testEnvironment: "node",
   transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
-  transformIgnorePatterns: [
-    "/node_modules/(?!(@exodus/bytes|@noble|@zip.js|p-limit|yocto-queue)/)",
-  ],
+  // The small build that the app uses is an ES module only.
+  moduleNameMapper: { "^@zip.js/zip.js/.+": "@zip.js/zip.js" },
+  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|@noble|p-limit|yocto-queue)/)"],
 };
 
 /** The phone's own code with real Skia. Only the native boundary is replaced. */
