@@ -2,6 +2,7 @@ import { findingOf } from "../../../jest/checking";
 import { aSnapshot, deferred, memoryFile, sensorsWith, sha256 } from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
 import { removeCaptures, removeMissing } from "./removal";
+import { refreshEntry } from "./stored-entry";
 
 const manifestIn = (disk, { shot }) => JSON.parse(disk.files.get(`${shot.fileName}.manifest.json`));
 const turn = () => new Promise((resolve) => setImmediate(resolve));
@@ -255,6 +256,37 @@ test("deleting removes the file, its manifest and its thumbnail, and no other", 
     true,
   ]);
   expect((await restart(disk)).index.all()).toMatchObject([{ fileName: names[1] }]);
+});
+
+test("deleting everything leaves no stray manifest, thumbnail or swap file", async () => {
+  const { disk, run, names } = await withCaptures(2);
+  disk.files.set(`${names[0]}.snapshot.crswap`, Buffer.from("a position"));
+  disk.files.delete(names[1]);
+  run.index.drop(names[1]);
+  expect(await removeCaptures(run.deps, [names[0]])).toBe(1);
+  expect([disk.files.size, disk.keys.size]).toEqual([0, 0]);
+});
+
+test("an index entry that disagrees with the folder gives way", async () => {
+  const { run, names } = await withCaptures(1);
+  const entry = run.index.get(names[0]);
+  run.index.put({ ...entry, sha256: "0".repeat(64), location: null, exported: true });
+  await refreshEntry(run.deps, names[0]);
+  expect(run.index.all()).toEqual([{ ...entry, exported: true }]);
+});
+
+test("the index is complete once every capture is in it, without waiting for one to be finished", async () => {
+  const { disk } = await withCaptures(2);
+  const killed = startRun(disk, (step) => (step === "draw" ? "kill" : undefined));
+  await Promise.race([killed.queue.take(aSnapshot(), killed.camera("frame")), killed.killed]);
+  disk.keys.clear();
+  const run = startRun(disk);
+  run.deps.stamper.stampPhoto = () => deferred().promise;
+  const states = [run.queue.indexState()];
+  run.queue.subscribe(() => states.push(run.queue.indexState()));
+  void run.queue.recover();
+  await turn();
+  expect([states, run.index.all().length]).toEqual([["unchecked", "rebuilding", "complete"], 3]);
 });
 
 test("cleanup marks a vanished capture missing and then removes it, but not on an error", async () => {
