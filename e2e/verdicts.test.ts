@@ -15,7 +15,6 @@ describe.each([
     const app = await open(options);
     for (const { title, files, label, reason, cautions } of VERDICT_CASES) {
       const picks = await files();
-      await app.page.reload();
       await app.pick("verify-pick", picks);
       await app.page.getByText(picks[0].name, { exact: true }).waitFor();
       const shown = {
@@ -30,7 +29,8 @@ describe.each([
         reason: expect.stringMatching(reason),
         cautions,
       });
-      expect(await app.page.locator("img").count()).toBe(0);
+      expect(await app.page.locator('img:not([src^="blob:"])').count()).toBe(0);
+      await app.press("verify-clear");
     }
   });
 
@@ -45,10 +45,10 @@ describe.each([
       [[manifest, other], /This is a manifest.*\nThis is a manifest/],
       [[photo], /No manifest was picked/],
     ]) {
-      await app.page.reload();
       await app.pick("verify-pick", picks);
       await app.expectText("verify-problem", cause);
       expect(await app.all("verdict").count()).toBe(0);
+      await app.press("verify-clear");
     }
   });
 });
@@ -65,5 +65,5 @@ test("the page takes dropped files, and asks for nothing but itself", async () =
   await eventually(async () =>
     expect(await app.all("verdict").allTextContents()).toEqual(["Match"]),
   );
-  expect(app.requests.filter((url) => !url.startsWith("data:"))).toEqual([PAGE.path]);
+  expect(app.requests.filter((url) => !/^(data|blob):/.test(url))).toEqual([PAGE.path]);
 });

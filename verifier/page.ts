@@ -1,65 +1,107 @@
-import { type BlobFile, blobFile } from "../src/browser/blob-file";
-import { openZip } from "../src/browser/open-zip";
-import { verifyWithWebCrypto } from "../src/browser/web-ecdsa";
+import { blobFile } from "../src/browser/blob-file";
+import { mapWithProgress } from "../src/evidence/map-with-progress";
 import { asPicked } from "../src/evidence/verify/archive";
-import { createCheckSet, EMPTY_REPORT, type SetReport } from "../src/evidence/verify/check-set";
-import { describeSet } from "../src/evidence/verify/describe-set";
 import { englishText } from "../src/evidence/verify/verdict-text";
-import { rowElement } from "./page-rows";
+import { type Checked, type Checks, startChecks } from "./page-checks";
+import { byId } from "./page-dom";
+import { watchPageDrops } from "./page-drops";
+import { startPictures } from "./page-pictures";
+import { summaryElement } from "./page-summary";
+import { fillTable, type Table } from "./page-table";
 
-const byId = <Kind extends HTMLElement>(id: string): Kind => document.getElementById(id) as Kind;
 const input = byId<HTMLInputElement>("files");
+const receipt = byId<HTMLTextAreaElement>("receipt-text");
 
-const set = createCheckSet({ verify: verifyWithWebCrypto, openArchive: openZip });
-let running = new AbortController();
+let pictures = startPictures();
+let table: Table | undefined;
+/** Stands for the print that is waiting for its pictures. */
+let printing: object | undefined;
 
-const show = (report: SetReport<BlobFile>, working: boolean, message = ""): void => {
-  const { rows, summary } = describeSet(report, englishText);
-  byId("working").hidden = !working;
-  byId("summary").textContent = rows.length > 0 ? summary : message;
-  byId("proves").textContent = rows.length > 0 ? englishText("proves") : "";
-  byId("rows").replaceChildren(...rows.map(({ row }) => rowElement(row)));
+const showProgress = (fraction: number): void =>
+  void (byId<HTMLProgressElement>("progress").value = fraction);
+
+const showTask = (task?: string): void => {
+  printing = undefined;
+  byId("working").hidden = !task;
+  byId("task").textContent = task ?? "";
+  showProgress(0);
 };
 
-const check = async (files: File[]): Promise<void> => {
-  if (files.length === 0) return;
-  running.abort();
-  const { signal } = (running = new AbortController());
-  const picks = files.map(blobFile).map(asPicked);
-  const onProgress = (fraction: number): void =>
-    void (byId<HTMLProgressElement>("progress").value = fraction || 0);
-  onProgress(0);
-  show(EMPTY_REPORT, true);
-  try {
-    const found = await set.add(picks, { onProgress, signal });
-    if (!signal.aborted) show(found, false);
-  } catch {
-    if (!signal.aborted)
-      show(
-        EMPTY_REPORT,
-        false,
-        "A file changed or went away while it was being read. Pick it again.",
-      );
-  }
+const showFailure = (text = ""): void =>
+  void Object.assign(byId("failure"), { hidden: !text, textContent: text });
+
+const showSet = (checked?: Checked): void => {
+  table?.remove();
+  table = checked && fillTable(byId("rows"), checked.view.rows, pictures);
+  byId("summary").replaceChildren(checked ? summaryElement(checked) : "");
+  for (const id of ["report", "print", "clear"]) byId(id).hidden = !checked;
+  byId("intro").hidden = Boolean(checked);
 };
 
+const newChecks = (): Checks =>
+  startChecks({
+    onStart: () => {
+      showFailure();
+      showSet();
+      showTask("Checking");
+    },
+    onProgress: showProgress,
+    onError: (error) =>
+      showFailure(`The last pick could not be checked. Pick it again. (${String(error)})`),
+    onIdle: (checked) => {
+      showTask();
+      showSet(checked);
+    },
+  });
+let checks = newChecks();
+
+const printExhibit = async (): Promise<void> => {
+  if (!table) return;
+  showTask("Preparing the pictures");
+  const own = (printing = {});
+  table.finish();
+  const all = table.pictures;
+  await mapWithProgress(all, async ({ make }) => printing === own && make(), {
+    onProgress: (done) => printing === own && showProgress(done),
+  });
+  if (printing !== own) return;
+  showTask();
+  window.print();
+};
+
+byId("proves").textContent = englishText("proves");
 byId("pick").onclick = () => input.click();
-byId("cancel").onclick = () => {
-  running.abort();
-  show(EMPTY_REPORT, false);
+byId("print").onclick = () => void printExhibit();
+byId("cancel").onclick = () => (printing ? showTask() : checks.cancel());
+byId("clear").onclick = () => {
+  checks.close();
+  pictures.close();
+  [checks, pictures] = [newChecks(), startPictures()];
+  showFailure();
+  showTask();
+  showSet();
+  byId("pick").focus();
 };
 input.onchange = () => {
-  void check(Array.from(input.files ?? []));
+  checks.add(Array.from(input.files ?? [], (file) => asPicked(blobFile(file))));
   // Otherwise picking the same files again would raise no event.
   input.value = "";
 };
-document.ondragover = (event) => {
-  event.preventDefault();
-  document.body.classList.add("dragging");
+receipt.oninput = () => (byId("check-receipt").hidden = !receipt.value);
+byId("check-receipt").onclick = () => {
+  checks.addText(receipt.value);
+  receipt.value = "";
+  byId("check-receipt").hidden = true;
 };
-document.ondragleave = () => document.body.classList.remove("dragging");
-document.ondrop = (event) => {
+
+watchPageDrops((files) => checks.add(files));
+document.ondragover = () => document.body.classList.add("dragging");
+for (const type of ["dragleave", "drop"])
+  window.addEventListener(type, () => document.body.classList.remove("dragging"), true);
+
+window.onbeforeprint = () => table?.finish();
+document.onkeydown = (event) => {
+  if (!table || event.key !== "p" || !(event.ctrlKey || event.metaKey)) return;
   event.preventDefault();
-  document.body.classList.remove("dragging");
-  void check(Array.from(event.dataTransfer?.files ?? []));
+  void printExhibit();
 };
