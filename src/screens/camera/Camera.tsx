@@ -92,7 +92,12 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
             </ScrollView>
           ) : null}
           {open && !trouble ? (
-            <LiveView camera={camera} lampOn={lampOn} onTrouble={setTrouble} />
+            <LiveView
+              camera={camera}
+              lampOn={lampOn}
+              onTrouble={setTrouble}
+              onStampPress={() => navigation.navigate("OverlayEditor")}
+            />
           ) : null}
         </View>
         <View className={wide ? "items-center gap-2 p-3" : "gap-3 px-4 pb-4"}>

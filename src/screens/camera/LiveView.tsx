@@ -21,10 +21,11 @@ type Props = {
   camera: Ref<CameraHandle>;
   lampOn: boolean;
   onTrouble(trouble: CameraTrouble): void;
+  onStampPress(): void;
 };
 
 /** The picture, letterboxed to the shape that will be saved, with the stamp and guides over it. */
-export const LiveView = ({ camera, lampOn, onTrouble }: Props): ReactElement => {
+export const LiveView = ({ camera, lampOn, onTrouble, onStampPress }: Props): ReactElement => {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { gridOn, levelOn, showMap, videoRes } = useSettings();
   const lens = useCamera((state) => state.lens);
@@ -70,7 +71,12 @@ export const LiveView = ({ camera, lampOn, onTrouble }: Props): ReactElement => 
               />
               {gridOn ? <Grid /> : null}
               {savedFrame ? (
-                <StampPreview testID="stamp-preview" frame={savedFrame} size={size} />
+                <StampPreview
+                  testID="stamp-preview"
+                  frame={savedFrame}
+                  size={size}
+                  onPress={recordingSince === undefined ? onStampPress : undefined}
+                />
               ) : null}
               {levelOn ? <Level /> : null}
               {recordingSince === undefined ? null : (
