@@ -163,7 +163,7 @@ test.each([
     await app.page.reload();
     await app.expectText("toast", notice);
     await app.press("open-gallery");
-    await app.expectText("capture-tile", badge);
+    await app.expectText("tile-badge", badge);
     const captures = await Promise.all((await app.storage.manifests()).map(app.storage.capture));
     expect(captures.map(({ path, manifest }) => sha256sum(path) === manifest.hash)).toEqual(
       Array(manifests).fill(true),
@@ -178,10 +178,10 @@ test("a second tab neither fails nor removes the first tab's work", async () => 
   await app.page.evaluate(() => window.stalled);
   const second = controlsOf(await app.context.newPage());
   await second.page.goto(`${app.url}/gallery`);
-  await second.expectText("capture-tile", "Processing");
+  await second.expectText("tile-badge", "Processing");
   await pause(1000);
   await app.page.evaluate(() => window.goOn());
-  await second.expectText("capture-tile", "Photo");
+  await second.expectText("tile-badge", "Photo");
   expect(await second.all("toast").count()).toBe(0);
 });
 
@@ -191,7 +191,7 @@ test("destroying the index loses nothing", async () => {
   await app.shoot();
   await app.page.evaluate(() => localStorage.clear());
   await app.page.goto(`${app.url}/gallery`);
-  await app.expectText("capture-tile", "Photo\nPhoto");
+  await app.expectText("tile-badge", "Photo\nPhoto");
   expect(await app.storage.manifests()).toHaveLength(2);
 });
 

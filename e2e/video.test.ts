@@ -75,7 +75,7 @@ test("15 s with a position that moves and then stops: it plays, ticks, turns sta
   expect(manifest.hash).toBe(sha256sum(path));
 
   await app.press("open-gallery");
-  await app.expectText("capture-tile", /00:1\d/);
+  await app.expectText("tile-badge", /00:1\d/);
   await app.page.locator('[data-testid="capture-tile"] img').waitFor();
   await app.press("capture-tile");
   const player = app.page.locator('[data-testid="capture-media"] video');

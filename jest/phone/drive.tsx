@@ -12,7 +12,7 @@ import {
 
 import { App } from "../../src/app/App";
 import { launch } from "../../src/app/launch";
-import { captureIndex, captureQueue, refusedPermissions } from "../../src/services";
+import { captureFolder, captureIndex, captureQueue, refusedPermissions } from "../../src/services";
 import {
   changeSettings,
   reloadSettings,
@@ -102,6 +102,21 @@ export const shoot = async () => {
   const before = captureIndex.all().length;
   await press("shutter");
   return stored(await settled(before + 1));
+};
+
+/** Makes one kind of call on the capture folder wait, for the names that `holds` accepts. It gives the release. */
+export const holdFolder = (call, holds = () => true) => {
+  let resolve;
+  const promise = new Promise((release) => (resolve = release));
+  const real = captureFolder[call];
+  captureFolder[call] = async (name) => {
+    if (holds(name)) await promise;
+    return real(name);
+  };
+  return () => {
+    captureFolder[call] = real;
+    resolve();
+  };
 };
 
 afterEach(async () => {

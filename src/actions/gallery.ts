@@ -5,30 +5,37 @@ import { logError } from "../utils";
 import { type Capture, isReady } from "../validation";
 import { showError } from "./errors";
 
-/** Asks first. It gives true once all of them are gone. */
-export const deleteCaptures = async (
-  captures: Capture[],
-  options?: TaskOptions,
-): Promise<boolean> => {
-  const total = captures.length;
+export const confirmDeletion = (captures: Capture[]): Promise<boolean> => {
   const number = captures.filter(
     (capture) => !isReady(capture) || !(capture.exported || capture.added),
   ).length;
   const question = [
-    i18n.t("gallery.confirmDelete", { count: total }),
+    i18n.t("gallery.confirmDelete", { count: captures.length }),
     ...(number > 0 ? [i18n.t("gallery.neverExported", { number })] : []),
   ];
-  if (!(await askToConfirm(question.join("\n\n"), i18n.t("common.delete"), "danger"))) return false;
+  return askToConfirm(question.join("\n\n"), i18n.t("common.delete"), "danger");
+};
 
-  const done = await removeCaptures(
-    captureDeps,
-    captures.map(({ fileName }) => fileName),
-    options,
-  );
-  removeExportsSoon();
-  if (done === total) showToast(i18n.t("gallery.deleted", { number: done }));
-  else showWarning(i18n.t("gallery.partlyDeleted", { done, total }));
-  return done === total;
+/** Says how many went, also when it is cancelled. It gives true if it ran to its end and all are gone. */
+export const deleteCaptures = async (
+  captures: Capture[],
+  options: Required<TaskOptions>,
+): Promise<boolean> => {
+  const names = captures.map(({ fileName }) => fileName);
+  const total = names.length;
+  try {
+    const done = await removeCaptures(captureDeps, names, options);
+    if (done === total) showToast(i18n.t("gallery.deleted", { number: done }));
+    else showWarning(i18n.t("gallery.partlyDeleted", { done, total }));
+    return done === total;
+  } catch (error) {
+    if (!options.signal.aborted) throw error;
+    const number = names.filter((name) => !captureDeps.index.get(name)).length;
+    showWarning(i18n.t("gallery.deleted", { number }));
+    return false;
+  } finally {
+    removeExportsSoon();
+  }
 };
 
 /** Shows a capture as its folder records it, which may be with its manifest lost. */

@@ -18,6 +18,7 @@ const PATHS = {
   map: "M3 6l6-2 6 2 6-2v14l-6 2-6-2-6 2zM9 4v14M15 6v14",
   photo: "M2 7h5l2-3h6l2 3h5v13H2zM9 10h6v6H9z",
   video: "M2 6h14v12H2zM16 11l6-4v10l-6-4",
+  warning: "M12 3l10 18H2zM12 10v4M12 17v1",
   verify: "M4 3h16v11l-8 8-8-8zM8 11l3 3 5-6",
 };
 

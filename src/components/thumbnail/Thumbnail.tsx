@@ -12,17 +12,19 @@ import { Icon } from "../icon/Icon";
 type Props = { capture: Capture };
 
 /** Fills its parent. It draws only the thumbnail file, never the capture itself. */
-export const Thumbnail = ({ capture: { status, fileName, kind } }: Props): ReactElement => {
+export const Thumbnail = ({ capture }: Props): ReactElement => {
+  const { status, fileName, kind } = capture;
+  const unfinished = status === "failed" && capture.failure !== "manifest-lost";
   const uri = useFileUri(
     captureFolder,
-    status === "ready" ? namesOf(fileName).thumbnail : undefined,
+    status === "processing" || unfinished ? undefined : namesOf(fileName).thumbnail,
   );
   return (
     <View className="absolute inset-0 items-center justify-center">
       {status === "processing" ? (
         <ActivityIndicator testID="processing" color={palette.phosphor} />
       ) : null}
-      {status === "failed" ? <Icon name="close" colour="alarm" /> : null}
+      {unfinished ? <Icon name="close" colour="alarm" /> : null}
       {uri === null ? <Icon name={kind} colour="muted" /> : null}
       {uri ? (
         <Image

@@ -115,7 +115,7 @@ test.each([1, 2])(
     expect(storedNames()).toHaveLength(3);
 
     await press("open-gallery");
-    await expectText("capture-tile", "00:03");
+    await expectText("tile-badge", "00:03");
     await press("capture-tile");
     await press("verify-capture");
     await expectText("verdict", "Match");
@@ -173,7 +173,7 @@ test("a failed burn-in keeps the raw clip, offers it only as unstamped, and can 
   expect([status, storedNames().includes(fileName)]).toEqual(["failed", false]);
 
   await press("open-gallery");
-  await expectText("capture-tile", "Failed");
+  await expectText("tile-badge", "Failed");
   await press("capture-tile");
   await press("export-raw");
   await waitFor(() => expect(phone.shared).toEqual([expect.stringMatching(/\.unstamped\.mp4$/)]));
@@ -191,7 +191,7 @@ test("a clip whose burn-in was killed is finished at the next launch, from its o
   await recordBriefly();
   await waitFor(() => expect(phone.burnIn).toHaveBeenCalled());
   await press("open-gallery");
-  await expectText("capture-tile", "Processing");
+  await expectText("tile-badge", "Processing");
 
   // What a kill at this moment would leave. The run itself is then let finish, out of the way.
   const [left, entries] = [scratchFolder(), new Map(phone.stores.index)];

@@ -1,16 +1,17 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteCaptures, saveToPhotos, shareStored } from "../../actions";
-import { ActionRow, MenuScreen, PanelButton, StateCard } from "../../components";
-import { MIME_TYPES, namesOf } from "../../evidence";
+import { checkStoredCapture } from "../../actions/gallery";
+import { MenuScreen, PanelButton, ProgressBar, StateCard } from "../../components";
 import { useCaptures } from "../../hooks";
-import { addToPhotos } from "../../services";
+import { useCaptureWork } from "../../hooks/useCaptureWork";
+import { useIndexState } from "../../hooks/useIndexState";
 import { hasFacts } from "../../validation";
 import type { ScreenProps } from "../routes";
+import { CaptureActions } from "./CaptureActions";
 import { CaptureMedia } from "./CaptureMedia";
 import { FactsPanel } from "./FactsPanel";
-import { RescueActions } from "./RescueActions";
+import { Pager } from "./Pager";
 
 export const CaptureDetail = ({
   navigation,
@@ -19,66 +20,42 @@ export const CaptureDetail = ({
   const { t } = useTranslation();
   const { fileName } = route.params;
   const capture = useCaptures().find((each) => each.fileName === fileName);
+  const complete = useIndexState() === "complete";
+  const work = useCaptureWork();
+  useEffect(() => checkStoredCapture(fileName), [fileName]);
   if (!capture) {
     return (
       <MenuScreen title={t("detail.title")}>
-        <StateCard title={t("detail.gone")}>
+        <StateCard title={t(complete ? "detail.gone" : "gallery.rebuilding")}>
           <PanelButton label={t("common.back")} onPress={navigation.goBack} />
         </StateCard>
       </MenuScreen>
     );
   }
 
-  const { kind, status } = capture;
-  const remove = async (): Promise<void> => {
-    if (await deleteCaptures([capture])) navigation.goBack();
-  };
-  const footer = (
-    <ActionRow>
-      {status === "ready" ? (
-        <>
-          <PanelButton
-            look="main"
-            label={t("detail.shareFile")}
-            testID="share-file"
-            onPress={() => shareStored(fileName, MIME_TYPES[kind])}
-          />
-          <PanelButton
-            label={t("detail.shareManifest")}
-            testID="share-manifest"
-            onPress={() => shareStored(namesOf(fileName).manifest, "application/json")}
-          />
-          <PanelButton
-            label={t("verify.title")}
-            testID="verify-capture"
-            onPress={() => navigation.navigate("Verify", { fileName })}
-          />
-          <PanelButton
-            label={t("share.saveToPhotos")}
-            testID="save-capture"
-            disabled={!addToPhotos}
-            onPress={() => saveToPhotos([capture])}
-          />
-        </>
-      ) : null}
-      {status === "failed" ? <RescueActions capture={capture} /> : null}
-      <PanelButton
-        look="danger"
-        label={t("common.delete")}
-        testID="delete-capture"
-        disabled={status === "processing"}
-        onPress={remove}
-      />
-    </ActionRow>
+  const { status } = capture;
+  const footer = work.progress ? (
+    <ProgressBar {...work.progress} />
+  ) : (
+    <CaptureActions
+      {...{ capture, work }}
+      onVerify={() => navigation.navigate("Verify", { fileName })}
+      onDeleted={navigation.goBack}
+    />
   );
   return (
     <MenuScreen title={t("detail.title")} footer={footer}>
-      {status === "ready" ? <CaptureMedia capture={capture} /> : null}
+      <Pager
+        fileName={fileName}
+        disabled={work.busy}
+        onShow={(shown) => navigation.setParams({ fileName: shown })}
+      />
+      {status === "ready" ? <CaptureMedia key={fileName} capture={capture} /> : null}
       {status === "processing" ? <StateCard title={t("gallery.processing")} /> : null}
       {status === "failed" ? (
         <StateCard
           tone="alarm"
-          title={t("gallery.failed")}
+          title={t(capture.failure === "manifest-lost" ? "gallery.noManifest" : "gallery.failed")}
           help={t(`failure.${capture.failure}`)}
         />
       ) : null}

@@ -1,15 +1,16 @@
 import { Image } from "expo-image";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Video from "react-native-video";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Readout } from "../../components";
 import { useFileUri } from "../../hooks";
 import { captureFolder } from "../../services";
 import type { ReadyCapture } from "../../validation";
+import { ClipPlayer } from "./ClipPlayer";
+import { FullSizePhoto } from "./FullSizePhoto";
 
-const TALLEST_SHARE = 0.5;
+const TALLEST_SHARE = 0.45;
 
 type Props = { capture: ReadyCapture };
 
@@ -17,9 +18,10 @@ export const CaptureMedia = ({ capture }: Props): ReactElement => {
   const { t } = useTranslation();
   const { fileName, kind, widthPx, heightPx, createdAt } = capture;
   const uri = useFileUri(captureFolder, fileName);
-  const source = useMemo(() => (uri ? { uri } : undefined), [uri]);
+  const [fullSize, setFullSize] = useState(false);
   const { width, height } = useWindowDimensions();
   const shownHeight = Math.min(height * TALLEST_SHARE, ((width - 32) * heightPx) / widthPx);
+  const alt = `${t("camera.photo")} ${createdAt}`;
   return (
     <View
       testID="capture-media"
@@ -27,24 +29,31 @@ export const CaptureMedia = ({ capture }: Props): ReactElement => {
       style={{ height: shownHeight }}
     >
       {uri === null ? <Readout tone="alarm">{t("detail.gone")}</Readout> : null}
-      {source && kind === "photo" ? (
-        <Image
-          source={source}
-          alt={`${t("camera.photo")} ${createdAt}`}
-          cachePolicy="none"
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
+      {uri && kind === "photo" ? (
+        <Pressable
+          role="button"
+          aria-label={t("detail.fullSize")}
+          testID="open-full-size"
+          onPress={() => setFullSize(true)}
+          className="absolute inset-0 active:opacity-60"
+        >
+          <Image
+            source={{ uri }}
+            alt={alt}
+            cachePolicy="none"
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </Pressable>
+      ) : null}
+      {uri && fullSize ? (
+        <FullSizePhoto
+          {...{ uri, alt }}
+          shape={{ width: widthPx, height: heightPx }}
+          onClose={() => setFullSize(false)}
         />
       ) : null}
-      {source && kind === "video" ? (
-        <Video
-          source={source}
-          controls
-          paused
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri && kind === "video" ? <ClipPlayer uri={uri} /> : null}
     </View>
   );
 };

@@ -41,6 +41,10 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
   const altitude = location?.altitudeM ?? null;
   return (
     <View testID="capture-facts" className="gap-1">
+      {capture.texts?.length ? (
+        <FactRow label={t("detail.texts")} value={capture.texts.join("\n")} />
+      ) : null}
+      {capture.added ? <FactRow label={t("detail.origin")} value={t("detail.added")} /> : null}
       <FactRow label={t("detail.time")} value={formatTime(capture, style)} />
       <FactRow label={t("detail.timeZone")} value={formatZone(capture.tzOffsetMin)} />
       <FactRow

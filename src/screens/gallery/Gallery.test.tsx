@@ -1,11 +1,23 @@
+import { readdirSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Share } from "react-native";
 
 import { checkSums, unzip } from "../../../jest/judges";
-import { expectText, openCamera, press, shoot, storedNames } from "../../../jest/phone/drive";
+import {
+  expectText,
+  holdFolder,
+  openCamera,
+  press,
+  setClock,
+  shoot,
+  storedNames,
+} from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
 import { phone } from "../../../jest/phone/phone";
+import { captureFolder, captureIndex, captureQueue } from "../../services";
+import { changeSettings } from "../../stores";
 
 const selectTwo = async () => {
   await openCamera();
@@ -63,4 +75,156 @@ test("deleting states the count, and declining deletes nothing", async () => {
   await press("confirm");
   await screen.findByText("No captures yet");
   expect(storedNames()).toEqual([]);
+});
+
+test("a day's heading selects that day, and a second press lets it go", async () => {
+  await openCamera();
+  setClock(-3 * 86_400_000);
+  const earlier = [await shoot(), await shoot()];
+  setClock(0);
+  await shoot();
+  await press("open-gallery");
+  await press("day-heading", 1);
+  await screen.findByText("Selected: 2");
+  expect(
+    screen.getAllByTestId("capture-tile").map((tile) => tile.props.accessibilityState.checked),
+  ).toEqual([false, true, true]);
+  const bytes = earlier.reduce((sum, { path }) => sum + statSync(path).size, 0);
+  await expectText("selection-size", `Size: ${Math.ceil(bytes / 1000)} kB`);
+  await press("day-heading", 1);
+  await screen.findByText("Selected: 0");
+  expect(screen.getByTestId("share-receipt")).toBeDisabled();
+});
+
+test("a tile shows its time, its first text and its caution, and says when it was added", async () => {
+  const texts = ["Case 41", "Kitchen"].map((text) => ({
+    id: text,
+    text,
+    anchor: "TL",
+    enabled: true,
+  }));
+  await openCamera({ texts });
+  const { path, manifest } = await shoot();
+  writeFileSync(`${path}.added`, "");
+  await press("open-gallery");
+  const local = new Date(
+    Date.parse(manifest.createdAt) + manifest.tzOffsetMin * 60_000,
+  ).toISOString();
+  await expectText("day-heading", local.slice(0, 10));
+  await expectText("tile-time", local.slice(11, 19));
+  await expectText("tile-text", "Case 41");
+  await expectText("tile-caution", "No GPS fix");
+  await expectText("tile-added", "Added");
+  expect(
+    screen.getByLabelText(/Case 41, Added, No GPS fix: the place is not shown/),
+  ).toBeOnTheScreen();
+  changeSettings({ clock24h: false });
+  await expectText("tile-time", /^\d\d:\d\d:\d\d [AP]M$/);
+
+  await press("capture-tile");
+  await expectText("capture-facts", /Texts:Case 41 KitchenOrigin:added from a checked set/);
+});
+
+test("a damaged and a lost manifest show on their tiles and are named, and the rest is sent", async () => {
+  await openCamera();
+  const [damaged, lost, whole] = [await shoot(), await shoot(), await shoot()];
+  writeFileSync(`${damaged.path}.manifest.json`, '{"hash":');
+  rmSync(`${lost.path}.manifest.json`);
+  await press("open-gallery");
+  await waitFor(() => expect(screen.getAllByText("No manifest")).toHaveLength(2));
+  await press("day-heading");
+  await press("share-selected");
+  await expectText("dialog", new RegExp(`${lost.manifest.fileName}.*${damaged.manifest.fileName}`));
+  await press("confirm");
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  const folder = unzip(fileURLToPath(phone.shared[0]));
+  expect(readdirSync(folder).filter((name) => name.endsWith(".jpg"))).toEqual([
+    whole.manifest.fileName,
+  ]);
+  expect(checkSums(folder).match(/: OK/g)).toHaveLength(1);
+});
+
+test("the receipt lists each hash, and nothing can be deleted until it has gone", async () => {
+  let closeSheet;
+  const share = jest
+    .spyOn(Share, "share")
+    .mockReturnValue(new Promise((resolve) => (closeSheet = resolve)));
+  const captures = await selectTwo();
+  await press("share-receipt");
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  for (const { manifest } of captures)
+    expect(share.mock.calls[0][0].message).toContain(manifest.hash);
+  await waitFor(() => expect(screen.getByTestId("delete-selected")).toBeDisabled());
+  closeSheet({ action: Share.sharedAction });
+  await waitFor(() => expect(screen.getByTestId("delete-selected")).toBeEnabled());
+});
+
+test("the delete dialog counts what was never exported, and its button is red", async () => {
+  await selectTwo();
+  await press("capture-tile");
+  await screen.findByText("Selected: 1");
+  await press("share-selected");
+  await expectText("toast", "Handed to the share sheet");
+  await press("delete-selected");
+  await expectText("dialog", /Delete 1 capture/);
+  expect(screen.queryByText(/Never exported/)).toBeNull();
+  await press("decline");
+  await press("select-all");
+  await screen.findByText("Selected: 2");
+  await press("delete-selected");
+  await expectText("dialog", /Delete 2 captures.*Never exported: 1\./);
+  expect(screen.getByTestId("confirm").props.className).toContain("border-alarm");
+  expect(screen.queryByTestId("progress")).toBeNull();
+});
+
+test("deleting shows progress, and cancelling keeps what it had not reached", async () => {
+  await selectTwo();
+  await press("delete-selected");
+  const release = holdFolder("list");
+  await press("confirm");
+  await expectText("progress", "Deleting");
+  expect(screen.getByTestId("end-selecting")).toBeDisabled();
+  expect(screen.queryByTestId("share-selected")).toBeNull();
+  await press("cancel-task");
+  release();
+  await expectText("toast", "Deleted: 0");
+  expect(storedNames()).toHaveLength(6);
+});
+
+test("an error while deleting is shown", async () => {
+  await selectTwo();
+  await press("delete-selected");
+  const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+  const list = jest.spyOn(captureFolder, "list").mockRejectedValue(new Error("Unreadable"));
+  await press("confirm");
+  await expectText("toast", "That did not work. Try again.");
+  [list, warn].forEach((spy) => spy.mockRestore());
+  expect(storedNames()).toHaveLength(6);
+});
+
+test("while the index is rebuilt the gallery says so, and selecting all or a day waits", async () => {
+  await openCamera();
+  const [first, second] = [await shoot(), await shoot()];
+  phone.stores.index.clear();
+  captureIndex.refresh();
+  const releaseSecond = holdFolder("open", (name) => name === second.manifest.fileName);
+  const releaseFirst = holdFolder("open", (name) => name === first.manifest.fileName);
+  const recovered = captureQueue.recover();
+  await press("open-gallery");
+  await expectText("rebuilding", "Rebuilding the gallery from its files");
+  expect(screen.queryByText("No captures yet")).toBeNull();
+
+  releaseFirst();
+  await waitFor(() => expect(captureIndex.all()).toHaveLength(1));
+  captureIndex.refresh();
+  await press("start-selecting");
+  expect(await screen.findByTestId("select-all")).toBeDisabled();
+  expect(screen.getByTestId("day-heading")).toBeDisabled();
+  expect(screen.getByTestId("rebuilding")).toBeOnTheScreen();
+
+  releaseSecond();
+  await recovered;
+  await press("select-all");
+  await screen.findByText("Selected: 2");
+  expect(screen.queryByTestId("rebuilding")).toBeNull();
 });

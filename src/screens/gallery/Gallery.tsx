@@ -1,31 +1,34 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { cleanUpGallery, LISTING_DELAY_MS } from "../../actions";
-import { ActionRow, IconButton, MenuScreen, PanelButton, StateCard } from "../../components";
+import {
+  ActionRow,
+  IconButton,
+  MenuScreen,
+  PanelButton,
+  ProgressBar,
+  Readout,
+  StateCard,
+} from "../../components";
 import { useCaptures } from "../../hooks";
+import { useCaptureWork } from "../../hooks/useCaptureWork";
+import { useIndexState } from "../../hooks/useIndexState";
 import type { Capture } from "../../validation";
 import type { ScreenProps } from "../routes";
-import { CaptureTile } from "./CaptureTile";
+import { CaptureList } from "./CaptureList";
 import { SelectionActions } from "./SelectionActions";
-
-const SMALLEST_TILE = 110;
-const GUTTER = 12;
 
 export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement => {
   const { t } = useTranslation();
   const captures = useCaptures();
+  const indexState = useIndexState();
+  const work = useCaptureWork();
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const selecting = selection !== null && captures.length > 0;
+  const [empty, complete] = [captures.length === 0, indexState === "complete"];
+  const selecting = selection !== null && !empty;
   const selected = selection ? captures.filter(({ fileName }) => selection.has(fileName)) : [];
-
-  const { left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right - 2 * GUTTER;
-  const columns = Math.max(2, Math.floor(width / SMALLEST_TILE));
-  const side = Math.floor(width / columns);
 
   useFocusEffect(
     useCallback(() => {
@@ -34,10 +37,12 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
     }, []),
   );
 
-  const toggle = useCallback(({ fileName }: Capture) => {
+  /** Selects them all, unless all are selected already. */
+  const toggle = useCallback((group: Capture[]) => {
     setSelection((before) => {
       const after = new Set(before);
-      if (!after.delete(fileName)) after.add(fileName);
+      const change = group.every(({ fileName }) => after.has(fileName)) ? "delete" : "add";
+      for (const { fileName } of group) after[change](fileName);
       return after;
     });
   }, []);
@@ -47,9 +52,9 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
   );
   const endSelection = (): void => setSelection(null);
 
-  const footer = selecting ? (
+  const actions = selecting ? (
     <SelectionActions
-      selected={selected}
+      {...{ selected, complete, work }}
       onDeleted={endSelection}
       onSelectAll={() => setSelection(new Set(captures.map(({ fileName }) => fileName)))}
     />
@@ -63,7 +68,7 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
       <PanelButton
         label={t("gallery.select")}
         testID="start-selecting"
-        disabled={captures.length === 0}
+        disabled={empty}
         onPress={() => setSelection(new Set())}
       />
     </ActionRow>
@@ -78,14 +83,15 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
             icon="close"
             label={t("common.cancel")}
             testID="end-selecting"
+            disabled={work.busy}
             onPress={endSelection}
           />
         ) : undefined
       }
-      footer={footer}
-      scrolls={captures.length === 0}
+      footer={work.progress ? <ProgressBar {...work.progress} /> : actions}
+      scrolls={empty}
     >
-      {captures.length === 0 ? (
+      {empty && complete ? (
         <StateCard title={t("gallery.empty")}>
           <PanelButton
             look="main"
@@ -93,30 +99,21 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
             onPress={() => navigation.popTo("Camera")}
           />
         </StateCard>
-      ) : (
-        <FlatList
-          key={columns}
-          data={captures}
-          extraData={selection}
-          numColumns={columns}
-          keyExtractor={({ fileName }) => fileName}
-          contentContainerStyle={{ padding: GUTTER }}
-          getItemLayout={(_data, row) => ({
-            length: side,
-            offset: GUTTER + side * row,
-            index: row,
-          })}
-          initialNumToRender={7}
-          windowSize={5}
-          renderItem={({ item }) => (
-            <CaptureTile
-              capture={item}
-              side={side}
-              selected={selection?.has(item.fileName)}
-              onPress={selecting ? toggle : open}
-              onLongPress={toggle}
-            />
-          )}
+      ) : null}
+      {empty && !complete ? (
+        <StateCard testID="rebuilding" title={t("gallery.rebuilding")} />
+      ) : null}
+      {!empty && indexState === "rebuilding" ? (
+        <Readout testID="rebuilding" role="status" tone="caution" className="px-4 pt-2 text-center">
+          {t("gallery.rebuilding")}
+        </Readout>
+      ) : null}
+      {empty ? null : (
+        <CaptureList
+          {...{ captures, selection, complete }}
+          disabled={work.busy}
+          onOpen={open}
+          onToggle={toggle}
         />
       )}
     </MenuScreen>

@@ -1,58 +1,72 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteCaptures, saveToPhotos, shareSelection, showError } from "../../actions";
-import { ActionRow, PanelButton, ProgressBar } from "../../components";
-import { useTask } from "../../hooks";
+import { saveToPhotos } from "../../actions";
+import { shareReceipt } from "../../actions/share";
+import { ActionRow, PanelButton, Readout } from "../../components";
+import type { CaptureWork } from "../../hooks/useCaptureWork";
 import { addToPhotos } from "../../services";
-import type { Capture } from "../../validation";
+import { type Capture, isReady } from "../../validation";
+import { formatSize } from "./format-size";
 
-type Props = { selected: Capture[]; onSelectAll(): void; onDeleted(): void };
+type Props = {
+  selected: Capture[];
+  /** False while there may be captures that are not listed yet. */
+  complete: boolean;
+  work: CaptureWork;
+  onSelectAll(): void;
+  onDeleted(): void;
+};
 
-export const SelectionActions = ({ selected, onSelectAll, onDeleted }: Props): ReactElement => {
+export const SelectionActions = ({
+  selected,
+  complete,
+  work,
+  onSelectAll,
+  onDeleted,
+}: Props): ReactElement => {
   const { t } = useTranslation();
-  const zipping = useTask();
-  if (zipping.progress !== null)
-    return (
-      <ProgressBar
-        label={t("share.zipping")}
-        fraction={zipping.progress}
-        onCancel={zipping.cancel}
-      />
-    );
-
-  const none = selected.length === 0;
-  const share = (): void =>
-    zipping.run(
-      (progress) => shareSelection(selected, progress),
-      showError("making a ZIP", t("share.failed")),
-    );
-  const remove = async (): Promise<void> => {
-    if (await deleteCaptures(selected)) onDeleted();
-  };
+  const disabled = selected.length === 0 || work.busy;
+  const bytes = selected.filter(isReady).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return (
-    <ActionRow>
-      <PanelButton label={t("gallery.selectAll")} testID="select-all" onPress={onSelectAll} />
-      <PanelButton
-        label={t("share.saveToPhotos")}
-        testID="save-selected"
-        disabled={none || !addToPhotos}
-        onPress={() => saveToPhotos(selected)}
-      />
-      <PanelButton
-        look="danger"
-        label={t("common.delete")}
-        testID="delete-selected"
-        disabled={none}
-        onPress={remove}
-      />
-      <PanelButton
-        look="main"
-        label={t("gallery.share")}
-        testID="share-selected"
-        disabled={none}
-        onPress={share}
-      />
-    </ActionRow>
+    <>
+      <Readout testID="selection-size" size="small" className="text-center">
+        {t("gallery.selectedSize", { size: formatSize(bytes) })}
+      </Readout>
+      <ActionRow>
+        <PanelButton
+          label={t("gallery.selectAll")}
+          testID="select-all"
+          disabled={!complete || work.busy}
+          onPress={onSelectAll}
+        />
+        <PanelButton
+          label={t("share.saveToPhotos")}
+          testID="save-selected"
+          disabled={disabled || !addToPhotos}
+          onPress={() => work.waitFor(saveToPhotos(selected))}
+        />
+        <PanelButton
+          look="danger"
+          label={t("common.delete")}
+          testID="delete-selected"
+          disabled={disabled}
+          onPress={() => work.remove(selected, onDeleted)}
+        />
+        <PanelButton
+          label={t("share.receipt")}
+          testID="share-receipt"
+          disabled={disabled}
+          onPress={() => work.waitFor(shareReceipt(selected))}
+        />
+        <PanelButton
+          look="main"
+          label={t("gallery.share")}
+          testID="share-selected"
+          disabled={disabled}
+          onPress={() => work.shareZip(selected)}
+        />
+      </ActionRow>
+    </>
   );
 };
