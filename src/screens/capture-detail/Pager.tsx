@@ -18,6 +18,7 @@ export const Pager = ({ fileName, disabled, onShow }: Props): ReactElement | nul
   );
   if (names.length < 2) return null;
   const at = names.indexOf(fileName);
+  const [previous, next] = [names[at - 1], names[at + 1]];
   const mirrored = i18n.dir() === "rtl";
   return (
     <View className="flex-row items-center justify-between">
@@ -26,8 +27,8 @@ export const Pager = ({ fileName, disabled, onShow }: Props): ReactElement | nul
         label={t("detail.previous")}
         value={t("detail.previous")}
         testID="previous-capture"
-        disabled={disabled || at === 0}
-        onPress={() => onShow(names[at - 1])}
+        disabled={disabled || !previous}
+        onPress={() => previous && onShow(previous)}
       />
       <Readout testID="capture-position" tone="muted">{`${at + 1}/${names.length}`}</Readout>
       <IconButton
@@ -35,8 +36,8 @@ export const Pager = ({ fileName, disabled, onShow }: Props): ReactElement | nul
         label={t("detail.next")}
         value={t("detail.next")}
         testID="next-capture"
-        disabled={disabled || at === names.length - 1}
-        onPress={() => onShow(names[at + 1])}
+        disabled={disabled || !next}
+        onPress={() => next && onShow(next)}
       />
     </View>
   );

@@ -54,7 +54,7 @@ export const CaptureList = ({
   const renderRow = ({ item }: { item: ListRow }): ReactElement =>
     item.kind === "heading" ? (
       <DayHeading
-        day={dateText(item.captures[0], stampStyle)}
+        day={dateText(item.date, stampStyle)}
         height={item.length}
         selected={item.captures.every(({ fileName }) => selection?.has(fileName))}
         disabled={disabled || !complete}
@@ -81,8 +81,8 @@ export const CaptureList = ({
       data={rows}
       contentContainerStyle={{ paddingHorizontal: GUTTER }}
       getItemLayout={(_rows, index) => ({
-        length: rows[index].length,
-        offset: rows[index].offset,
+        length: rows[index]?.length ?? 0,
+        offset: rows[index]?.offset ?? 0,
         index,
       })}
       initialNumToRender={Math.ceil(height / tileHeight) + 1}

@@ -9,6 +9,7 @@ import {
   expectText,
   holdFolder,
   openCamera,
+  pause,
   press,
   setClock,
   shoot,
@@ -16,6 +17,7 @@ import {
 } from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
 import { phone } from "../../../jest/phone/phone";
+import { LISTING_DELAY_MS } from "../../actions";
 import { captureFolder, captureIndex, captureQueue } from "../../services";
 import { changeSettings } from "../../stores";
 
@@ -194,6 +196,8 @@ test("deleting shows progress, and cancelling keeps what it had not reached", as
 test("an error while deleting is shown", async () => {
   await selectTwo();
   await press("delete-selected");
+  // The gallery's own listing goes first, so that only the deletion meets the error.
+  await pause(LISTING_DELAY_MS);
   const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
   const list = jest.spyOn(captureFolder, "list").mockRejectedValue(new Error("Unreadable"));
   await press("confirm");

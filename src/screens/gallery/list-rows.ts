@@ -3,6 +3,7 @@ import type { Capture } from "../../validation";
 
 export type ListRow = {
   key: string;
+  date: string;
   /** A heading holds all of its day's captures. */
   kind: "heading" | "tiles";
   captures: Capture[];
@@ -16,14 +17,14 @@ type Layout = { columns: number; heading: number; tiles: number };
 export const listRows = (days: Day<Capture>[], layout: Layout): ListRow[] => {
   const rows: ListRow[] = [];
   let offset = 0;
-  const add = (key: string, kind: ListRow["kind"], captures: Capture[]): void => {
-    rows.push({ key, kind, captures, offset, length: layout[kind] });
+  const add = (key: string, date: string, kind: ListRow["kind"], captures: Capture[]): void => {
+    rows.push({ key, date, kind, captures, offset, length: layout[kind] });
     offset += layout[kind];
   };
   for (const { date, captures } of days) {
-    add(date, "heading", captures);
+    add(date, date, "heading", captures);
     for (let at = 0; at < captures.length; at += layout.columns)
-      add(`${date} ${at}`, "tiles", captures.slice(at, at + layout.columns));
+      add(`${date} ${at}`, date, "tiles", captures.slice(at, at + layout.columns));
   }
   return rows;
 };

@@ -2,9 +2,9 @@ import { formatTime } from "../../evidence";
 import { whenOf } from "../../evidence/capture/days";
 import type { Capture, StampStyle } from "../../validation";
 
-/** The date as the stamp writes it. */
-export const dateText = (capture: Capture, style: StampStyle): string =>
-  formatTime(whenOf(capture), { ...style, clock24h: true })
+/** An ISO date as the stamp writes it. */
+export const dateText = (date: string, style: StampStyle): string =>
+  formatTime(whenOf({ createdAt: date }), { ...style, clock24h: true })
     .split(" ")
     .slice(0, -2)
     .join(" ");
