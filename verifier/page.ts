@@ -1,10 +1,10 @@
 import { blobFile } from "../src/browser/blob-file";
+import { watchDrops } from "../src/browser/watch-drops";
 import { mapWithProgress } from "../src/evidence/map-with-progress";
 import { asPicked } from "../src/evidence/verify/archive";
 import { englishText } from "../src/evidence/verify/verdict-text";
 import { type Checked, type Checks, startChecks } from "./page-checks";
 import { byId } from "./page-dom";
-import { watchPageDrops } from "./page-drops";
 import { startPictures } from "./page-pictures";
 import { summaryElement } from "./page-summary";
 import { fillTable, type Table } from "./page-table";
@@ -94,7 +94,7 @@ byId("check-receipt").onclick = () => {
   byId("check-receipt").hidden = true;
 };
 
-watchPageDrops((files) => checks.add(files));
+watchDrops((files) => checks.add(files));
 document.ondragover = () => document.body.classList.add("dragging");
 for (const type of ["dragleave", "drop"])
   window.addEventListener(type, () => document.body.classList.remove("dragging"), true);

@@ -4,10 +4,17 @@ export { startPractice, switchLens, switchMode } from "./camera";
 export { checkClockNow } from "./clock";
 export { showError } from "./errors";
 export { explainFix } from "./explain-fix";
-export { cleanUpGallery, deleteCaptures, LISTING_DELAY_MS, retryCapture } from "./gallery";
+export {
+  checkStoredCapture,
+  cleanUpGallery,
+  confirmDeletion,
+  deleteCaptures,
+  LISTING_DELAY_MS,
+  retryCapture,
+} from "./gallery";
 export { addOverlayText, changeOverlayText, removeOverlayText } from "./overlays";
 export { recordVideo } from "./record-video";
 export { saveToPhotos } from "./save-to-photos";
 export { loadSeries, startNewSeries } from "./series";
-export { shareSelection, shareStored } from "./share";
+export { shareReceipt, shareSelection, shareStored } from "./share";
 export { takePhoto } from "./take-photo";

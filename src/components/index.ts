@@ -4,7 +4,7 @@ export { ConfirmDialog } from "./confirm-dialog/ConfirmDialog";
 export { DirectionView } from "./direction-view/DirectionView";
 export { FactRow } from "./fact-row/FactRow";
 export { IconButton } from "./icon-button/IconButton";
-export { Icon } from "./icon/Icon";
+export { Icon, type IconName } from "./icon/Icon";
 export { MenuScreen } from "./menu-screen/MenuScreen";
 export { type Option, OptionTree } from "./option-tree/OptionTree";
 export { PanelButton } from "./panel-button/PanelButton";

@@ -7,6 +7,7 @@ export {
 export type { CaptureDeps } from "./capture/capture-deps";
 export { createCaptureIndex } from "./capture/capture-index";
 export { createCaptureQueue, type IndexState, type ShutterState } from "./capture/capture-queue";
+export { type Day, groupByDay, whenOf } from "./capture/days";
 export { openExisting, readWhole, writeWhole } from "./capture/folder-io";
 export { compactTime, MIME_TYPES, namesOf, partialName } from "./capture/names";
 export { removeCaptures, removeMissing } from "./capture/removal";
@@ -32,7 +33,15 @@ export { addReading, type FixHistory, holdFix, NO_FIXES } from "./place/fix-choi
 export { fixStateOf } from "./place/fix-state";
 export { practiceReading } from "./place/practice-route";
 export { formatSpeed, NO_READING } from "./place/speed";
-export { formatAge, formatClipLength, formatDuration, formatTime, formatZone } from "./place/time";
+export {
+  formatAge,
+  formatClipLength,
+  formatDate,
+  formatDuration,
+  formatTime,
+  formatTimeOfDay,
+  formatZone,
+} from "./place/time";
 export { timeAndPlaceAt } from "./place/time-and-place";
 export {
   type Bytes,
@@ -65,6 +74,7 @@ export {
   wantsMap,
 } from "./stamp/stamp-text";
 export { asPicked, type OpenArchive, type PickedFile } from "./verify/archive";
+export { type Caution, cautionsOf } from "./verify/cautions";
 export { type CheckSet, createCheckSet, EMPTY_REPORT, type SetReport } from "./verify/check-set";
 export type { ReasonLine, ResultTone } from "./verify/describe-result";
 export { describeSet, type RowView, type SetView, someOf } from "./verify/describe-set";

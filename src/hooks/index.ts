@@ -1,7 +1,9 @@
 export { useAttitude } from "./useAttitude";
 export { useCaptures } from "./useCaptures";
+export { type CaptureWork, useCaptureWork } from "./useCaptureWork";
 export { useClockWatch } from "./useClockWatch";
 export { useFileUri, useOpenedUri } from "./useFileUri";
+export { useIndexState } from "./useIndexState";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
 export { useShutter, useShutterState } from "./useShutter";

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { deleteCaptures, shareSelection, showError } from "../actions";
-import { confirmDeletion } from "../actions/gallery";
+import { confirmDeletion, deleteCaptures, shareSelection, showError } from "../actions";
 import type { Capture } from "../validation";
 import { useTask } from "./useTask";
 

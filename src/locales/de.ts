@@ -317,6 +317,7 @@ export const de: Translation = {
       "Für diese Datei wurde kein Manifest gewählt. Fügen Sie das hinzu, das auf .manifest.json endet.",
     needsFile: "Das ist ein Manifest. Fügen Sie das Foto oder Video hinzu, das es beschreibt.",
     emptyFile: "Diese Datei ist leer (0 Bytes). Fordern Sie sie erneut an.",
+    otherFile: "Dies ist weder Foto noch Video, Manifest oder Beleg und wurde daher nicht geprüft.",
     notCapture:
       "Das ist keine Datei, wie die App sie gespeichert hat: Sie enthält weder Zeit noch Ort. Messenger und Foto-Apps entfernen beides. Bitten Sie um das Original, als Dokument oder E-Mail-Anhang gesendet.",
     cannotRead: "Das war nicht lesbar. Ist es ein Ordner, wählen Sie die Dateien darin.",

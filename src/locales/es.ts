@@ -313,6 +313,8 @@ export const es: Translation = {
       "No se eligió ningún manifiesto para este archivo. Añade el que termina en .manifest.json.",
     needsFile: "Esto es un manifiesto. Añade la foto o el vídeo que describe.",
     emptyFile: "Este archivo está vacío (0 bytes). Pídelo de nuevo.",
+    otherFile:
+      "No es una foto, un vídeo, un manifiesto ni un comprobante, así que no se ha comprobado.",
     notCapture:
       "Este no es un archivo tal como lo guardó la app: no contiene hora ni lugar. Las apps de mensajería y de fotos los quitan. Pide el original, enviado como documento o adjunto de correo.",
     cannotRead: "No se pudo leer. Si es una carpeta, elige los archivos que contiene.",

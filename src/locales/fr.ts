@@ -318,6 +318,8 @@ export const fr: Translation = {
       "Aucun manifeste n'a été choisi pour ce fichier. Ajoutez celui qui se termine par .manifest.json.",
     needsFile: "Ceci est un manifeste. Ajoutez la photo ou la vidéo qu'il décrit.",
     emptyFile: "Ce fichier est vide (0 octet). Redemandez-le.",
+    otherFile:
+      "Ce n’est ni une photo, ni une vidéo, ni un manifeste, ni un reçu : ce fichier n’a pas été vérifié.",
     notCapture:
       "Ce n'est pas un fichier tel que l'app l'a enregistré : il ne contient ni heure ni lieu. Les apps de messagerie et de photos les retirent. Demandez l'original, envoyé comme document ou en pièce jointe d'un e-mail.",
     cannotRead: "Lecture impossible. Si c'est un dossier, choisissez les fichiers qu'il contient.",

@@ -313,6 +313,8 @@ export const it: Translation = {
       "Non è stato scelto un manifesto per questo file. Aggiungi quello che termina in .manifest.json.",
     needsFile: "Questo è un manifesto. Aggiungi la foto o il video che descrive.",
     emptyFile: "Questo file è vuoto (0 byte). Chiedilo di nuovo.",
+    otherFile:
+      "Non è una foto, un video, un manifesto o una ricevuta, quindi non è stato verificato.",
     notCapture:
       "Questo non è un file così come lo ha salvato l'app: non contiene né ora né luogo. Le app di messaggi e di foto li rimuovono. Chiedi l'originale, inviato come documento o allegato email.",
     cannotRead: "Impossibile leggerlo. Se è una cartella, scegli i file al suo interno.",

@@ -308,6 +308,8 @@ export const pl: Translation = {
     needsManifest: "Nie wybrano manifestu dla tego pliku. Dodaj ten z końcówką .manifest.json.",
     needsFile: "To jest manifest. Dodaj zdjęcie lub film, który opisuje.",
     emptyFile: "Ten plik jest pusty (0 bajtów). Poproś o niego ponownie.",
+    otherFile:
+      "To nie jest zdjęcie, film, manifest ani potwierdzenie, więc plik nie został sprawdzony.",
     notCapture:
       "To nie jest plik w postaci zapisanej przez aplikację: nie zawiera czasu ani miejsca. Usuwają je komunikatory i aplikacje do zdjęć. Poproś o oryginał wysłany jako dokument lub załącznik do e-maila.",
     cannotRead: "Nie udało się odczytać. Jeśli to folder, wybierz pliki ze środka.",

@@ -306,6 +306,8 @@ export const pt: Translation = {
       "Nenhum manifesto foi escolhido para este arquivo. Adicione o que termina em .manifest.json.",
     needsFile: "Isto é um manifesto. Adicione a foto ou o vídeo que ele descreve.",
     emptyFile: "Este arquivo está vazio (0 bytes). Peça-o de novo.",
+    otherFile:
+      "Não é uma foto, um vídeo, um manifesto nem um comprovante, por isso não foi verificado.",
     notCapture:
       "Este não é um arquivo tal como o app o salvou: não contém hora nem local. Apps de mensagens e de fotos os removem. Peça o original, enviado como documento ou anexo de e-mail.",
     cannotRead: "Não foi possível ler. Se for uma pasta, escolha os arquivos de dentro.",

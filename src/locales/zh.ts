@@ -269,6 +269,7 @@ export const zh: Translation = {
     needsManifest: "未为此文件选择清单。请添加以.manifest.json结尾的文件。",
     needsFile: "这是清单。请添加它所描述的照片或视频。",
     emptyFile: "此文件为空（0字节）。请重新索要。",
+    otherFile: "这不是照片、视频、清单或回执，因此未作检查。",
     notCapture:
       "这不是应用保存时的原样文件：其中没有时间和地点。聊天和照片应用会删除这些信息。请对方以文档或电子邮件附件的形式发送原文件。",
     cannotRead: "无法读取。如果是文件夹，请选择其中的文件。",

@@ -29,16 +29,18 @@ const twelveHour = (time: string, { am, pm }: TimeStyle["words"]): string => {
   return `${twoDigits(hour % 12 || 12)}${time.slice(2)} ${hour < 12 ? am : pm}`;
 };
 
-/** Without a style: the ISO date and the 24 h clock. */
-export const formatTime = (when: When, style?: TimeStyle): string => {
-  const { date, time } = wallTime(when);
-  return [
-    // Local noon is on the same day in every zone, daylight saving or not.
-    style?.datePattern ? lightFormat(new Date(`${date}T12:00:00`), style.datePattern) : date,
-    style && !style.clock24h ? twelveHour(time, style.words) : time,
-    formatZone(when.tzOffsetMin),
-  ].join(" ");
+/** `date` is an ISO date. Local noon is on the same day in every zone, daylight saving or not. */
+export const formatDate = (date: string, style?: TimeStyle): string =>
+  style?.datePattern ? lightFormat(new Date(`${date}T12:00:00`), style.datePattern) : date;
+
+export const formatTimeOfDay = (when: When, style?: TimeStyle): string => {
+  const { time } = wallTime(when);
+  return style && !style.clock24h ? twelveHour(time, style.words) : time;
 };
+
+/** Without a style: the ISO date and the 24 h clock. */
+export const formatTime = (when: When, style?: TimeStyle): string =>
+  `${formatDate(wallTime(when).date, style)} ${formatTimeOfDay(when, style)} ${formatZone(when.tzOffsetMin)}`;
 
 export const formatAge = (ageMs: number): string =>
   ageMs < 120_000 ? `${Math.ceil(ageMs / 1000)} s` : `${Math.ceil(ageMs / 60_000)} min`;

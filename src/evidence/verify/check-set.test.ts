@@ -184,6 +184,19 @@ describe("numbers", () => {
     expect((await check((await numbered([3, 4])).flatMap(picksOf))).gaps).toBeUndefined();
   });
 
+  test("a changed photo has its own row, and is not also a gap", async () => {
+    const [a, b, c] = await numbered([1, 2, 3]);
+    const view = await check(
+      [a, { ...b, bytes: Buffer.concat([b.bytes, Buffer.of(0)]) }, c]
+        .flatMap(picksOf)
+        .concat(pickOf("letter.pdf", "%PDF")),
+    );
+    expect([outcomes(view), view.gaps]).toEqual([
+      ["mismatch", "otherFile", "match", "match"],
+      undefined,
+    ]);
+  });
+
   test.each([
     [/2 different keys/, () => numbered([1], { key: aKey() })],
     [/Number 6 .* earlier time than number 5/, async () => [await aCapture({ sequence: 6 })]],

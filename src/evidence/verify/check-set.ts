@@ -72,11 +72,17 @@ export const createCheckSet = <File extends ReadableFile>({
     const rows = distinct(judged, ({ finding }, at) =>
       finding.verdict === "match" ? finding.hash : String(at),
     );
+    const matched = new Set(
+      rows.flatMap(({ finding }) => (finding.verdict === "match" && finding.facts) || []),
+    );
     contents = grown;
     return {
       rows: [...rows, ...loneRows(pairing), ...grown.problems],
       series: seriesRanges(
-        rows.flatMap(({ finding }) => (finding.verdict === "match" && finding.facts) || []),
+        Array.from(matched),
+        grown.files.flatMap(({ examined: { facts } }) =>
+          facts && !matched.has(facts) ? facts : [],
+        ),
       ),
       lists: compareLists(
         grown.lists,

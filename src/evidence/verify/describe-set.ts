@@ -140,7 +140,11 @@ export const describeSet = <File>(report: SetReport<File>, t: VerdictText): SetV
         : summary,
     tone: cautions.length > 0 && worst?.tone !== "bad" ? "caution" : (worst?.tone ?? "good"),
     statements: [
-      ...series.map(({ key, first, last }) => t("seriesRange", { key, first, last })),
+      ...series.map(({ key, first, last }) =>
+        first === last
+          ? t("signed", { key, number: first })
+          : t("seriesRange", { key, first, last }),
+      ),
       ...lists.flatMap(({ kind, lacking, extra }) =>
         lacking.length + extra.length > 0 ? [] : t("listAgrees", { list: t(kind) }),
       ),

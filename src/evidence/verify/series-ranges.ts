@@ -15,8 +15,11 @@ export type SeriesRange = {
   repeated: number[];
 };
 
-/** Pass only facts whose signatures have been checked. */
-export const seriesRanges = (captures: Facts[]): SeriesRange[] => {
+/**
+ * `captures` are the facts whose signatures have been checked. `others` are those of files that
+ * have a row of their own to say what is wrong, so their numbers are not also given as missing.
+ */
+export const seriesRanges = (captures: Facts[], others: Facts[]): SeriesRange[] => {
   const byKey = new Map<string, { number: number; timeMs: number }[]>();
   for (const { publicKey, sequence, createdAt } of captures) {
     if (!publicKey || sequence === undefined) continue;
@@ -33,10 +36,17 @@ export const seriesRanges = (captures: Facts[]): SeriesRange[] => {
       outOfOrder: [],
       repeated: [],
     };
+    const inRange = others.flatMap(({ publicKey: key, sequence = 0 }) =>
+      key === publicKey && sequence > range.first && sequence < range.last ? sequence : [],
+    );
+    const present = [...members.map(({ number }) => number), ...inRange].sort((a, b) => a - b);
+    present.forEach((number, at) => {
+      const before = present[at - 1] ?? number;
+      if (number > before + 1) range.gaps.push([before + 1, number - 1]);
+    });
     members.forEach(({ number, timeMs }, at) => {
       const before = members[at - 1];
       if (!before) return;
-      if (number > before.number + 1) range.gaps.push([before.number + 1, number - 1]);
       if (number === before.number) range.repeated.push(number);
       else if (timeMs < before.timeMs - SAME_INSTANT_MS)
         range.outOfOrder.push({ number, previous: before.number });

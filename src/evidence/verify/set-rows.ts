@@ -6,6 +6,7 @@ export type Problem =
   | "needsManifest"
   | "needsFile"
   | "notCapture"
+  | "otherFile"
   | "emptyFile"
   | "cannotRead"
   | ArchiveRefusal
@@ -41,6 +42,7 @@ export const loneRows = <File>({
     const { picked, examined } = file;
     const { name } = picked;
     if (picked.size === 0) return { name, problem: "emptyFile" };
+    if (!file.isMedia) return { name, problem: "otherFile" };
     if (isStripped(file) && readable.length > 0)
       return { name, finding: { verdict: "mismatch", reason: "stripped" }, file: picked, examined };
     return { name, problem: examined.facts || examined.damaged ? "needsManifest" : "notCapture" };

@@ -76,6 +76,7 @@ export const verdictWording = {
   needsManifest: "No manifest was picked for this file. Add the one that ends in .manifest.json.",
   needsFile: "This is a manifest. Add the photo or video that it describes.",
   emptyFile: "This file is empty (0 bytes). Ask for it again.",
+  otherFile: "This is not a photo, video, manifest or receipt, so it was not checked.",
   notCapture:
     "This is not a file as the app saved it: it holds no time or place. Messaging and photo apps remove them. Ask for the original, sent as a document or an email attachment.",
   cannotRead: "This could not be read. If it is a folder, pick the files inside it.",

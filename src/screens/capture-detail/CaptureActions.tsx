@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { saveToPhotos, shareStored } from "../../actions";
 import { ActionRow, PanelButton } from "../../components";
 import { MIME_TYPES, namesOf } from "../../evidence";
-import type { CaptureWork } from "../../hooks/useCaptureWork";
+import type { CaptureWork } from "../../hooks";
 import { addToPhotos } from "../../services";
 import type { Capture } from "../../validation";
 import { RescueActions } from "./RescueActions";

@@ -1,11 +1,9 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { checkStoredCapture } from "../../actions/gallery";
+import { checkStoredCapture } from "../../actions";
 import { MenuScreen, PanelButton, ProgressBar, StateCard } from "../../components";
-import { useCaptures } from "../../hooks";
-import { useCaptureWork } from "../../hooks/useCaptureWork";
-import { useIndexState } from "../../hooks/useIndexState";
+import { useCaptures, useCaptureWork, useIndexState } from "../../hooks";
 import { hasFacts } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { CaptureActions } from "./CaptureActions";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton, Readout } from "../../components";
-import { groupByDay } from "../../evidence/capture/days";
+import { groupByDay } from "../../evidence";
 import { useCaptures } from "../../hooks";
 
 type Props = { fileName: string; disabled: boolean; onShow(fileName: string): void };

@@ -2,14 +2,13 @@ import { type ReactElement, useCallback, useMemo } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { groupByDay } from "../../evidence/capture/days";
+import { formatDate, groupByDay } from "../../evidence";
 import { stampStyleOf } from "../../services";
 import { useSettings } from "../../stores";
 import type { Capture } from "../../validation";
 import { CaptureTile } from "./CaptureTile";
 import { DayHeading } from "./DayHeading";
 import { type ListRow, listRows } from "./list-rows";
-import { dateText } from "./time-parts";
 
 const SMALLEST_TILE = 110;
 const GUTTER = 12;
@@ -54,7 +53,7 @@ export const CaptureList = ({
   const renderRow = ({ item }: { item: ListRow }): ReactElement =>
     item.kind === "heading" ? (
       <DayHeading
-        day={dateText(item.date, stampStyle)}
+        day={formatDate(item.date, stampStyle)}
         height={item.length}
         selected={item.captures.every(({ fileName }) => selection?.has(fileName))}
         disabled={disabled || !complete}

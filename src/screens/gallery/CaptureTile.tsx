@@ -2,17 +2,20 @@ import { memo, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { LISTING_DELAY_MS } from "../../actions";
-import { checkStoredCapture } from "../../actions/gallery";
+import { checkStoredCapture, LISTING_DELAY_MS } from "../../actions";
 import { Readout, Thumbnail } from "../../components";
-import { formatClipLength, formatTime } from "../../evidence";
-import { whenOf } from "../../evidence/capture/days";
-import { type Caution, cautionsOf } from "../../evidence/verify/cautions";
+import {
+  type Caution,
+  cautionsOf,
+  formatClipLength,
+  formatTime,
+  formatTimeOfDay,
+  whenOf,
+} from "../../evidence";
 import { verdictText } from "../../services";
 import { type Capture, isReady, type StampStyle } from "../../validation";
 import { CheckMark } from "./CheckMark";
 import { TileLabel } from "./TileLabel";
-import { clockText } from "./time-parts";
 
 const CAUTION_WORDS = {
   noFacts: "gallery.noManifest",
@@ -115,7 +118,7 @@ const Tile = ({
         </View>
       </View>
       <Readout testID="tile-time" size="small" numberOfLines={1} className="max-w-full self-start">
-        {clockText(capture, stampStyle)}
+        {formatTimeOfDay(whenOf(capture), stampStyle)}
       </Readout>
       {text ? (
         <Readout

@@ -12,9 +12,7 @@ import {
   Readout,
   StateCard,
 } from "../../components";
-import { useCaptures } from "../../hooks";
-import { useCaptureWork } from "../../hooks/useCaptureWork";
-import { useIndexState } from "../../hooks/useIndexState";
+import { useCaptures, useCaptureWork, useIndexState } from "../../hooks";
 import type { Capture } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { CaptureList } from "./CaptureList";

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { saveToPhotos } from "../../actions";
-import { shareReceipt } from "../../actions/share";
+import { saveToPhotos, shareReceipt } from "../../actions";
 import { ActionRow, PanelButton, Readout } from "../../components";
-import type { CaptureWork } from "../../hooks/useCaptureWork";
+import type { CaptureWork } from "../../hooks";
 import { addToPhotos } from "../../services";
 import { type Capture, isReady } from "../../validation";
 import { formatSize } from "./format-size";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Readout } from "../../components";
-import { Icon, type IconName } from "../../components/icon/Icon";
+import { Icon, type IconName, Readout } from "../../components";
 
 type Props = { text: string; icon?: IconName; tone?: "caution" | "alarm"; testID: string };
 

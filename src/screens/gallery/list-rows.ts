@@ -1,4 +1,4 @@
-import type { Day } from "../../evidence/capture/days";
+import type { Day } from "../../evidence";
 import type { Capture } from "../../validation";
 
 export type ListRow = {
