@@ -15,12 +15,13 @@ const phone = (platform) => ({
   testMatch: [
     "<rootDir>/src/{actions,app,components,hooks,screens,services,stores}/**/*.test.{ts,tsx}",
   ],
+  globalSetup: "<rootDir>/scripts/build-verifier-page.js",
   setupFiles: [
     "@shopify/react-native-skia/jestSetup.js",
     "react-native-gesture-handler/jestSetup.js",
   ],
   setupFilesAfterEnv: ["<rootDir>/jest/phone/setup.ts"],
-  transform: { "\\.(ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
+  transform: { "\\.(html|ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|@noble|p-limit|yocto-queue|react-error-boundary))",
     "/node_modules/@react-native/babel-preset/",

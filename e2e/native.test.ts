@@ -5,6 +5,7 @@ import { join, resolve } from "node:path";
 import { Language, Parser } from "web-tree-sitter";
 
 import { scratchFolder } from "../jest/judges";
+import { PAGE_PATH } from "../verifier/page-path";
 
 // What can be checked of the phone builds without a phone SDK. Nothing here compiles native code.
 
@@ -36,6 +37,10 @@ test.each(["ios", "android"])(
     expect(["NotoSansSC", "MediaStreamTrackProcessor", "createSHA256"].filter(mentions)).toEqual(
       [],
     );
+    const page = readFileSync(PAGE_PATH);
+    const assets = filesIn(join(folder, "assets"), "").map((path) => readFileSync(path));
+    expect(assets.filter((asset) => asset.equals(page))).toHaveLength(1);
+    expect([mentions("RNZipArchive"), mentions("wasm-unsafe-eval")]).toEqual([true, false]);
     expect([mentions("CaptureSupport"), mentions("ellipsoidToEgm96")]).toEqual([
       true,
       platform === "android",

@@ -1,10 +1,13 @@
 import { execFileSync } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createServer } from "node:http";
+import { join } from "node:path";
 
 import sharp from "sharp";
 
 import { plainImage } from "../jest/fixtures";
+import { unzip } from "../jest/judges";
 import { createStandIn } from "../verifier/stand-in";
 import { chromiumFor, pause } from "./support/browser";
 
@@ -92,6 +95,16 @@ test("a server that never answers is given up after 30 s", async () => {
   await pause(25_000);
   expect(await app.all("progress").count()).toBe(1);
   await app.expectText("online-verdict", "Online check unavailable");
+});
+
+test("the ZIP's note names the hosted page", async () => {
+  const app = await open();
+  await app.shoot();
+  for (const id of ["open-gallery", "capture-tile"]) await app.press(id);
+  const folder = unzip(await app.download("share-bundle"));
+  expect(readFileSync(join(folder, "HOW-TO-CHECK.txt"), "utf8")).toContain(
+    `http://127.0.0.1:${front.address().port}/\r\n`,
+  );
 });
 
 const MAP_SPOT = { left: 1150, top: 800, width: 1, height: 1 };

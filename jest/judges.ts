@@ -60,6 +60,36 @@ export const unzip = (path) => {
   return folder;
 };
 
+/** Each entry's name and SHA-256, as unzip, Python's zipfile and Java's ZipInputStream read them. */
+export const readByAll = (path) => {
+  const folder = unzip(path);
+  const lines = (text) => text.trim().split("\n").sort();
+  return {
+    unzip: lines(run("sh", ["-c", "ls | xargs sha256sum"], { cwd: folder })),
+    python: lines(run("python3", [join(__dirname, "zip/hash_entries.py"), path])),
+    java: lines(run("java", [join(__dirname, "zip/HashEntries.java"), path])),
+  };
+};
+
+/** A ZIP by Python's zipfile, which takes any name. An entry is [name, bytes, "stored" or "deflated"]. */
+export const pythonZip = (entries) => {
+  const path = join(scratchFolder(), "made.zip");
+  const given = entries.map(([name, bytes, method = "deflated"]) => [
+    name,
+    Buffer.from(bytes).toString("base64"),
+    method,
+  ]);
+  run("python3", [join(__dirname, "zip/make_zip.py"), path], { input: JSON.stringify(given) });
+  return path;
+};
+
+/** Info-ZIP's ZIP of all that is in a folder. */
+export const infoZip = (folder, ...flags) => {
+  const path = join(scratchFolder(), "made.zip");
+  run("zip", ["-q", "-r", ...flags, path, "."], { cwd: folder });
+  return path;
+};
+
 export const checkSums = (folder) => run("sha256sum", ["-c", "SHA256SUMS"], { cwd: folder });
 
 /** What Tesseract reads in the bottom third of a picture, where the default stamp is. */

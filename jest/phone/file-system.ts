@@ -70,6 +70,7 @@ export class File extends Entry {
     return createHash(algorithm).update(fs.readFileSync(this.path)).digest("hex");
   }
   open(mode) {
+    const { name } = this;
     const descriptor = fs.openSync(this.path, mode === "r" ? "r" : "r+");
     return {
       offset: 0,
@@ -78,6 +79,7 @@ export class File extends Entry {
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
       },
       async writeBytes(bytes) {
+        disk.beforeWrite(name);
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
       close: () => fs.closeSync(descriptor),

@@ -56,6 +56,8 @@ export const resetPhone = () =>
     burnIn: jest.fn(),
     picked: [],
     shared: [],
+    /** Called with the paths of the files, or of the ZIP, before the ZIP library starts on them. */
+    beforeZipWork: jest.fn(),
     photos: [],
     addToPhotos: jest.fn(),
     sounds: 0,

@@ -11,6 +11,7 @@ const mockAnswer = (permission) => require("./camera").answer(permission)();
 const mockAsk = (permission) => require("./camera").request(permission);
 
 jest.mock("expo-file-system", () => require("./file-system"));
+jest.mock("react-native-zip-archive", () => require("./zip-archive"));
 jest.mock("expo-camera", () => require("./camera"));
 jest.mock("../../modules/capture-support", () => require("./capture-support"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
@@ -177,6 +178,13 @@ jest.mock("expo-image-manipulator", () => ({
 // The app runs on real timers and real files, so its updates arrive outside `act`.
 process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+// A phone's app never ends, but a test file must not wait for the removal of its ZIPs.
+const startTimer = setTimeout;
+globalThis.setTimeout = (act, ms, ...rest) => {
+  const timer = startTimer(act, ms, ...rest);
+  return ms >= 60_000 ? timer.unref() : timer;
+};
 
 beforeEach(() => {
   resetPhone();

@@ -13,7 +13,13 @@ export { compactTime, MIME_TYPES, namesOf, partialName } from "./capture/names";
 export { removeCaptures, removeMissing } from "./capture/removal";
 export { createSnapshot } from "./capture/snapshot";
 export { refreshEntry } from "./capture/stored-entry";
-export { type BundleOutput, bundleRefusal, planBundle, writeBundle } from "./export/bundle";
+export {
+  type BundleEntry,
+  contentBytes,
+  inBatches,
+  planBundle,
+  zipBytesAtMost,
+} from "./export/bundle";
 export { receiptText } from "./export/receipt";
 export {
   type BrandRefusal,
@@ -24,6 +30,7 @@ export {
 export { factsBox } from "./file/facts-box";
 export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
 export { photoFile } from "./file/photo-file";
+export { decodeText, utf8 } from "./file/text";
 export { mapWithProgress } from "./map-with-progress";
 export { clockMarkOf, nextLatestSeen } from "./place/clock-check";
 export { formatAccuracy, formatCoordinates } from "./place/coordinates";
@@ -80,10 +87,13 @@ export type { ReasonLine, ResultTone } from "./verify/describe-result";
 export { describeSet, type RowView, type SetView, someOf } from "./verify/describe-set";
 export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
 export type { VerdictRow } from "./verify/set-rows";
-export { examineFile, openManifest } from "./verify/sort-files";
+export { baseName, examineFile, openManifest } from "./verify/sort-files";
 export { judge, type Verdict } from "./verify/verdict";
 export type { VerdictText } from "./verify/verdict-text";
 export { containerTags } from "./video/container-tags";
 export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";
 export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";
 export { addClipSecond, isInStartingMap } from "./video/whole-clip";
+export { copyPacked, readZipDirectory } from "./zip/read-zip";
+export { repackInto } from "./zip/repack-zip";
+export { STORED, type ZipEntry } from "./zip/zip-format";

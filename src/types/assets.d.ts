@@ -8,6 +8,11 @@ declare module "*.wav" {
   export default asset;
 }
 
+declare module "*.html" {
+  const asset: number;
+  export default asset;
+}
+
 declare module "*.css";
 
 declare module "intl-pluralrules";

@@ -1,104 +1,73 @@
-import { Zip, ZipPassThrough } from "fflate";
-
 import type { ReadyCapture } from "../../validation";
 import { openExisting } from "../capture/folder-io";
 import { namesOf } from "../capture/names";
 import { utf8 } from "../file/text";
-import type { Bytes, Folder, HasRoom, ReadableFile } from "../ports";
-import { checkingNote, NOTE_NAME, SUMS_NAME } from "./bundle-notes";
+import { mapWithProgress } from "../map-with-progress";
+import type { Bytes, Folder, ReadableFile, TaskOptions } from "../ports";
+import { checkingNote, NOTE_NAME, PAGE_NAME, SUMS_NAME } from "./bundle-notes";
 
-/** The plain ZIP format has 32-bit sizes and a 16-bit count. */
-const MAX_ZIP_BYTES = 2 ** 32 - 1;
-const MAX_ZIP_ENTRIES = 2 ** 16 - 1;
-/** The local header, data descriptor and directory record of one entry, without its name. */
-const ENTRY_OVERHEAD = 30 + 16 + 46;
-const END_RECORD = 22;
-const SPARE_BYTES = 20 * 1024 * 1024;
+/** More than both headers of an entry, with its name and ZIP64 fields. */
+const ENTRY_OVERHEAD_BYTES = 512;
+const BATCH_ENTRIES = 100;
+const BATCH_BYTES = 32 * 1024 * 1024;
 
-type Entry = Pick<ReadableFile, "name" | "size" | "read">;
+export type BundleEntry<File> = { name: string; size: number } & (
+  { file: File } | { bytes: Bytes }
+);
 
-export type Bundle = { entries: Entry[]; sizeBytes: number };
+export type BundleExtras = { page?: Bytes; hostedPage?: string };
 
-export type BundleOutput = {
-  write(bytes: Bytes): Promise<void>;
-  /** The checksum is computed in JavaScript, a chunk at a time, so this bounds each stall. */
-  chunkBytes: number;
-  onProgress(fraction: number): void;
-  signal: AbortSignal;
-};
-
-const textEntry = (name: string, text: string): Entry => {
-  const bytes = utf8(text);
-  return {
-    name,
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
-};
+const bytesEntry = (name: string, bytes: Bytes): BundleEntry<never> => ({
+  name,
+  size: bytes.length,
+  bytes,
+});
 
 /** Lists what goes into the ZIP of some ready captures. It throws when one lacks a file. */
-export const planBundle = async (folder: Folder, captures: ReadyCapture[]): Promise<Bundle> => {
-  const entries: Entry[] = [];
-  for (const { fileName } of captures) {
-    entries.push(
-      await openExisting(folder, fileName),
-      await openExisting(folder, namesOf(fileName).manifest),
-    );
-  }
+export const planBundle = async <File extends ReadableFile>(
+  folder: Folder<File>,
+  captures: ReadyCapture[],
+  { page, hostedPage }: BundleExtras,
+  options?: TaskOptions,
+): Promise<BundleEntry<File>[]> => {
+  const stored = await mapWithProgress(
+    captures.flatMap(({ fileName }) => [fileName, namesOf(fileName).manifest]),
+    async (name) => {
+      const file = await openExisting(folder, name);
+      return { name, size: file.size, file };
+    },
+    options,
+  );
   // The hashes recorded at capture, never fresh ones: a file altered since then must fail.
   const sums = captures.map(({ sha256, fileName }) => `${sha256}  ${fileName}\n`).join("");
-  entries.push(
-    textEntry(SUMS_NAME, sums),
-    textEntry(NOTE_NAME, checkingNote(captures[0]?.fileName ?? "")),
-  );
-  const sizeBytes = entries.reduce(
-    (sum, { name, size }) => sum + size + ENTRY_OVERHEAD + 2 * name.length,
-    END_RECORD,
-  );
-  return { entries, sizeBytes };
+  const note = checkingNote({ example: captures[0]?.fileName ?? "", hasPage: !!page, hostedPage });
+  return [
+    bytesEntry(NOTE_NAME, utf8(note)),
+    ...(page ? [bytesEntry(PAGE_NAME, page)] : []),
+    bytesEntry(SUMS_NAME, utf8(sums)),
+    ...stored,
+  ];
 };
 
-export const bundleRefusal = async (
-  { entries, sizeBytes }: Bundle,
-  hasRoom: HasRoom,
-): Promise<"zipTooBig" | "zipNoSpace" | undefined> => {
-  if (sizeBytes > MAX_ZIP_BYTES || entries.length > MAX_ZIP_ENTRIES) return "zipTooBig";
-  return (await hasRoom(sizeBytes + SPARE_BYTES)) ? undefined : "zipNoSpace";
-};
+export const contentBytes = (entries: { size: number }[]): number =>
+  entries.reduce((sum, { size }) => sum + size, 0);
 
-/** Streams the ZIP, uncompressed. It gives false when it was cancelled. */
-export const writeBundle = async (
-  { entries, sizeBytes }: Bundle,
-  output: BundleOutput,
-): Promise<boolean> => {
-  const made: Bytes[] = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    made.push(bytes as Bytes);
-  });
-  let written = 0;
-  const flush = async (): Promise<void> => {
-    for (const bytes of made.splice(0)) {
-      if (bytes.length > 0) await output.write(bytes);
-      written += bytes.length;
-    }
-    output.onProgress(written / sizeBytes);
-  };
+/** A ZIP of these is no larger, even as uncompressed deflate blocks. */
+export const zipBytesAtMost = (entries: { size: number }[]): number =>
+  Math.ceil(contentBytes(entries) * 1.001) + ENTRY_OVERHEAD_BYTES * (entries.length + 1);
 
+/** Splits entries, in order, into runs that are few and small enough to handle at once. A large one is alone. */
+export const inBatches = <Entry extends { size: number }>(entries: Entry[]): Entry[][] => {
+  const batches: Entry[][] = [];
+  let bytes = 0;
   for (const entry of entries) {
-    const member = new ZipPassThrough(entry.name);
-    zip.add(member);
-    let offset = 0;
-    do {
-      if (output.signal.aborted) return false;
-      const chunk = await entry.read(offset, output.chunkBytes);
-      if (chunk.length === 0 && offset < entry.size) throw new Error(`${entry.name} ended early`);
-      offset += chunk.length;
-      member.push(chunk, offset >= entry.size);
-      await flush();
-    } while (offset < entry.size);
+    const last = batches[batches.length - 1];
+    bytes += entry.size;
+    if (last && last.length < BATCH_ENTRIES && bytes <= BATCH_BYTES) last.push(entry);
+    else {
+      batches.push([entry]);
+      bytes = entry.size;
+    }
   }
-  zip.end();
-  await flush();
-  return true;
+  return batches;
 };

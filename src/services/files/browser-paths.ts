@@ -11,5 +11,6 @@ export const createWritable = async (
 ): Promise<FileSystemWritableFileStream> =>
   (await (await directory).getFileHandle(name, { create: true })).createWritable();
 
+/** By name, since an error that comes from a worker is no longer a DOMException. */
 export const isNamed = (error: unknown, name: string): boolean =>
-  error instanceof DOMException && error.name === name;
+  error instanceof Error && error.name === name;

@@ -5,8 +5,8 @@ import { type Directory, File, FileMode, Paths } from "expo-file-system";
 
 import { captureSupport } from "../../../modules/capture-support";
 import { type Bytes, type HasRoom, ONE_SHOT_HASH_BYTES } from "../../evidence";
-import { phoneDirectory } from "./phone-paths";
-import type { AppFolder, FileLink, FileWriter, FolderName, StoredFile } from "./types";
+import { existingDirectory, phoneDirectory } from "./phone-paths";
+import type { AppFolder, FileLink, FolderName, StoredFile } from "./types";
 
 /** A failed write with less than this left is put down to the disk being full. */
 const NEARLY_FULL_BYTES = 50 * 1024 * 1024;
@@ -41,22 +41,10 @@ const storedFile = (file: File, name: string): StoredFile => {
 };
 
 export const openFolder = (folder: FolderName): AppFolder => {
-  const directory = (): Directory => {
-    const found = phoneDirectory(folder);
-    if (!found.exists) found.create({ intermediates: true, idempotent: true });
-    return found;
-  };
+  const directory = (): Directory => existingDirectory(folder);
   const fileAt = (name: string): File => new File(directory(), name);
 
-  const writer = async (name: string): Promise<FileWriter> => {
-    const file = fileAt(name);
-    file.create({ overwrite: true });
-    const handle = file.open(FileMode.WriteOnly);
-    return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
-  };
-
   return {
-    writer,
     list: async () =>
       directory()
         .list()

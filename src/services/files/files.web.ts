@@ -32,7 +32,6 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
   return {
     write,
     copyIn: ({ content }, name) => write(name, [content as File]),
-    writer: (name) => createWritable(directory(), name),
     list: async () => {
       const names: string[] = [];
       for await (const name of (await directory()).keys()) names.push(name);
@@ -72,8 +71,11 @@ export const linkTo: typeof Phone.linkTo = ({ content }) => {
   return { uri, release: () => URL.revokeObjectURL(uri) };
 };
 
-export const readUri: typeof Phone.readUri = async (uri) =>
-  new Uint8Array(await (await fetch(uri)).arrayBuffer());
+export const readUri: typeof Phone.readUri = async (uri) => {
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`${uri} gave status ${response.status}`);
+  return new Uint8Array(await response.arrayBuffer());
+};
 
 export const takeTemporary: typeof Phone.takeTemporary = (uri) =>
   readUri(uri).finally(() => URL.revokeObjectURL(uri));

@@ -3,9 +3,20 @@ import { Directory, File, Paths } from "expo-file-system";
 import type { Exposure } from "../../evidence";
 import type { FolderName } from "./types";
 
+const CACHED: FolderName[] = ["exports", "unzipped"];
+
 /** Worked out on every use: iOS moves the app's folder when it updates the app. */
 export const phoneDirectory = (folder: FolderName): Directory =>
-  new Directory(folder === "exports" ? Paths.cache : Paths.document, folder);
+  new Directory(CACHED.includes(folder) ? Paths.cache : Paths.document, folder);
+
+export const existingDirectory = (folder: FolderName): Directory => {
+  const found = phoneDirectory(folder);
+  if (!found.exists) found.create({ intermediates: true, idempotent: true });
+  return found;
+};
+
+/** For libraries that take a path, and would leave the escapes of a URI in it. */
+export const plainPath = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ""));
 
 export const captureFile = (name: string): File => new File(phoneDirectory("captures"), name);
 

@@ -1,49 +1,86 @@
-import {
-  type BundleOutput,
-  bundleRefusal,
-  type Bytes,
-  compactTime,
-  openExisting,
-  planBundle,
-  writeBundle,
-} from "../../evidence";
+import { randomUUID } from "expo-crypto";
+
+import { compactTime, openExisting, planBundle, type TaskOptions } from "../../evidence";
 import { logError } from "../../utils";
 import type { ReadyCapture } from "../../validation";
-import { hasRoom } from "../files/files";
+import { discardOpenedArchives } from "../archive/open-archive";
+import { hasRoom, isOutOfSpace } from "../files/files";
 import { captureFolder, exportFolder } from "../files/folders";
-import { shareFile, type ShareResult, ZIP_CHUNK_BYTES } from "./share";
+import { verifierUrl } from "../online-check/online-check";
+import { holdingZip, markHandedOver, removeOldZips, removeZipFiles } from "./kept-zips";
+import { shareFile, type ShareResult } from "./share";
+import { loadVerifierPage } from "./verifier-page";
+import { roomToZip, writeZip } from "./write-zip";
 
-/** A ZIP has to outlive the share sheet, so it goes at the next launch, export or deletion. */
+const SPARE_BYTES = 20 * 1024 * 1024;
+/** The part of the progress bar for opening the files. */
+const PLANNING = 0.1;
+
+type BundleOptions = Required<TaskOptions> & { includePage: boolean };
+type BundleResult = ShareResult | "zipNoSpace";
+
+/** For launch: removes what earlier runs extracted, and their ZIPs once no app can be reading them. */
 export const clearExports = async (): Promise<void> => {
-  for (const name of await exportFolder.list()) await exportFolder.remove(name);
+  discardOpenedArchives();
+  await removeOldZips();
 };
 
-export const removeExportsSoon = (): void =>
-  void clearExports().catch(logError("removing old ZIPs"));
+export const removeExportsSoon = (): void => void removeOldZips();
+
+/** Gives the reason when there is no ZIP to share. */
+const makeZip = async (
+  name: string,
+  captures: ReadyCapture[],
+  { includePage, onProgress, signal }: BundleOptions,
+): Promise<"cancelled" | "zipNoSpace" | undefined> => {
+  try {
+    const online = verifierUrl();
+    const entries = await planBundle(
+      captureFolder,
+      captures,
+      {
+        page: includePage ? await loadVerifierPage() : undefined,
+        hostedPage: online && `${new URL(online).origin}/`,
+      },
+      { signal, onProgress: (done) => onProgress(PLANNING * done) },
+    );
+    if (!(await hasRoom(roomToZip(entries) + SPARE_BYTES))) return "zipNoSpace";
+    await writeZip(name, entries, {
+      signal,
+      onProgress: (done) => onProgress(PLANNING + (1 - PLANNING) * done),
+    });
+  } catch (error) {
+    if (signal.aborted) return "cancelled";
+    if (await isOutOfSpace(error)) return "zipNoSpace";
+    throw error;
+  }
+  return signal.aborted ? "cancelled" : undefined;
+};
+
+const handOver = async (name: string): Promise<ShareResult> => {
+  await removeZipFiles(name, "work");
+  // Before, since the system may end this app behind the one that takes the ZIP. Again after,
+  // since a share sheet can stay open for long.
+  await markHandedOver(name);
+  const result = await shareFile(await openExisting(exportFolder, name), "application/zip");
+  await markHandedOver(name).catch(logError("noting when a ZIP was shared"));
+  return result;
+};
 
 export const shareBundle = async (
   captures: ReadyCapture[],
-  progress: Pick<BundleOutput, "onProgress" | "signal"> & { includePage: boolean },
-): Promise<ShareResult | "zipNoSpace"> => {
-  await clearExports();
-  const bundle = await planBundle(captureFolder, captures);
-  const refusal = await bundleRefusal(bundle, hasRoom);
-  if (refusal) return "zipNoSpace";
-
-  const name = `evidence-${compactTime(new Date().toISOString())}.zip`;
-  let complete = false;
-  try {
-    const writer = await exportFolder.writer(name);
-    const output = {
-      ...progress,
-      chunkBytes: ZIP_CHUNK_BYTES,
-      write: (bytes: Bytes) => writer.write(bytes),
-    };
-    complete = await writeBundle(bundle, output).finally(() => writer.close());
-  } finally {
-    if (!complete) await exportFolder.remove(name);
-  }
-  return complete
-    ? shareFile(await openExisting(exportFolder, name), "application/zip")
-    : "cancelled";
+  options: BundleOptions,
+): Promise<BundleResult> => {
+  await removeOldZips();
+  // A ZIP made within the same second must not replace the last one.
+  const name = `evidence-${compactTime(new Date().toISOString())}-${randomUUID().slice(0, 8)}.zip`;
+  let result: BundleResult = "cancelled";
+  await holdingZip(name, async () => {
+    try {
+      result = (await makeZip(name, captures, options)) ?? (await handOver(name));
+    } finally {
+      if (result !== "offered" && result !== "downloaded") await removeZipFiles(name, "all");
+    }
+  }).finally(removeExportsSoon);
+  return result;
 };

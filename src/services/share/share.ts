@@ -13,6 +13,3 @@ export const shareFile = async (
   await shareAsync(String(content), { mimeType });
   return "offered";
 };
-
-/** How much is zipped between two turns of the interface. Hermes checksums about 10 MB a second. */
-export const ZIP_CHUNK_BYTES: number = 128 * 1024;

@@ -20,5 +20,3 @@ export const shareFile: typeof Phone.shareFile = async ({ content, name }, type)
     ({ name: refusal }: DOMException) => (refusal === "AbortError" ? "cancelled" : download(file)),
   );
 };
-
-export const ZIP_CHUNK_BYTES: typeof Phone.ZIP_CHUNK_BYTES = 4 * 1024 * 1024;

@@ -1,0 +1,27 @@
+import { File, FileMode } from "expo-file-system";
+
+import type { Bytes } from "../../evidence";
+import { existingDirectory } from "./phone-paths";
+import type { FolderName } from "./types";
+
+/** Starts a file afresh, and lets `fill` write it piece by piece. */
+export const writeInPieces = async (
+  folder: FolderName,
+  name: string,
+  fill: (write: (bytes: Bytes) => Promise<void>) => Promise<void>,
+): Promise<void> => {
+  const file = new File(existingDirectory(folder), name);
+  file.create({ overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  let written = 0;
+  try {
+    await fill((bytes) => {
+      written += bytes.length;
+      return handle.writeBytes(bytes);
+    });
+  } finally {
+    handle.close();
+  }
+  // Android's write can stop short on a full disk without an error.
+  if (file.size !== written) throw new Error(`${name} was cut short`);
+};

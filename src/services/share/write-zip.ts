@@ -1,0 +1,76 @@
+import { File } from "expo-file-system";
+import { NO_COMPRESSION, zip } from "react-native-zip-archive";
+
+import {
+  type BundleEntry,
+  contentBytes,
+  inBatches,
+  openExisting,
+  readZipDirectory,
+  repackInto,
+  type TaskOptions,
+  zipBytesAtMost,
+} from "../../evidence";
+import { exportFolder } from "../files/folders";
+import { existingDirectory, plainPath } from "../files/phone-paths";
+import { writeInPieces } from "../files/phone-writer";
+import type { StoredFile } from "../files/types";
+
+// The library checksums and packs a batch at a time, and the batches are joined under new headers.
+// Its own ZIP of everything would not do. On iOS every entry gets a ZIP64 data descriptor, which
+// Java's ZipInputStream refuses, and on Android each file rewrites the directory of all before it.
+
+type Entry = BundleEntry<StoredFile>;
+
+/** The most storage that writing a ZIP of these takes at one time. */
+export const roomToZip = (entries: Entry[]): number =>
+  zipBytesAtMost(entries) + Math.max(...inBatches(entries).map(zipBytesAtMost));
+
+const pathOf = async (entry: Entry, zipName: string): Promise<string> => {
+  if ("file" in entry) return plainPath(String(entry.file.content));
+  const name = `${zipName}.${entry.name}`;
+  await exportFolder.write(name, [entry.bytes]);
+  return plainPath(new File(existingDirectory("exports"), name).uri);
+};
+
+/**
+ * Writes `name` in the export folder, and throws when it is cancelled. It may leave work files,
+ * whose names start with `name`.
+ */
+export const writeZip = (
+  name: string,
+  entries: Entry[],
+  { onProgress, signal }: Required<TaskOptions>,
+): Promise<void> =>
+  writeInPieces("exports", name, async (write) => {
+    const batchName = `${name}.batch`;
+    // Each byte is written twice.
+    const totalBytes = 2 * contentBytes(entries);
+    let doneBytes = 0;
+    const count = (bytes: number): void => {
+      if (signal.aborted) throw new Error("The ZIP was cancelled");
+      onProgress(Math.min(1, (doneBytes += bytes) / totalBytes));
+    };
+    const whole = repackInto((bytes) => {
+      count(bytes.length);
+      return write(bytes);
+    });
+
+    for (const batch of inBatches(entries)) {
+      const paths = await Promise.all(batch.map((entry) => pathOf(entry, name)));
+      const target = new File(existingDirectory("exports"), batchName);
+      await zip(paths, plainPath(target.uri), NO_COMPRESSION);
+      count(contentBytes(batch));
+
+      const packed = await openExisting(exportFolder, batchName);
+      const found = await readZipDirectory(packed);
+      for (const [at, entry] of batch.entries()) {
+        const made = typeof found === "string" ? undefined : found[at];
+        // On iOS the library does not report a read or write that failed.
+        if (made?.size !== entry.size) throw new Error(`${entry.name} was not zipped whole`);
+        await whole.add(packed, { ...made, name: entry.name });
+      }
+      await exportFolder.remove(batchName);
+    }
+    await whole.finish();
+  });

@@ -1,0 +1,54 @@
+import { proxy, releaseProxy } from "comlink";
+import pLimit from "p-limit";
+
+import { connectWorker } from "../../browser/connect-worker";
+import { type BundleEntry, contentBytes, inBatches, zipBytesAtMost } from "../../evidence";
+import { logError, once } from "../../utils";
+import type { StoredFile } from "../files/types";
+import { loadVerifierPage } from "./verifier-page";
+import type * as Phone from "./write-zip";
+import type { Member, Zipper } from "./zip-worker";
+
+const startZipper = once(async () => {
+  const worker = new Worker(new URL("./zip-worker", window.location.href));
+  const call = connectWorker<Zipper>(worker);
+  await call((zipper) => zipper.ready());
+  return call;
+});
+
+// Fetched at launch, so that a ZIP can be made after the network has gone. A failure is tried again then.
+Promise.all([startZipper(), loadVerifierPage()]).catch(logError("preparing to make ZIPs"));
+
+const memberOf = (entry: BundleEntry<StoredFile>): Member => ({
+  name: entry.name,
+  content: "file" in entry ? (entry.file.content as File) : new Blob([entry.bytes]),
+});
+
+export const roomToZip: typeof Phone.roomToZip = zipBytesAtMost;
+
+export const writeZip: typeof Phone.writeZip = async (name, entries, { onProgress, signal }) => {
+  const call = await startZipper();
+  const totalBytes = contentBytes(entries);
+  const report = proxy((doneBytes: number) => onProgress(Math.min(1, doneBytes / totalBytes)));
+  const job = await call((zipper) => zipper.start(name, report));
+  const cancel = (): void => void job.cancel().catch(logError("cancelling a ZIP"));
+  signal.addEventListener("abort", cancel);
+  try {
+    // In batches, since posting thousands of files at once would hold up the page. One is read
+    // while the one before it is written.
+    const limit = pLimit(2);
+    await Promise.all(
+      inBatches(entries).map((batch) =>
+        limit(() => {
+          signal.throwIfAborted();
+          return call(() => job.add(batch.map(memberOf)));
+        }),
+      ),
+    ).finally(limit.clearQueue);
+    await call(() => job.finish());
+  } finally {
+    signal.removeEventListener("abort", cancel);
+    await call(() => job.close());
+    job[releaseProxy]();
+  }
+};
