@@ -13,6 +13,10 @@ export const en = {
     openSettings: "Open system settings",
     failed: "That did not work. Try again.",
     settingNotSaved: "The setting could not be saved, and will last only until the app closes.",
+    storageMayBeCleared:
+      "This browser has not promised to keep captures, and may clear them to make room. Share a ZIP of what you need.",
+    storageInBackups:
+      "Captures could not be kept out of this device's backups, so a backup will hold them and their positions.",
     storageUnreadable: "The capture folder could not be read. Nothing was removed.",
   },
   stamp: {
@@ -51,6 +55,8 @@ export const en = {
     absentHelp: "Practice mode runs the same steps on a drawn scene and a simulated route.",
     failed: "The camera did not start",
     failedHelp: "Another app may be using it.",
+    stopped: "The camera has stopped",
+    stoppedHelp: "It was unplugged, or another app has taken it.",
     practice: "Practice mode",
     leavePractice: "Leave practice",
     photo: "Photo",
@@ -76,6 +82,10 @@ export const en = {
     expandMap: "Show the map",
     photoSaved: "Photo saved",
     videoSaved: "Video saved",
+    videoCutShort: "Video saved, but it was cut short",
+    microphoneLost: "The microphone was taken away. The rest of the recording has no sound.",
+    fontMissing:
+      "A font could not be loaded, so the stamp is in English and leaves out what it cannot draw.",
     savedUnsigned: "Saved, but not signed: the signing key was not available.",
     silent: "Recording without sound: the microphone is off.",
     lowSpace: "Less than {{megabytes}} MB is free. The recording will stop when space runs out.",
@@ -107,6 +117,7 @@ export const en = {
     "no-space": "Not saved: the storage is full. Free some space. Earlier captures are safe.",
     processing: "Not saved: the capture could not be stamped and written.",
     interrupted: "A capture was interrupted and could not be finished.",
+    lostAtLaunch: "Captures that were interrupted and could not be finished: {{number}}.",
     "manifest-lost": "A capture's manifest is lost or damaged, so it cannot be verified.",
   },
   gallery: {
@@ -192,6 +203,7 @@ export const en = {
     front: "front",
     back: "back",
     duration: "Duration",
+    cutShort: "cut short",
     file: "File",
   },
   verify: {
@@ -216,6 +228,8 @@ export const en = {
     upload: "Upload",
     uploading: "Uploading",
     onlineVerdict: "The server says: {{verdict}}",
+    tooLargeToUpload:
+      "A file over {{megabytes}} MB cannot be uploaded from this device. The check here is complete.",
     onlineUnavailable: "Online check unavailable",
   },
   verdict: verdictWording,
@@ -285,6 +299,9 @@ export const en = {
     leave: "Leave",
     watermark: "Watermark",
     logo: "Logo",
+    importing: "Reading the image",
+    watermarkUnreadable: "The watermark could not be read, so it is left off. Pick it again.",
+    logoUnreadable: "The logo could not be read, so it is left off. Pick it again.",
     fromFiles: "From Files",
     fromPhotos: "From Photos",
     opacity: "Opacity",

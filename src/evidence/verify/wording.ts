@@ -14,6 +14,7 @@ export const verdictWording = {
   fresh: "The GPS fix was fresh.",
   clockConfirmed: "Satellite time confirmed the device's clock.",
   wholeClip: "The time and place are those of the video's start. Its cautions cover all of it.",
+  cutShort: "The recording was interrupted and cut short. This is the part that could be kept.",
   inBrowser:
     "It was taken in a web browser, which cannot tell a simulated camera or position from a real one.",
   proves:
@@ -136,6 +137,7 @@ export const verdictWording = {
   "line-heightPx": "Height in pixels",
   "line-durationSec": "Length in seconds",
   "line-stampLines": "Text stamped on the picture",
+  "line-cutShort": "Recording cut short",
   "line-texts": "The user's own texts",
   "line-device": "Device",
   "line-platform": "Kind of device",
