@@ -88,6 +88,7 @@ test("15 s with a position that moves and then stops: it plays, ticks, turns sta
   await app.press("verify-capture");
   await app.expectText("verdict", "Match");
 
+  await app.press("verify-clear");
   const changed = readFileSync(path);
   changed[changed.length >> 1] ^= 1;
   await app.pick("verify-pick", [
@@ -95,6 +96,7 @@ test("15 s with a position that moves and then stops: it plays, ticks, turns sta
     { name: "m.json", buffer: readFileSync(manifestPath) },
   ]);
   await app.expectText("verdict-reason", /changed or damaged/);
+  await app.press("verify-clear");
   const moved = Buffer.from(
     JSON.stringify({ ...manifest, location: { ...manifest.location, lon: 2 } }),
   );

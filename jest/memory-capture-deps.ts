@@ -100,6 +100,7 @@ export const startRun = (disk, fault = () => undefined) => {
       await folder.write(target, [Buffer.from("\0\0\0\x08ftyp", "latin1"), trailer(outcome)]);
       return outcome;
     },
+    rescueClip: ({ shot }) => step("rescue", () => files.has(`${shot.fileName}.part`)),
     thumbnail: () => step("thumbnail", () => Buffer.from("small")),
   };
 

@@ -1,5 +1,5 @@
 import { MIN_ZOOM, refusedPermissions } from "../services";
-import { setPractice, useCamera } from "../stores";
+import { changeSettings, setPractice, useCamera } from "../stores";
 
 // Until the new camera reports, there is no `info`, which keeps the shutter disabled.
 
@@ -19,4 +19,19 @@ export const switchMode = (): void => {
 export const startPractice = (): void => {
   useCamera.setState({ mode: "photo", lens: "back" });
   setPractice(true);
+};
+
+const SHUTTER_WAIT_MS = 700;
+let shutterTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Keeps the shutter disabled until there has been no press for a moment. */
+export const holdShutter = (): void => {
+  clearTimeout(shutterTimer);
+  useCamera.setState({ justOnboarded: true });
+  shutterTimer = setTimeout(() => useCamera.setState({ justOnboarded: false }), SHUTTER_WAIT_MS);
+};
+
+export const finishOnboarding = (): void => {
+  holdShutter();
+  changeSettings({ onboarded: true });
 };

@@ -1,6 +1,6 @@
 export { addToGallery } from "./add-to-gallery";
 export { changeBrand, pickBrand, removeBrand, removeUnusedBrandFiles } from "./brands";
-export { startPractice, switchLens, switchMode } from "./camera";
+export { finishOnboarding, holdShutter, startPractice, switchLens, switchMode } from "./camera";
 export { checkClockNow } from "./clock";
 export { showError } from "./errors";
 export { explainFix } from "./explain-fix";
@@ -17,4 +17,5 @@ export { recordVideo } from "./record-video";
 export { saveToPhotos } from "./save-to-photos";
 export { loadSeries, startNewSeries } from "./series";
 export { shareReceipt, shareSelection, shareStored } from "./share";
-export { takePhoto } from "./take-photo";
+export { checkStorageProtection } from "./storage";
+export { showRefusal, takePhoto } from "./take-photo";

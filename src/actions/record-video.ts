@@ -69,8 +69,8 @@ const startRecording = (recorder: Recorder): boolean => {
         snapshot,
         sensors: currentSensors,
         map: map(),
-        onSilent: () => showToast(i18n.t("camera.silent")),
-        onStalled: () => showWarning(i18n.t("camera.stoppedNoPicture")),
+        onNotice: (notice) =>
+          (notice === "silent" ? showToast : showWarning)(i18n.t(`camera.${notice}`)),
       }),
     );
   return captureQueue.take(snapshot, startCamera, map) !== null;

@@ -1,8 +1,8 @@
 import { type CameraHandle, captureQueue, i18n, playShutterSound } from "../services";
-import { showMinorToast, useSettings } from "../stores";
+import { showWarning, useSettings } from "../stores";
 import { fetchMapFor, snapshotNow } from "./snapshot-now";
 
-export const showRefusal = (): void => showMinorToast(i18n.t("camera.refused"));
+export const showRefusal = (): void => showWarning(i18n.t("camera.refused"));
 
 export const takePhoto = (camera: CameraHandle | null): void => {
   const snapshot = snapshotNow("photo");

@@ -1,4 +1,5 @@
 import {
+  checkStorageProtection,
   LISTING_DELAY_MS,
   loadSeries,
   removeUnusedBrandFiles,
@@ -13,7 +14,6 @@ import {
   languageOf,
   onCaptureSettled,
   onOtherTabChange,
-  protectStorage,
   warnOnClose,
 } from "../services";
 import { reloadSettings, showMinorToast, showWarning, useSettings } from "../stores";
@@ -22,7 +22,10 @@ import type { FailedCapture, ReadyCapture, Settings } from "../validation";
 
 const showOutcome = (capture: ReadyCapture | FailedCapture): void => {
   if (capture.status === "failed") return showWarning(i18n.t(`failure.${capture.failure}`));
-  if (capture.keyFingerprint) showMinorToast(i18n.t(`camera.${capture.kind}Saved`));
+  if (capture.keyFingerprint)
+    showMinorToast(
+      i18n.t(capture.cutShort ? "camera.videoCutShort" : `camera.${capture.kind}Saved`),
+    );
   else showWarning(i18n.t("camera.savedUnsigned"));
   if (useSettings.getState().autoSaveToPhotos) void saveToPhotos([capture]);
 };
@@ -40,17 +43,18 @@ export const launch = async (): Promise<void> => {
   onOtherTabChange("index", captureIndex.refresh);
   onOtherTabChange("settings", reloadSettings);
   void loadSeries();
-  protectStorage().catch(logError("protecting the storage"));
+  void checkStorageProtection();
   clearExports().catch(logError("removing old ZIPs"));
 
   // An empty index may be a lost one, and that cannot wait.
   if (captureIndex.all().length > 0)
     await new Promise((resolve) => setTimeout(resolve, LISTING_DELAY_MS));
 
-  await captureQueue
-    .recover()
-    .then(
-      removeUnusedBrandFiles,
-      showError("recovering captures", i18n.t("common.storageUnreadable")),
-    );
+  await captureQueue.recover().then(
+    ({ lost }) => {
+      if (lost > 0) showWarning(i18n.t("failure.lostAtLaunch", { number: lost }));
+      return removeUnusedBrandFiles();
+    },
+    showError("recovering captures", i18n.t("common.storageUnreadable")),
+  );
 };

@@ -14,5 +14,6 @@ export { Readout, TEXT_TONES } from "./readout/Readout";
 export { ScreenErrorBoundary } from "./screen-error-boundary/ScreenErrorBoundary";
 export { StampPreview } from "./stamp-preview/StampPreview";
 export { StateCard } from "./state-card/StateCard";
+export { StorageWarning } from "./storage-warning/StorageWarning";
 export { Thumbnail } from "./thumbnail/Thumbnail";
 export { Toast } from "./toast/Toast";

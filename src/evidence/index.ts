@@ -91,6 +91,7 @@ export { baseName, examineFile, openManifest } from "./verify/sort-files";
 export { judge, type Verdict } from "./verify/verdict";
 export type { VerdictText } from "./verify/verdict-text";
 export { containerTags } from "./video/container-tags";
+export { endOfWholeFragments } from "./video/fragments";
 export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/recording-room";
 export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";
 export { addClipSecond, isInStartingMap } from "./video/whole-clip";

@@ -74,6 +74,8 @@ export type MediaStamper = {
     target: string,
     trailer: (outcome: Outcome) => Bytes,
   ): Promise<Outcome>;
+  /** Readies for `stampVideo` whatever an interrupted recording has left. False when nothing of it plays. */
+  rescueClip(snapshot: Snapshot): Promise<boolean>;
   /** A small JPEG of a finished capture. */
   thumbnail(capture: Pick<Snapshot["shot"], "fileName" | "kind">): Promise<Bytes>;
 };

@@ -1,4 +1,5 @@
 export { useAttitude } from "./useAttitude";
+export { useCameraTrouble } from "./useCameraTrouble";
 export { useCaptures } from "./useCaptures";
 export { type CaptureWork, useCaptureWork } from "./useCaptureWork";
 export { useClockWatch } from "./useClockWatch";

@@ -1,6 +1,6 @@
 import { type RefObject, useCallback, useEffect, useRef, useSyncExternalStore } from "react";
 
-import { recordVideo, showError, takePhoto } from "../actions";
+import { recordVideo, showError, showRefusal, takePhoto } from "../actions";
 import type { ShutterState } from "../evidence";
 import { type CameraHandle, captureQueue } from "../services";
 import { useCamera } from "../stores";
@@ -29,7 +29,7 @@ export const useShutter = (
       return now.info && now.mode === mode ? camera.current : null;
     };
     if (mode === "photo") return takePhoto(readyCamera());
-    if (preparing.current) return;
+    if (preparing.current) return showRefusal();
     preparing.current = true;
     recordVideo(readyCamera)
       .catch(showError("starting a recording"))

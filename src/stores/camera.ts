@@ -15,6 +15,8 @@ type CameraState = {
   /** How the device itself is held, where gravity can tell. */
   deviceTurns: Turns | null;
   rollDeg: number | null;
+  /** The shutter appears under the finger that was pressing Continue, so it waits for that to stop. */
+  justOnboarded: boolean;
   recording: { startedAtMs: number; stopping: boolean; stop(): void } | null;
 };
 
@@ -27,6 +29,7 @@ export const useCamera = create<CameraState>(() => ({
   screenTurns: 0,
   deviceTurns: null,
   rollDeg: null,
+  justOnboarded: false,
   recording: null,
 }));
 

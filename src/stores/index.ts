@@ -12,3 +12,4 @@ export {
 export { currentSensors, setPractice, useSensors } from "./sensors";
 export { useSeries } from "./series";
 export { changeSettings, reloadSettings, useSettings } from "./settings";
+export { useStorageUnprotected } from "./storage";

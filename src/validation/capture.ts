@@ -23,6 +23,7 @@ const finishedSchema = captureFactsSchema.extend({
   sequence: z.int().optional(),
   keyFingerprint: z.string().optional(),
   texts: z.array(z.string()).optional(),
+  cutShort: z.literal(true).optional(),
   /** It came from a checked set, and not from this camera. */
   added: z.literal(true).optional(),
   /** It has been handed to a share sheet. Only the index knows this. */

@@ -50,6 +50,11 @@ export const outcomeSchema = z.object({
   stampLines: z.array(z.string()),
 });
 
+/** One line of the log kept while a browser records: the clip so far, but for its length. */
+export const clipProgressSchema = outcomeSchema
+  .omit({ durationSec: true })
+  .extend({ timeAndPlace: timeAndPlaceSchema });
+
 /** A capture's place in its installation's series. */
 export const numberingSchema = z.object({
   sequence: z.int().positive(),
@@ -70,6 +75,8 @@ export const factsSchema = z.object({
   ...numberingSchema.partial().shape,
   /** `ios`, `android` or `web`. */
   platform: z.string().optional(),
+  /** A video whose recording was interrupted. It holds what could be kept. */
+  cutShort: z.literal(true).optional(),
   /** The user's own texts on the frame. */
   texts: z.array(z.string()).optional(),
 });
@@ -91,7 +98,10 @@ export type CaptureKind = Shot["kind"];
 export type Lens = Shot["lens"];
 export type Orientation = Shot["orientation"];
 /** A video's `timeAndPlace` covers the whole clip, and takes the place of the snapshot's. */
-export type Outcome = z.infer<typeof outcomeSchema> & { timeAndPlace?: TimeAndPlace };
+export type Outcome = z.infer<typeof outcomeSchema> & {
+  timeAndPlace?: TimeAndPlace;
+  cutShort?: true;
+};
 export type Numbering = z.infer<typeof numberingSchema>;
 export type Facts = z.infer<typeof factsSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;

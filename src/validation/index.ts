@@ -15,6 +15,7 @@ export {
 export {
   type AltitudeDatum,
   type CaptureKind,
+  clipProgressSchema,
   type Facts,
   factsSchema,
   type Lens,

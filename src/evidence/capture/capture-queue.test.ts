@@ -1,5 +1,12 @@
 import { findingOf } from "../../../jest/checking";
-import { aSnapshot, deferred, memoryFile, sensorsWith, sha256 } from "../../../jest/fixtures";
+import {
+  aSnapshot,
+  deferred,
+  memoryFile,
+  OUTCOME,
+  sensorsWith,
+  sha256,
+} from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
 import { removeCaptures, removeMissing } from "./removal";
 import { refreshEntry } from "./stored-entry";
@@ -194,6 +201,38 @@ test("a frame that kills the app on every launch is given up after three", async
   }
   expect(draws).toEqual([true, true, true, false, false]);
   expect(startRun(disk).index.all()).toMatchObject([{ status: "failed" }]);
+});
+
+test("a clip killed between its last box and its rename is kept, whole", async () => {
+  const [disk, snapshot] = [emptyDisk(), aSnapshot({ kind: "video" })];
+  const first = startRun(disk, (step) =>
+    step === `rename ${snapshot.shot.fileName}` ? "kill" : undefined,
+  );
+  const close = async (trailer) =>
+    void disk.files.set(
+      `${snapshot.shot.fileName}.part`,
+      Buffer.concat([Buffer.from("\0\0\0\x08ftyp"), trailer]),
+    );
+  void first.queue.take(snapshot, async () => ({
+    type: "clip",
+    outcome: { ...OUTCOME, stampLines: ["live"] },
+    close,
+  }));
+  await first.killed;
+  await expectReadyAndCorrect(disk, await restart(disk), snapshot, "live");
+  expect(manifestIn(disk, snapshot).cutShort).toBeUndefined();
+});
+
+test("recovery counts the captures that it finds lost, once", async () => {
+  const { disk } = await withCaptures(1);
+  for (const kind of ["photo", "video"]) {
+    const run = startRun(disk, (step) => (step === "save raw" ? "kill" : undefined));
+    await Promise.race([run.queue.take(aSnapshot({ kind }), run.camera("frame")), run.killed]);
+  }
+  expect([await startRun(disk).queue.recover(), await startRun(disk).queue.recover()]).toEqual([
+    { lost: 2 },
+    { lost: 0 },
+  ]);
 });
 
 test("a second tab leaves the first tab's work alone", async () => {

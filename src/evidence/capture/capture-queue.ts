@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import { type Snapshot, toStoredSnapshot } from "../../validation";
+import { type Capture, type Snapshot, toStoredSnapshot } from "../../validation";
 import { asciiJson, utf8 } from "../file/text";
 import { mapWithProgress } from "../map-with-progress";
 import type { Bytes, Exposure } from "../ports";
@@ -10,6 +10,7 @@ import { entryFromSnapshot } from "./entries";
 import { finishCapture, type FinishJob } from "./finish";
 import { writeWhole } from "./folder-io";
 import { capturesToRecover, type ListedCapture } from "./inspect";
+import { rescueInterrupted } from "./interrupted-clip";
 import { namesOf } from "./names";
 import { recoverCapture } from "./recovery";
 import { markError } from "./status";
@@ -42,7 +43,7 @@ export type CaptureQueue = {
     fetchMap?: () => Promise<Bytes | null>,
   ): Promise<void> | null;
   /** Finishes or fails whatever an earlier run left, and rebuilds the index where it lacks entries. */
-  recover(): Promise<void>;
+  recover(): Promise<{ lost: number }>;
   retry(fileName: string): Promise<void>;
   subscribe(listener: () => void): () => void;
 };
@@ -89,13 +90,15 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
       ?.then((bytes) => (bytes ? writeWhole(folder, names.map, [bytes]) : undefined))
       .catch(logError("storing a map"));
 
-    let exposure: Exposure;
+    let exposure: Exposure | undefined;
     try {
       exposure = await exposing;
       if (exposure.type === "file") await exposure.saveAs(names.raw);
     } catch (error) {
       await mapStored;
-      return markError(deps, entry, error, "camera");
+      if (!(await rescueInterrupted(deps, snapshot)))
+        return markError(deps, entry, error, "camera");
+      logError("recording")(error);
     }
     await mapStored;
     return finishInTurn({ snapshot, entry, exposure, sign });
@@ -116,7 +119,11 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
       .finally(() => state.setState(({ pending }) => ({ pending: pending - 1 })));
   };
 
-  const recover = async (): Promise<void> => {
+  const recover: CaptureQueue["recover"] = async () => {
+    const failedBefore = new Set(
+      index.all().flatMap(({ status, fileName }) => (status === "failed" ? fileName : [])),
+    );
+    const recovered: string[] = [];
     const jobs: Promise<void>[] = [];
     /** Resolves once the capture is in the index, without waiting for it to be finished. */
     const startRecovery = (listed: ListedCapture): Promise<void> =>
@@ -125,7 +132,10 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
           indexed();
           return finishInTurn(job);
         };
-        const recovery = withLock(listed[0], () => recoverCapture(deps, listed, "launch", finish));
+        const recovery = withLock(listed[0], () => {
+          recovered.push(listed[0]);
+          return recoverCapture(deps, listed, "launch", finish);
+        });
         jobs.push(recovery.catch(logError("recovering a capture")).then(indexed));
       });
 
@@ -138,6 +148,11 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
       state.setState({ indexState: "complete" });
     }
     await Promise.all(jobs);
+    const isLost = (entry: Capture | undefined): boolean =>
+      entry?.status === "failed" && entry.failure !== "manifest-lost";
+    return {
+      lost: recovered.filter((name) => !failedBefore.has(name) && isLost(index.get(name))).length,
+    };
   };
 
   return {

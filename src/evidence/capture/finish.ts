@@ -3,7 +3,7 @@ import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import { factsBox } from "../file/facts-box";
 import { factsOf, manifestBytes, manifestOf } from "../file/manifest";
 import { photoFile } from "../file/photo-file";
-import type { Bytes, Exposure } from "../ports";
+import type { Bytes, Exposure, Folder } from "../ports";
 import type { SignHash } from "../series/series";
 import { wantsMap } from "../stamp/stamp-text";
 import type { CaptureDeps } from "./capture-deps";
@@ -23,6 +23,17 @@ export type FinishJob = {
 
 type Stamped = { facts: Facts; thumbnail?: Bytes };
 
+/** The facts inside a stored file, if they are those of this snapshot's capture. */
+const ownFacts = async (
+  folder: Folder,
+  name: string,
+  { shot }: Snapshot,
+): Promise<Facts | undefined> => {
+  const file = await folder.open(name);
+  const facts = file ? embeddedFacts(await readEdges(file)).facts : undefined;
+  return facts?.captureId === shot.captureId ? facts : undefined;
+};
+
 const writePhoto = async (
   { folder, stamper }: CaptureDeps,
   { snapshot, exposure }: FinishJob,
@@ -41,21 +52,27 @@ const writeVideo = async (
   map: Bytes | null,
 ): Promise<Stamped> => {
   const { fileName } = snapshot.shot;
-  const trailer = (outcome: Outcome): Bytes => factsBox(factsOf(snapshot, outcome));
-  const outcome =
-    exposure?.type === "clip"
-      ? await exposure.close(trailer(exposure.outcome)).then(() => exposure.outcome)
-      : await stamper.stampVideo(snapshot, map, partialName(fileName), trailer);
+  const cutShort = (await folder.open(namesOf(fileName).interrupted)) ? true : undefined;
+  const factsFor = (outcome: Outcome): Facts => factsOf(snapshot, { ...outcome, cutShort });
+  const trailer = (outcome: Outcome): Bytes => factsBox(factsFor(outcome));
+  const write = async (): Promise<Facts> => {
+    if (exposure?.type !== "clip")
+      return factsFor(await stamper.stampVideo(snapshot, map, partialName(fileName), trailer));
+    await exposure.close(trailer(exposure.outcome));
+    return factsFor(exposure.outcome);
+  };
+  // A clip's facts are written last, so one that has them lacks only its name.
+  const facts =
+    (!exposure && (await ownFacts(folder, partialName(fileName), snapshot))) || (await write());
   await folder.rename(partialName(fileName), fileName);
-  return { facts: factsOf(snapshot, outcome) };
+  return { facts };
 };
 
 const writeStamped = async (deps: CaptureDeps, job: FinishJob): Promise<Stamped> => {
-  const { fileName, kind, captureId } = job.snapshot.shot;
+  const { fileName, kind } = job.snapshot.shot;
   // A file under its final name was written whole, so its own facts complete the capture.
-  const written = await deps.folder.open(fileName);
-  const facts = written && embeddedFacts(await readEdges(written)).facts;
-  if (facts?.captureId === captureId) return { facts };
+  const facts = !job.exposure && (await ownFacts(deps.folder, fileName, job.snapshot));
+  if (facts) return { facts };
 
   const map = wantsMap(job.snapshot) ? await readWhole(deps.folder, namesOf(fileName).map) : null;
   return (kind === "photo" ? writePhoto : writeVideo)(deps, job, map);

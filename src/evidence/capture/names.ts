@@ -34,7 +34,16 @@ export const timeInName = (fileName: string): string =>
 export const partialName = (name: string): string => `${name}.part`;
 
 export type CaptureNames = Record<
-  "manifest" | "thumbnail" | "snapshot" | "raw" | "map" | "timeline" | "added",
+  | "manifest"
+  | "thumbnail"
+  | "snapshot"
+  | "raw"
+  | "map"
+  | "timeline"
+  | "progress"
+  | "reserve"
+  | "interrupted"
+  | "added",
   string
 >;
 
@@ -46,12 +55,22 @@ export const namesOf = (fileName: string): CaptureNames => ({
   raw: kindOf(fileName) === "video" ? `${fileName}.unstamped.mp4` : `${fileName}.raw`,
   map: `${fileName}.map`,
   timeline: `${fileName}.timeline`,
+  progress: `${fileName}.progress`,
+  // Room that a browser holds back while it records, to finish the clip if space runs out.
+  reserve: `${fileName}.reserve`,
+  // An empty file, which says that the recording did not end as it should.
+  interrupted: `${fileName}.interrupted`,
   // An empty file, which says that the capture came from a checked set.
   added: `${fileName}.added`,
 });
 
 /** The files that only an unfinished capture needs. The snapshot goes last. */
 export const workFilesOf = (fileName: string): string[] => {
-  const { raw, map, timeline, snapshot } = namesOf(fileName);
-  return [raw, map, timeline, snapshot];
+  const { raw, map, timeline, progress, reserve, interrupted, snapshot } = namesOf(fileName);
+  return [
+    raw,
+    map,
+    ...(kindOf(fileName) === "video" ? [timeline, progress, reserve, interrupted] : []),
+    snapshot,
+  ];
 };

@@ -2,6 +2,7 @@ import type { CaptureDeps } from "./capture-deps";
 import { entryFromName } from "./entries";
 import type { FinishJob } from "./finish";
 import { inspectCapture, leftoversIn, type ListedCapture } from "./inspect";
+import { rescueInterrupted } from "./interrupted-clip";
 import { namesOf } from "./names";
 import { planRecovery, type RecoveryTrigger } from "./recovery-plan";
 import { removeListed } from "./removal";
@@ -22,7 +23,10 @@ export const recoverCapture = async (
       await ensureThumbnail(deps, entryFromName(fileName));
   };
 
-  const plan = planRecovery(await inspectCapture(deps, fileName), trigger);
+  const found = await inspectCapture(deps, fileName);
+  if (found.snapshot && !found.hasMedia && !found.hasRaw)
+    found.hasRaw = await rescueInterrupted(deps, found.snapshot);
+  const plan = planRecovery(found, trigger);
   switch (plan.action) {
     case "leave":
       return;

@@ -48,9 +48,11 @@ export const markReady = async (
 };
 
 export const markFailed = async (deps: CaptureDeps, capture: FailedCapture): Promise<void> => {
-  await deps.folder
-    .remove(partialName(capture.fileName))
-    .catch(deps.logError("removing a partial file"));
+  // In a browser, a video's partial file is all that there is of the recording.
+  if (capture.kind === "photo")
+    await deps.folder
+      .remove(partialName(capture.fileName))
+      .catch(deps.logError("removing a partial file"));
   deps.index.put(capture);
   deps.onSettled(capture);
 };

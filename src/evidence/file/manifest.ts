@@ -20,7 +20,7 @@ export const deviceName = ({ make, model }: Snapshot["device"]): string =>
 export const factsOf = (snapshot: Snapshot, outcome: Outcome): Facts => {
   const { shot, timeAndPlace, device, numbering } = snapshot;
   const known = timeAndPlaceSchema.parse(outcome.timeAndPlace ?? timeAndPlace);
-  const { widthPx, heightPx, durationSec, stampLines } = outcome;
+  const { widthPx, heightPx, durationSec, stampLines, cutShort } = outcome;
   return {
     version: 1,
     algorithm: "SHA-256",
@@ -29,6 +29,7 @@ export const factsOf = (snapshot: Snapshot, outcome: Outcome): Facts => {
     widthPx,
     heightPx,
     durationSec,
+    cutShort,
     stampLines,
     texts: customTexts(snapshot),
     device: deviceName(device),

@@ -41,6 +41,7 @@ const describeFacts = (facts: Facts | undefined, t: VerdictText): ReasonLine[] =
     fixStateOf(facts).reliable && t("fresh"),
     // Release 1.0.0 wrote no clock status, and its videos' facts were of the start alone.
     kind === "video" && clockStatus && t("wholeClip"),
+    facts.cutShort && t("cutShort"),
     facts.platform === "web" && t("inBrowser"),
     publicKey && t("signed", { number: sequence ?? NO_READING, key: keyFingerprint(publicKey) }),
   );

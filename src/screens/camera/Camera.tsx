@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { startPractice } from "../../actions";
 import { CameraTroubleCard, DirectionView, IconButton, PanelButton } from "../../components";
 import {
   useAttitude,
+  useCameraTrouble,
   useIsOnScreen,
   useLamp,
   useShutter,
@@ -14,7 +15,7 @@ import {
   useTracking,
   useVolumeShutter,
 } from "../../hooks";
-import { askPermission, type CameraHandle, type CameraTrouble } from "../../services";
+import { askPermission, type CameraHandle } from "../../services";
 import { setPractice, useCamera, useSensors } from "../../stores";
 import { logError } from "../../utils";
 import type { ScreenProps } from "../routes";
@@ -28,7 +29,7 @@ import { ShutterButton } from "./ShutterButton";
 export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
   const { t } = useTranslation();
   const camera = useRef<CameraHandle>(null);
-  const [trouble, setTrouble] = useState<CameraTrouble | null>(null);
+
   const practice = useSensors((live) => live.practice);
   const lens = useCamera((state) => state.lens);
   const mode = useCamera((state) => state.mode);
@@ -37,6 +38,7 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
   const wide = width > height;
 
   const active = useIsOnScreen();
+  const [trouble, setTrouble] = useCameraTrouble([active, practice, lens, mode].join());
   const press = useShutter(camera, active);
   const lampOn = useLamp(active);
   useTracking(active);
@@ -44,9 +46,6 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
   useVolumeShutter(active && !trouble, press);
   // The camera stays open until it has delivered the picture or clip that it is working on.
   const open = useShutterState() === "exposing" || active;
-
-  // Any of these may have removed the cause, a visit to the system settings above all.
-  useEffect(() => setTrouble(null), [active, practice, lens, mode]);
 
   const retry = (): void =>
     void askPermission("camera")

@@ -11,6 +11,7 @@ import {
   ProgressBar,
   Readout,
   StateCard,
+  StorageWarning,
 } from "../../components";
 import { useCaptures, useCaptureWork, useIndexState } from "../../hooks";
 import type { Capture } from "../../validation";
@@ -50,26 +51,29 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
   );
   const endSelection = (): void => setSelection(null);
 
-  const actions = selecting ? (
+  const footer = selecting ? (
     <SelectionActions
       {...{ selected, complete, work }}
       onDeleted={endSelection}
       onSelectAll={() => setSelection(new Set(captures.map(({ fileName }) => fileName)))}
     />
   ) : (
-    <ActionRow>
-      <PanelButton
-        label={t("verify.title")}
-        testID="open-verify"
-        onPress={() => navigation.navigate("Verify")}
-      />
-      <PanelButton
-        label={t("gallery.select")}
-        testID="start-selecting"
-        disabled={empty}
-        onPress={() => setSelection(new Set())}
-      />
-    </ActionRow>
+    <>
+      {empty ? null : <StorageWarning />}
+      <ActionRow>
+        <PanelButton
+          label={t("verify.title")}
+          testID="open-verify"
+          onPress={() => navigation.navigate("Verify")}
+        />
+        <PanelButton
+          label={t("gallery.select")}
+          testID="start-selecting"
+          disabled={empty}
+          onPress={() => setSelection(new Set())}
+        />
+      </ActionRow>
+    </>
   );
 
   return (
@@ -86,7 +90,7 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
           />
         ) : undefined
       }
-      footer={work.progress ? <ProgressBar {...work.progress} /> : actions}
+      footer={work.progress ? <ProgressBar {...work.progress} /> : footer}
       scrolls={empty}
     >
       {empty && complete ? (

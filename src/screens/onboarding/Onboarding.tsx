@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { finishOnboarding, startPractice } from "../../actions";
 import {
   ActionRow,
   CameraTroubleCard,
@@ -11,7 +12,6 @@ import {
   Readout,
 } from "../../components";
 import { askPermission, type Permission } from "../../services";
-import { changeSettings, setPractice } from "../../stores";
 import { logError } from "../../utils";
 
 const STEPS: Permission[] = ["camera", "microphone", "location", "photos"];
@@ -29,12 +29,12 @@ export const Onboarding = (): ReactElement => {
       (await askPermission(permission).catch(logError("asking for a permission"))) === true;
     setAsking(false);
     setAnswers([...answers.slice(0, step), granted]);
-    if (step === STEPS.length - 1) changeSettings({ onboarded: true });
+    if (step === STEPS.length - 1) finishOnboarding();
   };
 
   const practise = (): void => {
-    setPractice(true);
-    changeSettings({ onboarded: true });
+    startPractice();
+    finishOnboarding();
   };
 
   if (answers[0] === false) {

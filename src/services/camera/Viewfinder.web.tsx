@@ -2,10 +2,16 @@ import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } f
 
 import type { Size } from "../../evidence";
 import { logError } from "../../utils";
+import { startInPlaceWriter } from "../files/in-place-file";
 import { holdFrame, startEncoders } from "../stamper/encoders";
 import { stampHeldFrame } from "../stamper/stamp-held-frame";
 import { prepareBrowserRecording } from "./browser-recorder";
-import { type BrowserCamera, openBrowserCamera, troubleOf } from "./browser-stream";
+import {
+  type BrowserCamera,
+  openBrowserCamera,
+  troubleAfterEnd,
+  troubleOf,
+} from "./browser-stream";
 import type { LiveCamera } from "./frame-stamper";
 import { type FrameWatch, watchFrames } from "./frame-watch";
 import type { ViewfinderProps } from "./types";
@@ -20,8 +26,8 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   const latestCrop = useRef(crop);
   const frames = useRef<FrameWatch>(null);
 
-  // With the camera, so that the first photo needs no network to fetch their script.
-  useEffect(() => void startEncoders(), []);
+  // With the camera, so that the first capture needs no network to fetch their script.
+  useEffect(() => void Promise.all([startEncoders(), startInPlaceWriter()]), []);
 
   useEffect(() => {
     const watch = video.current && watchFrames(video.current);
@@ -38,7 +44,7 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
     const opening = openBrowserCamera(lens, mode, videoRes).then(
       (opened) => {
         if (closed || !video.current) return opened;
-        opened.track.onended = () => onTrouble("failed");
+        opened.track.onended = () => void troubleAfterEnd().then(onTrouble);
         video.current.srcObject = opened.stream;
         setCamera(opened);
         return opened;

@@ -7,22 +7,23 @@ import {
   Output,
   Quality,
   StreamTarget,
-  type StreamTargetChunk,
   type VideoCodec,
 } from "mediabunny";
 
-import { type Bytes, containerTags, type Exposure, partialName, type Size } from "../../evidence";
+import { containerTags, type Exposure, type Size } from "../../evidence";
 import { logError, withinTime } from "../../utils";
-import { browserDirectory, createWritable } from "../files/browser-paths";
-import { betweenProbes } from "../files/browser-room";
+import type { Outcome } from "../../validation";
+import { isOutOfSpace } from "../files/files";
 import type { StampPainter } from "../painter/stamp-painter";
+import { openClipFiles } from "./clip-files";
 import { createFrameStamper, type LiveCamera } from "./frame-stamper";
 import type { RecordingJob } from "./types";
 
 /** A lone frame has no duration and does not play, so even a clip stopped at once runs this long. */
 const SHORTEST_CLIP_SEC = 0.3;
 const START_LIMIT_MS = 10_000;
-const WRITE_CHUNK_BYTES = 1024 * 1024;
+/** A kill loses the fragment that was being made, so at most about this much. */
+const FRAGMENT_SEC = 1;
 
 export type ClipSetup = {
   camera: LiveCamera;
@@ -42,17 +43,14 @@ export const recordClip = async (
   const { shot, timeAndPlace } = job.snapshot;
   await camera.frames.current();
 
-  const file = await createWritable(browserDirectory("captures"), partialName(shot.fileName));
-  let end = 0;
-  const toFile = new WritableStream<StreamTargetChunk>({
-    write: (chunk) => {
-      end = Math.max(end, chunk.position + chunk.data.length);
-      return betweenProbes(() => file.write(chunk));
-    },
-  });
+  const files = await openClipFiles(shot.fileName);
   const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: false, metadataFormat: "udta" }),
-    target: new StreamTarget(toFile, { chunked: true, chunkSize: WRITE_CHUNK_BYTES }),
+    format: new Mp4OutputFormat({
+      fastStart: "fragmented",
+      minimumFragmentDuration: FRAGMENT_SEC / 2,
+      metadataFormat: "udta",
+    }),
+    target: new StreamTarget(files.clip),
   });
   const { createdAtMs, position } = containerTags(timeAndPlace);
   output.setMetadataTags({
@@ -67,13 +65,18 @@ export const recordClip = async (
     durationSec = Math.max(durationSec, packet.timestamp + packet.duration);
     if (packet.type === "delta" && packet.timestamp >= SHORTEST_CLIP_SEC) onLongEnough();
   };
-  const frameStamper = createFrameStamper(job, camera, size, painter);
+  const progress = (): Omit<Outcome, "durationSec"> => ({
+    widthPx: size.width,
+    heightPx: size.height,
+    ...frameStamper.stamped(),
+  });
+  const frameStamper = createFrameStamper(job, camera, size, painter, () => files.log(progress()));
   let ignoreStall: () => void = () => undefined;
   const stalled = new Promise<void>(
     (resolve) => (ignoreStall = camera.frames.onStopped(resolve)),
   ).then(() => {
     if (durationSec < SHORTEST_CLIP_SEC) throw new Error("The camera's frames have stopped");
-    job.onStalled();
+    job.onNotice("stoppedNoPicture");
   });
   try {
     const video = new MediaStreamVideoTrackSource(
@@ -82,6 +85,7 @@ export const recordClip = async (
         codec: videoCodec,
         quality,
         onEncodedPacket: onVideoPacket,
+        keyFrameInterval: FRAGMENT_SEC,
         sizeChangeBehavior: "passThrough",
         transform: { process: frameStamper.process },
       },
@@ -97,7 +101,12 @@ export const recordClip = async (
       });
       output.addAudioTrack(audio);
       failures.push(audio.errorPromise);
-    } else job.onSilent();
+      // The muxer would otherwise hold every later frame back for sound that never comes.
+      sound.microphone.onended = () => {
+        audio.close();
+        job.onNotice("microphoneLost");
+      };
+    } else job.onNotice("silent");
 
     await output.start();
     await Promise.race([
@@ -107,20 +116,13 @@ export const recordClip = async (
     ]).finally(ignoreStall);
     await output.finalize();
 
-    const outcome = {
-      widthPx: size.width,
-      heightPx: size.height,
-      durationSec: Math.round(durationSec * 1000) / 1000,
-      ...frameStamper.stamped(),
-    };
-    const close = async (trailer: Bytes): Promise<void> => {
-      await file.write({ type: "write", position: end, data: trailer });
-      await file.close();
-    };
-    return { type: "clip", outcome, close };
+    const outcome = { ...progress(), durationSec: Math.round(durationSec * 1000) / 1000 };
+    return { type: "clip", outcome, close: files.close };
   } catch (error) {
-    if (output.state === "started") await output.cancel().catch(logError("cancelling a recording"));
-    await file.abort().catch(logError("discarding a recording"));
+    // The fragments written so far stay, and the queue makes a clip of them.
+    if (output.state === "started") await output.cancel().catch(logError("ending a recording"));
+    await files.close().catch(logError("closing a recording"));
+    if (await isOutOfSpace(error)) job.onNotice("stoppedForSpace");
     throw error;
   } finally {
     ignoreStall();

@@ -1,3 +1,4 @@
+import { logError } from "../../utils";
 import type { CaptureKind, Lens, VideoRes } from "../../validation";
 import { type CameraInfo, type CameraTrouble, resolutionsUpTo, VIDEO_SIDES } from "./types";
 
@@ -19,6 +20,14 @@ export type BrowserCamera = {
 
 export const troubleOf = ({ name }: DOMException): CameraTrouble =>
   name === "NotAllowedError" ? "denied" : name === "NotFoundError" ? "absent" : "failed";
+
+/** Why a track has ended by itself. */
+export const troubleAfterEnd = async (): Promise<CameraTrouble> => {
+  const permission = await navigator.permissions
+    .query({ name: "camera" })
+    .catch(logError("reading the camera permission"));
+  return permission && permission.state !== "granted" ? "denied" : "stopped";
+};
 
 const openTrack = async (video: MediaTrackConstraints): Promise<MediaStreamVideoTrack> => {
   const [track] = (await navigator.mediaDevices.getUserMedia({ video })).getVideoTracks();

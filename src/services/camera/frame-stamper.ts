@@ -36,6 +36,7 @@ export const createFrameStamper = (
   camera: LiveCamera,
   size: Size,
   painter: StampPainter,
+  onSecond: () => void,
 ): FrameStamper => {
   const context = opaqueContext(size);
   const tile = createTiler();
@@ -57,6 +58,7 @@ export const createFrameStamper = (
         wholeClip = addClipSecond(wholeClip, now);
         [tiles, paintedSecond] = [tile(layers), second];
         firstLines ??= lines;
+        onSecond();
       }
       // A phone's browser turns the frames when it is turned. They are fitted in, never stretched.
       const fitted = fitInside({ width: sample.displayWidth, height: sample.displayHeight }, size);

@@ -32,16 +32,15 @@ export type CameraInfo = {
   facing?: Lens;
 };
 
-export type CameraTrouble = "denied" | "absent" | "failed";
+export type CameraTrouble = "denied" | "absent" | "failed" | "stopped";
 
 export type RecordingJob = {
   snapshot: Snapshot;
   sensors(): SensorState;
   /** The map at the start, once it has come. */
   map: Promise<Bytes | null>;
-  onSilent(): void;
-  /** The camera's frames have stopped, and the recording with them. */
-  onStalled(): void;
+  /** Something that the user should be told has happened to the recording. */
+  onNotice(notice: "silent" | "microphoneLost" | "stoppedNoPicture" | "stoppedForSpace"): void;
 };
 
 export type Recording = {

@@ -4,6 +4,7 @@ import { once } from "../../utils";
 import { browserDirectory, createWritable, isNamed } from "./browser-paths";
 import { probeRoom } from "./browser-room";
 import type * as Phone from "./files";
+import { openInPlace } from "./in-place-file";
 
 /** Every current browser has `move` in its private file system; the DOM typings lack it. */
 type MovableHandle = FileSystemFileHandle & {
@@ -41,11 +42,9 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
       handleOf(name)
         .then((handle) => handle.getFile())
         .then(blobFile, nullIfAbsent),
-    append: async (name, data) => {
-      const handle = await handleOf(name);
-      const writable = await handle.createWritable({ keepExistingData: true });
-      await writable.write({ type: "write", position: (await handle.getFile()).size, data });
-      await writable.close();
+    append: async (name, bytes) => {
+      const file = await openInPlace(folder, name);
+      await file.write(bytes).finally(file.close);
     },
     rename: async (from, to) =>
       ((await handleOf(from)) as MovableHandle).move(await directory(), to),
@@ -85,5 +84,4 @@ export const hasRoom: typeof Phone.hasRoom = probeRoom;
 export const isOutOfSpace: typeof Phone.isOutOfSpace = async (error) =>
   isNamed(error, "QuotaExceededError");
 
-export const protectStorage: typeof Phone.protectStorage = async () =>
-  void (await navigator.storage.persist());
+export const protectStorage: typeof Phone.protectStorage = () => navigator.storage.persist();

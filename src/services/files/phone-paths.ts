@@ -21,7 +21,7 @@ export const plainPath = (uri: string): string => decodeURIComponent(uri.replace
 export const captureFile = (name: string): File => new File(phoneDirectory("captures"), name);
 
 /** What the camera left in the cache. Saving moves it into the capture folder. */
-export const cameraFileExposure = (uri: string): Exposure => ({
+export const cameraFileExposure = (uri: string): Extract<Exposure, { type: "file" }> => ({
   type: "file",
   saveAs: (name) => new File(uri).move(captureFile(name), { overwrite: true }),
 });
