@@ -100,8 +100,9 @@ test("a server that never answers is given up after 30 s", async () => {
 test("the ZIP's note names the hosted page", async () => {
   const app = await open();
   await app.shoot();
-  for (const id of ["open-gallery", "capture-tile"]) await app.press(id);
-  const folder = unzip(await app.download("share-bundle"));
+  await app.press("open-gallery");
+  await app.press("capture-tile", { delay: 900 });
+  const folder = unzip(await app.download("share-selected"));
   expect(readFileSync(join(folder, "HOW-TO-CHECK.txt"), "utf8")).toContain(
     `http://127.0.0.1:${front.address().port}/\r\n`,
   );

@@ -1,43 +1,36 @@
 import type { ReadyCapture } from "../../validation";
-import { openExisting } from "../capture/folder-io";
 import { namesOf } from "../capture/names";
 import { utf8 } from "../file/text";
-import { mapWithProgress } from "../map-with-progress";
-import type { Bytes, Folder, ReadableFile, TaskOptions } from "../ports";
+import type { Bytes } from "../ports";
 import { checkingNote, NOTE_NAME, PAGE_NAME, SUMS_NAME } from "./bundle-notes";
 
 /** More than both headers of an entry, with its name and ZIP64 fields. */
 const ENTRY_OVERHEAD_BYTES = 512;
 const BATCH_ENTRIES = 100;
 const BATCH_BYTES = 32 * 1024 * 1024;
+/** Above a usual manifest's size. */
+const MANIFEST_BYTES = 8 * 1024;
 
-export type BundleEntry<File> = { name: string; size: number } & (
-  { file: File } | { bytes: Bytes }
-);
+/** Without `bytes` it is the capture folder's file of this name, and `size` is only expected. */
+export type BundleEntry = { name: string; size: number; bytes?: Bytes };
 
 export type BundleExtras = { page?: Bytes; hostedPage?: string };
 
-const bytesEntry = (name: string, bytes: Bytes): BundleEntry<never> => ({
+const bytesEntry = (name: string, bytes: Bytes): BundleEntry => ({
   name,
   size: bytes.length,
   bytes,
 });
 
-/** Lists what goes into the ZIP of some ready captures. It throws when one lacks a file. */
-export const planBundle = async <File extends ReadableFile>(
-  folder: Folder<File>,
+/** Lists what goes into the ZIP of some ready captures. No file is opened until it is written. */
+export const planBundle = (
   captures: ReadyCapture[],
   { page, hostedPage }: BundleExtras,
-  options?: TaskOptions,
-): Promise<BundleEntry<File>[]> => {
-  const stored = await mapWithProgress(
-    captures.flatMap(({ fileName }) => [fileName, namesOf(fileName).manifest]),
-    async (name) => {
-      const file = await openExisting(folder, name);
-      return { name, size: file.size, file };
-    },
-    options,
-  );
+): BundleEntry[] => {
+  const stored = captures.flatMap(({ fileName, sizeBytes }) => [
+    { name: fileName, size: sizeBytes },
+    { name: namesOf(fileName).manifest, size: MANIFEST_BYTES },
+  ]);
   // The hashes recorded at capture, never fresh ones: a file altered since then must fail.
   const sums = captures.map(({ sha256, fileName }) => `${sha256}  ${fileName}\n`).join("");
   const note = checkingNote({ example: captures[0]?.fileName ?? "", hasPage: !!page, hostedPage });

@@ -22,7 +22,7 @@ const store = (sizes) =>
       const bytes = randomBytes(size);
       await captureFolder.write(fileName, [bytes]);
       await captureFolder.write(`${fileName}.manifest.json`, [Buffer.from(`{"at":${at}}`)]);
-      return { fileName, sha256: sha256(bytes) };
+      return { fileName, sizeBytes: size, sha256: sha256(bytes) };
     }),
   );
 

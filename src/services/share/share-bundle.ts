@@ -5,7 +5,7 @@ import { logError } from "../../utils";
 import type { ReadyCapture } from "../../validation";
 import { discardOpenedArchives } from "../archive/open-archive";
 import { hasRoom, isOutOfSpace } from "../files/files";
-import { captureFolder, exportFolder } from "../files/folders";
+import { exportFolder } from "../files/folders";
 import { verifierUrl } from "../online-check/online-check";
 import { holdingZip, markHandedOver, removeOldZips, removeZipFiles } from "./kept-zips";
 import { shareFile, type ShareResult } from "./share";
@@ -13,8 +13,6 @@ import { loadVerifierPage } from "./verifier-page";
 import { roomToZip, writeZip } from "./write-zip";
 
 const SPARE_BYTES = 20 * 1024 * 1024;
-/** The part of the progress bar for opening the files. */
-const PLANNING = 0.1;
 
 type BundleOptions = Required<TaskOptions> & { includePage: boolean };
 type BundleResult = ShareResult | "zipNoSpace";
@@ -35,20 +33,13 @@ const makeZip = async (
 ): Promise<"cancelled" | "zipNoSpace" | undefined> => {
   try {
     const online = verifierUrl();
-    const entries = await planBundle(
-      captureFolder,
-      captures,
-      {
-        page: includePage ? await loadVerifierPage() : undefined,
-        hostedPage: online && `${new URL(online).origin}/`,
-      },
-      { signal, onProgress: (done) => onProgress(PLANNING * done) },
-    );
-    if (!(await hasRoom(roomToZip(entries) + SPARE_BYTES))) return "zipNoSpace";
-    await writeZip(name, entries, {
-      signal,
-      onProgress: (done) => onProgress(PLANNING + (1 - PLANNING) * done),
+    const entries = planBundle(captures, {
+      page: includePage ? await loadVerifierPage() : undefined,
+      hostedPage: online && `${new URL(online).origin}/`,
     });
+    if (!(await hasRoom(roomToZip(entries) + SPARE_BYTES))) return "zipNoSpace";
+    await writeZip(name, entries, { signal, onProgress });
+    onProgress(1);
   } catch (error) {
     if (signal.aborted) return "cancelled";
     if (await isOutOfSpace(error)) return "zipNoSpace";

@@ -11,7 +11,7 @@ import {
   type TaskOptions,
   zipBytesAtMost,
 } from "../../evidence";
-import { exportFolder } from "../files/folders";
+import { captureFolder, exportFolder } from "../files/folders";
 import { existingDirectory, plainPath } from "../files/phone-paths";
 import { writeInPieces } from "../files/phone-writer";
 import type { StoredFile } from "../files/types";
@@ -20,17 +20,14 @@ import type { StoredFile } from "../files/types";
 // Its own ZIP of everything would not do. On iOS every entry gets a ZIP64 data descriptor, which
 // Java's ZipInputStream refuses, and on Android each file rewrites the directory of all before it.
 
-type Entry = BundleEntry<StoredFile>;
-
 /** The most storage that writing a ZIP of these takes at one time. */
-export const roomToZip = (entries: Entry[]): number =>
+export const roomToZip = (entries: BundleEntry[]): number =>
   zipBytesAtMost(entries) + Math.max(...inBatches(entries).map(zipBytesAtMost));
 
-const pathOf = async (entry: Entry, zipName: string): Promise<string> => {
-  if ("file" in entry) return plainPath(String(entry.file.content));
-  const name = `${zipName}.${entry.name}`;
-  await exportFolder.write(name, [entry.bytes]);
-  return plainPath(new File(existingDirectory("exports"), name).uri);
+const fileOf = async ({ name, bytes }: BundleEntry, zipName: string): Promise<StoredFile> => {
+  if (!bytes) return openExisting(captureFolder, name);
+  await exportFolder.write(`${zipName}.${name}`, [bytes]);
+  return openExisting(exportFolder, `${zipName}.${name}`);
 };
 
 /**
@@ -39,7 +36,7 @@ const pathOf = async (entry: Entry, zipName: string): Promise<string> => {
  */
 export const writeZip = (
   name: string,
-  entries: Entry[],
+  entries: BundleEntry[],
   { onProgress, signal }: Required<TaskOptions>,
 ): Promise<void> =>
   writeInPieces("exports", name, async (write) => {
@@ -57,7 +54,8 @@ export const writeZip = (
     });
 
     for (const batch of inBatches(entries)) {
-      const paths = await Promise.all(batch.map((entry) => pathOf(entry, name)));
+      const files = await Promise.all(batch.map((entry) => fileOf(entry, name)));
+      const paths = files.map(({ content }) => plainPath(String(content)));
       const target = new File(existingDirectory("exports"), batchName);
       await zip(paths, plainPath(target.uri), NO_COMPRESSION);
       count(contentBytes(batch));
@@ -67,7 +65,8 @@ export const writeZip = (
       for (const [at, entry] of batch.entries()) {
         const made = typeof found === "string" ? undefined : found[at];
         // On iOS the library does not report a read or write that failed.
-        if (made?.size !== entry.size) throw new Error(`${entry.name} was not zipped whole`);
+        if (!made || made.size !== files[at]?.size)
+          throw new Error(`${entry.name} was not zipped whole`);
         await whole.add(packed, { ...made, name: entry.name });
       }
       await exportFolder.remove(batchName);

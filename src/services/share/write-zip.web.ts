@@ -2,12 +2,11 @@ import { proxy, releaseProxy } from "comlink";
 import pLimit from "p-limit";
 
 import { connectWorker } from "../../browser/connect-worker";
-import { type BundleEntry, contentBytes, inBatches, zipBytesAtMost } from "../../evidence";
+import { contentBytes, inBatches, zipBytesAtMost } from "../../evidence";
 import { logError, once } from "../../utils";
-import type { StoredFile } from "../files/types";
 import { loadVerifierPage } from "./verifier-page";
 import type * as Phone from "./write-zip";
-import type { Member, Zipper } from "./zip-worker";
+import type { Zipper } from "./zip-worker";
 
 const startZipper = once(async () => {
   const worker = new Worker(new URL("./zip-worker", window.location.href));
@@ -19,11 +18,6 @@ const startZipper = once(async () => {
 // Fetched at launch, so that a ZIP can be made after the network has gone. A failure is tried again then.
 Promise.all([startZipper(), loadVerifierPage()]).catch(logError("preparing to make ZIPs"));
 
-const memberOf = (entry: BundleEntry<StoredFile>): Member => ({
-  name: entry.name,
-  content: "file" in entry ? (entry.file.content as File) : new Blob([entry.bytes]),
-});
-
 export const roomToZip: typeof Phone.roomToZip = zipBytesAtMost;
 
 export const writeZip: typeof Phone.writeZip = async (name, entries, { onProgress, signal }) => {
@@ -34,14 +28,13 @@ export const writeZip: typeof Phone.writeZip = async (name, entries, { onProgres
   const cancel = (): void => void job.cancel().catch(logError("cancelling a ZIP"));
   signal.addEventListener("abort", cancel);
   try {
-    // In batches, since posting thousands of files at once would hold up the page. One is read
-    // while the one before it is written.
+    // One batch is read while the one before it is written, which bounds the memory.
     const limit = pLimit(2);
     await Promise.all(
       inBatches(entries).map((batch) =>
         limit(() => {
           signal.throwIfAborted();
-          return call(() => job.add(batch.map(memberOf)));
+          return call(() => job.add(batch));
         }),
       ),
     ).finally(limit.clearQueue);

@@ -2,6 +2,7 @@ import { configure, Reader, ZipWriter } from "@zip.js/zip.js/lib/zip-core.js";
 import { expose, proxy } from "comlink";
 import { createCRC32 } from "hash-wasm";
 
+import type { BundleEntry } from "../../evidence/export/bundle";
 import type { Bytes } from "../../evidence/ports";
 import { STORED } from "../../evidence/zip/zip-format";
 import { browserDirectory } from "../files/browser-paths";
@@ -14,8 +15,6 @@ const CHUNK_BYTES = 8 * 1024 * 1024;
 /** Only workers have these, so the DOM typings lack them. */
 type SyncHandle = { write(bytes: Uint8Array): number; close(): void };
 type WorkerFileHandle = FileSystemFileHandle & { createSyncAccessHandle(): Promise<SyncHandle> };
-
-export type Member = { name: string; content: Blob };
 
 configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
@@ -44,6 +43,7 @@ class PieceReader extends Reader<Blob> {
 }
 
 const start = async (name: string, onBytes: (done: number) => void) => {
+  const captures = await browserDirectory("captures");
   const hasher = await createCRC32();
   const directory = await browserDirectory("exports");
   const file = (await directory.getFileHandle(name, { create: true })) as WorkerFileHandle;
@@ -78,6 +78,14 @@ const start = async (name: string, onBytes: (done: number) => void) => {
     return parseInt(hasher.digest("hex"), 16);
   };
 
+  // Opened here, since collecting thousands of File objects would hold up the page.
+  const open = async ({ name, bytes }: BundleEntry) => {
+    const content = bytes
+      ? new Blob([bytes])
+      : await (await captures.getFileHandle(name)).getFile();
+    return [name, new PieceReader(content)] as const;
+  };
+
   const addAll = async (readers: (readonly [string, PieceReader])[]): Promise<void> => {
     // With its checksum known beforehand an entry needs no data descriptor, which Java refuses.
     for (const [member, reader] of readers)
@@ -94,10 +102,10 @@ const start = async (name: string, onBytes: (done: number) => void) => {
 
   return proxy({
     /** Starts reading these at once, and writes them after those of earlier calls. */
-    add: (members: Member[]): Promise<void> => {
-      const readers = members.map(({ name, content }) => [name, new PieceReader(content)] as const);
-      return (adding = adding.then(() => addAll(readers)));
-    },
+    add: (entries: BundleEntry[]): Promise<void> =>
+      (adding = Promise.all([Promise.all(entries.map(open)), adding]).then(([readers]) =>
+        addAll(readers),
+      )),
     finish: async (): Promise<void> => void (await zip.close()),
     cancel: (): void => cancelling.abort(),
     close: (): void => handle.close(),
