@@ -13,6 +13,10 @@ export const de: Translation = {
     failed: "Das hat nicht geklappt. Bitte erneut versuchen.",
     settingNotSaved:
       "Die Einstellung konnte nicht gespeichert werden und gilt nur bis zum Schließen der App.",
+    storageMayBeCleared:
+      "Dieser Browser sichert nicht zu, Aufnahmen zu behalten, und kann sie löschen, um Platz zu schaffen. Teilen Sie ein ZIP mit allem, was Sie brauchen.",
+    storageInBackups:
+      "Aufnahmen konnten nicht von den Backups dieses Geräts ausgenommen werden. Ein Backup enthält daher sie und ihre Positionen.",
     storageUnreadable: "Der Aufnahmeordner war nicht lesbar. Es wurde nichts entfernt.",
   },
   stamp: {
@@ -55,6 +59,8 @@ export const de: Translation = {
       "Der Übungsmodus führt dieselben Schritte mit einer gezeichneten Szene und einer simulierten Route aus.",
     failed: "Die Kamera ist nicht gestartet",
     failedHelp: "Vielleicht nutzt eine andere App sie.",
+    stopped: "Die Kamera wurde gestoppt",
+    stoppedHelp: "Sie wurde getrennt oder eine andere App hat sie übernommen.",
     practice: "Übungsmodus",
     leavePractice: "Übung beenden",
     photo: "Foto",
@@ -80,6 +86,10 @@ export const de: Translation = {
     expandMap: "Karte anzeigen",
     photoSaved: "Foto gespeichert",
     videoSaved: "Video gespeichert",
+    videoCutShort: "Video gespeichert, aber vorzeitig beendet",
+    microphoneLost: "Das Mikrofon ist nicht mehr verfügbar. Der Rest der Aufnahme hat keinen Ton.",
+    fontMissing:
+      "Eine Schrift konnte nicht geladen werden. Der Stempel ist daher auf Englisch und lässt aus, was er nicht darstellen kann.",
     savedUnsigned: "Gespeichert, aber nicht signiert: Der Signaturschlüssel war nicht verfügbar.",
     silent: "Aufnahme ohne Ton: Das Mikrofon ist aus.",
     lowSpace:
@@ -119,6 +129,7 @@ export const de: Translation = {
       "Nicht gespeichert: Der Speicher ist voll. Geben Sie Platz frei. Frühere Aufnahmen sind sicher.",
     processing: "Nicht gespeichert: Die Aufnahme konnte nicht gestempelt und geschrieben werden.",
     interrupted: "Eine Aufnahme wurde unterbrochen und konnte nicht abgeschlossen werden.",
+    lostAtLaunch: "Unterbrochene Aufnahmen, die nicht abgeschlossen werden konnten: {{number}}.",
     "manifest-lost":
       "Das Manifest einer Aufnahme fehlt oder ist beschädigt. Sie kann nicht geprüft werden.",
   },
@@ -209,6 +220,7 @@ export const de: Translation = {
     front: "vorn",
     back: "hinten",
     duration: "Dauer",
+    cutShort: "vorzeitig beendet",
     file: "Datei",
   },
   verify: {
@@ -234,6 +246,8 @@ export const de: Translation = {
     upload: "Hochladen",
     uploading: "Wird hochgeladen",
     onlineVerdict: "Der Server meldet: {{verdict}}",
+    tooLargeToUpload:
+      "Eine Datei über {{megabytes}} MB kann von diesem Gerät nicht hochgeladen werden. Die Prüfung hier ist vollständig.",
     onlineUnavailable: "Online-Prüfung nicht verfügbar",
   },
   verdict: {
@@ -251,6 +265,8 @@ export const de: Translation = {
     clockConfirmed: "Die Satellitenzeit hat die Uhr des Geräts bestätigt.",
     wholeClip:
       "Zeit und Ort gelten für den Anfang des Videos. Die Vorbehalte beziehen sich auf das ganze Video.",
+    cutShort:
+      "Die Aufnahme wurde unterbrochen und vorzeitig beendet. Dies ist der Teil, der erhalten blieb.",
     inBrowser:
       "Die Aufnahme entstand in einem Webbrowser, der eine simulierte Kamera oder Position nicht von einer echten unterscheiden kann.",
     proves:
@@ -377,6 +393,7 @@ export const de: Translation = {
     "line-heightPx": "Höhe in Pixeln",
     "line-durationSec": "Dauer in Sekunden",
     "line-stampLines": "Auf das Bild gestempelter Text",
+    "line-cutShort": "Aufnahme vorzeitig beendet",
     "line-texts": "Eigene Texte des Nutzers",
     "line-device": "Gerät",
     "line-platform": "Art des Geräts",
@@ -455,6 +472,10 @@ export const de: Translation = {
     leave: "Verlassen",
     watermark: "Wasserzeichen",
     logo: "Logo",
+    importing: "Bild wird gelesen",
+    watermarkUnreadable:
+      "Das Wasserzeichen war nicht lesbar und wird weggelassen. Wählen Sie es erneut.",
+    logoUnreadable: "Das Logo war nicht lesbar und wird weggelassen. Wählen Sie es erneut.",
     fromFiles: "Aus Dateien",
     fromPhotos: "Aus Fotos",
     opacity: "Deckkraft",

@@ -12,6 +12,10 @@ export const es: Translation = {
     openSettings: "Abrir ajustes del sistema",
     failed: "No ha funcionado. Inténtalo de nuevo.",
     settingNotSaved: "No se pudo guardar el ajuste; solo durará hasta que se cierre la app.",
+    storageMayBeCleared:
+      "Este navegador no garantiza conservar las capturas y puede borrarlas para liberar espacio. Comparte un ZIP de lo que necesites.",
+    storageInBackups:
+      "No se pudieron excluir las capturas de las copias de seguridad de este dispositivo: una copia las incluirá con sus posiciones.",
     storageUnreadable: "No se pudo leer la carpeta de capturas. No se ha eliminado nada.",
   },
   stamp: {
@@ -54,6 +58,8 @@ export const es: Translation = {
       "El modo de práctica sigue los mismos pasos con una escena dibujada y una ruta simulada.",
     failed: "La cámara no se inició",
     failedHelp: "Puede que otra app la esté usando.",
+    stopped: "La cámara se ha detenido",
+    stoppedHelp: "Se desconectó o la está usando otra app.",
     practice: "Modo de práctica",
     leavePractice: "Salir de la práctica",
     photo: "Foto",
@@ -79,6 +85,10 @@ export const es: Translation = {
     expandMap: "Mostrar el mapa",
     photoSaved: "Foto guardada",
     videoSaved: "Vídeo guardado",
+    videoCutShort: "Vídeo guardado, pero quedó cortado",
+    microphoneLost: "Se perdió el micrófono. El resto de la grabación no tiene sonido.",
+    fontMissing:
+      "No se pudo cargar una fuente, así que la marca está en inglés y omite lo que no puede dibujar.",
     savedUnsigned: "Se guardó, pero sin firmar: la clave de firma no estaba disponible.",
     silent: "Grabando sin sonido: el micrófono está desactivado.",
     lowSpace:
@@ -119,6 +129,7 @@ export const es: Translation = {
       "No se guardó: el almacenamiento está lleno. Libera espacio. Las capturas anteriores están a salvo.",
     processing: "No se guardó: no se pudo marcar y escribir la captura.",
     interrupted: "Una captura se interrumpió y no se pudo terminar.",
+    lostAtLaunch: "Capturas que se interrumpieron y no se pudieron terminar: {{number}}.",
     "manifest-lost":
       "El manifiesto de una captura se perdió o está dañado, así que no se puede verificar.",
   },
@@ -208,6 +219,7 @@ export const es: Translation = {
     front: "frontal",
     back: "trasero",
     duration: "Duración",
+    cutShort: "cortado",
     file: "Archivo",
   },
   verify: {
@@ -232,6 +244,8 @@ export const es: Translation = {
     upload: "Subir",
     uploading: "Subiendo",
     onlineVerdict: "El servidor dice: {{verdict}}",
+    tooLargeToUpload:
+      "Desde este dispositivo no se puede subir un archivo de más de {{megabytes}} MB. La comprobación hecha aquí es completa.",
     onlineUnavailable: "Comprobación en línea no disponible",
   },
   verdict: {
@@ -249,6 +263,8 @@ export const es: Translation = {
     clockConfirmed: "La hora de los satélites confirmó el reloj del dispositivo.",
     wholeClip:
       "La hora y el lugar son los del inicio del vídeo. Las advertencias abarcan todo el vídeo.",
+    cutShort:
+      "La grabación se interrumpió y quedó cortada. Esta es la parte que se pudo conservar.",
     inBrowser:
       "Se tomó en un navegador web, que no distingue una cámara o una posición simulada de una real.",
     proves:
@@ -373,6 +389,7 @@ export const es: Translation = {
     "line-heightPx": "Alto en píxeles",
     "line-durationSec": "Duración en segundos",
     "line-stampLines": "Texto marcado en la imagen",
+    "line-cutShort": "Grabación cortada",
     "line-texts": "Textos propios del usuario",
     "line-device": "Dispositivo",
     "line-platform": "Tipo de dispositivo",
@@ -449,6 +466,9 @@ export const es: Translation = {
     leave: "Salir",
     watermark: "Marca de agua",
     logo: "Logotipo",
+    importing: "Leyendo la imagen",
+    watermarkUnreadable: "No se pudo leer la marca de agua, así que se omite. Elígela de nuevo.",
+    logoUnreadable: "No se pudo leer el logotipo, así que se omite. Elígelo de nuevo.",
     fromFiles: "De Archivos",
     fromPhotos: "De Fotos",
     opacity: "Opacidad",

@@ -13,6 +13,10 @@ export const fr: Translation = {
     failed: "Cela n'a pas fonctionné. Réessayez.",
     settingNotSaved:
       "Le réglage n'a pas pu être enregistré et ne durera que jusqu'à la fermeture de l'app.",
+    storageMayBeCleared:
+      "Ce navigateur ne garantit pas de garder les captures et peut les effacer pour faire de la place. Partagez un ZIP de ce dont vous avez besoin.",
+    storageInBackups:
+      "Les captures n'ont pas pu être exclues des sauvegardes de cet appareil : une sauvegarde les contiendra, avec leurs positions.",
     storageUnreadable: "Le dossier des captures est illisible. Rien n'a été supprimé.",
   },
   stamp: {
@@ -55,6 +59,8 @@ export const fr: Translation = {
     absentHelp: "Le mode d'essai suit les mêmes étapes sur une scène dessinée et un trajet simulé.",
     failed: "L'appareil photo n'a pas démarré",
     failedHelp: "Une autre app l'utilise peut-être.",
+    stopped: "L'appareil photo s'est arrêté",
+    stoppedHelp: "Il a été débranché, ou une autre app l'utilise.",
     practice: "Mode d'essai",
     leavePractice: "Quitter l'essai",
     photo: "Photo",
@@ -80,6 +86,10 @@ export const fr: Translation = {
     expandMap: "Afficher la carte",
     photoSaved: "Photo enregistrée",
     videoSaved: "Vidéo enregistrée",
+    videoCutShort: "Vidéo enregistrée, mais écourtée",
+    microphoneLost: "Le micro n'est plus disponible. La suite de l'enregistrement est sans son.",
+    fontMissing:
+      "Une police n'a pas pu être chargée : le tampon est en anglais et omet ce qu'il ne peut pas dessiner.",
     savedUnsigned:
       "Capture enregistrée, mais non signée : la clé de signature n'était pas disponible.",
     silent: "Enregistrement sans son : le microphone est désactivé.",
@@ -121,6 +131,7 @@ export const fr: Translation = {
       "Non enregistré : le stockage est plein. Libérez de l'espace. Les captures précédentes sont intactes.",
     processing: "Non enregistré : la capture n'a pas pu être horodatée et écrite.",
     interrupted: "Une capture a été interrompue et n'a pas pu être terminée.",
+    lostAtLaunch: "Captures interrompues qui n'ont pas pu être terminées : {{number}}.",
     "manifest-lost":
       "Le manifeste d'une capture est perdu ou endommagé : elle ne peut pas être vérifiée.",
   },
@@ -213,6 +224,7 @@ export const fr: Translation = {
     front: "avant",
     back: "arrière",
     duration: "Durée",
+    cutShort: "écourtée",
     file: "Fichier",
   },
   verify: {
@@ -237,6 +249,8 @@ export const fr: Translation = {
     upload: "Envoyer",
     uploading: "Envoi",
     onlineVerdict: "Le serveur répond : {{verdict}}",
+    tooLargeToUpload:
+      "Un fichier de plus de {{megabytes}} Mo ne peut pas être envoyé depuis cet appareil. La vérification faite ici est complète.",
     onlineUnavailable: "Vérification en ligne indisponible",
   },
   verdict: {
@@ -254,6 +268,8 @@ export const fr: Translation = {
     clockConfirmed: "L'heure des satellites a confirmé l'horloge de l'appareil.",
     wholeClip:
       "L'heure et le lieu sont ceux du début de la vidéo. Les réserves portent sur toute la vidéo.",
+    cutShort:
+      "L'enregistrement a été interrompu et écourté. Voici la partie qui a pu être conservée.",
     inBrowser:
       "La capture a été prise dans un navigateur web, qui ne distingue pas une caméra ou une position simulée d'une vraie.",
     proves:
@@ -378,6 +394,7 @@ export const fr: Translation = {
     "line-heightPx": "Hauteur en pixels",
     "line-durationSec": "Durée en secondes",
     "line-stampLines": "Texte du tampon sur l'image",
+    "line-cutShort": "Enregistrement écourté",
     "line-texts": "Textes personnalisés de l'utilisateur",
     "line-device": "Appareil",
     "line-platform": "Type d'appareil",
@@ -455,6 +472,9 @@ export const fr: Translation = {
     leave: "Quitter",
     watermark: "Filigrane",
     logo: "Logo",
+    importing: "Lecture de l'image",
+    watermarkUnreadable: "Le filigrane est illisible et a été omis. Choisissez-le à nouveau.",
+    logoUnreadable: "Le logo est illisible et a été omis. Choisissez-le à nouveau.",
     fromFiles: "Depuis Fichiers",
     fromPhotos: "Depuis Photos",
     opacity: "Opacité",

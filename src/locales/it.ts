@@ -12,6 +12,10 @@ export const it: Translation = {
     openSettings: "Apri le impostazioni di sistema",
     failed: "Non ha funzionato. Riprova.",
     settingNotSaved: "Impossibile salvare l'impostazione: varrà solo fino alla chiusura dell'app.",
+    storageMayBeCleared:
+      "Questo browser non garantisce di conservare le riprese e può cancellarle per fare spazio. Condividi uno ZIP di ciò che ti serve.",
+    storageInBackups:
+      "Non è stato possibile escludere le riprese dai backup di questo dispositivo: un backup le conterrà, con le loro posizioni.",
     storageUnreadable: "Impossibile leggere la cartella delle riprese. Non è stato rimosso nulla.",
   },
   stamp: {
@@ -53,6 +57,8 @@ export const it: Translation = {
       "La modalità di prova esegue gli stessi passi su una scena disegnata e un percorso simulato.",
     failed: "La fotocamera non si è avviata",
     failedHelp: "Forse la sta usando un'altra app.",
+    stopped: "La fotocamera si è fermata",
+    stoppedHelp: "È stata scollegata o la sta usando un'altra app.",
     practice: "Modalità di prova",
     leavePractice: "Esci dalla prova",
     photo: "Foto",
@@ -78,6 +84,11 @@ export const it: Translation = {
     expandMap: "Mostra la mappa",
     photoSaved: "Foto salvata",
     videoSaved: "Video salvato",
+    videoCutShort: "Video salvato, ma è stato troncato",
+    microphoneLost:
+      "Il microfono non è più disponibile. Il resto della registrazione è senza audio.",
+    fontMissing:
+      "Non è stato possibile caricare un font: il timbro è in inglese e omette ciò che non può disegnare.",
     savedUnsigned: "Ripresa salvata, ma non firmata: la chiave di firma non era disponibile.",
     silent: "Registrazione senza audio: il microfono è disattivato.",
     lowSpace: "Restano meno di {{megabytes}} MB. La registrazione si fermerà a spazio esaurito.",
@@ -117,6 +128,7 @@ export const it: Translation = {
       "Non salvato: la memoria è piena. Libera spazio. Le riprese precedenti sono al sicuro.",
     processing: "Non salvato: impossibile timbrare e scrivere la ripresa.",
     interrupted: "Una ripresa è stata interrotta e non è stato possibile completarla.",
+    lostAtLaunch: "Riprese interrotte che non è stato possibile completare: {{number}}.",
     "manifest-lost":
       "Il manifesto di una ripresa è perso o danneggiato, quindi non è verificabile.",
   },
@@ -207,6 +219,7 @@ export const it: Translation = {
     front: "anteriore",
     back: "posteriore",
     duration: "Durata",
+    cutShort: "troncato",
     file: "File",
   },
   verify: {
@@ -231,6 +244,8 @@ export const it: Translation = {
     upload: "Carica",
     uploading: "Caricamento",
     onlineVerdict: "Il server dice: {{verdict}}",
+    tooLargeToUpload:
+      "Un file oltre {{megabytes}} MB non può essere caricato da questo dispositivo. Il controllo fatto qui è completo.",
     onlineUnavailable: "Controllo online non disponibile",
   },
   verdict: {
@@ -248,6 +263,8 @@ export const it: Translation = {
     clockConfirmed: "L'ora satellitare ha confermato l'orologio del dispositivo.",
     wholeClip:
       "L'ora e il luogo sono quelli dell'inizio del video. Le avvertenze riguardano l'intero video.",
+    cutShort:
+      "La registrazione è stata interrotta e troncata. Questa è la parte che si è potuta conservare.",
     inBrowser:
       "La ripresa è stata fatta in un browser web, che non distingue una fotocamera o una posizione simulata da una reale.",
     proves:
@@ -374,6 +391,7 @@ export const it: Translation = {
     "line-heightPx": "Altezza in pixel",
     "line-durationSec": "Durata in secondi",
     "line-stampLines": "Testo timbrato sull'immagine",
+    "line-cutShort": "Registrazione troncata",
     "line-texts": "Testi personali dell'utente",
     "line-device": "Dispositivo",
     "line-platform": "Tipo di dispositivo",
@@ -450,6 +468,9 @@ export const it: Translation = {
     leave: "Esci",
     watermark: "Filigrana",
     logo: "Logo",
+    importing: "Lettura dell'immagine",
+    watermarkUnreadable: "La filigrana non è leggibile e viene omessa. Sceglila di nuovo.",
+    logoUnreadable: "Il logo non è leggibile e viene omesso. Sceglilo di nuovo.",
     fromFiles: "Da File",
     fromPhotos: "Da Foto",
     opacity: "Opacità",

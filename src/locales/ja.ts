@@ -12,6 +12,10 @@ export const ja: Translation = {
     openSettings: "システム設定を開く",
     failed: "うまくいきませんでした。もう一度お試しください。",
     settingNotSaved: "設定を保存できませんでした。アプリを閉じるまでのみ有効です。",
+    storageMayBeCleared:
+      "このブラウザは記録の保持を保証しておらず、容量確保のために消去することがあります。必要な記録はZIPで共有してください。",
+    storageInBackups:
+      "記録をこの端末のバックアップから除外できませんでした。バックアップには記録とその位置が含まれます。",
     storageUnreadable: "記録フォルダを読み取れませんでした。何も削除していません。",
   },
   stamp: {
@@ -52,6 +56,8 @@ export const ja: Translation = {
     absentHelp: "練習モードでは、描いた風景と模擬ルートで同じ手順を実行します。",
     failed: "カメラを起動できませんでした",
     failedHelp: "他のアプリが使用中の可能性があります。",
+    stopped: "カメラが停止しました",
+    stoppedHelp: "取り外されたか、別のアプリが使用しています。",
     practice: "練習モード",
     leavePractice: "練習を終了",
     photo: "写真",
@@ -77,6 +83,9 @@ export const ja: Translation = {
     expandMap: "地図を表示",
     photoSaved: "写真を保存しました",
     videoSaved: "動画を保存しました",
+    videoCutShort: "動画を保存しましたが、途中で切れています",
+    microphoneLost: "マイクが使えなくなりました。以降の録画に音声は入りません。",
+    fontMissing: "フォントを読み込めなかったため、スタンプは英語になり、描けない文字は省かれます。",
     savedUnsigned: "保存しましたが、署名はされていません。署名鍵を使用できませんでした。",
     silent: "マイクがオフのため、音声なしで録画しています。",
     lowSpace: "空き容量が{{megabytes}} MB未満です。容量がなくなると録画は停止します。",
@@ -115,6 +124,7 @@ export const ja: Translation = {
       "保存されていません: ストレージがいっぱいです。容量を空けてください。以前の記録は無事です。",
     processing: "保存されていません: スタンプの写し込みと書き込みができませんでした。",
     interrupted: "撮影が中断され、完了できませんでした。",
+    lostAtLaunch: "中断されて完了できなかった撮影: {{number}}件。",
     "manifest-lost": "記録のマニフェストが紛失または破損しているため、検証できません。",
   },
   gallery: {
@@ -199,6 +209,7 @@ export const ja: Translation = {
     front: "前面",
     back: "背面",
     duration: "長さ",
+    cutShort: "途中で終了",
     file: "ファイル",
   },
   verify: {
@@ -223,6 +234,8 @@ export const ja: Translation = {
     upload: "アップロード",
     uploading: "アップロード中",
     onlineVerdict: "サーバーの判定: {{verdict}}",
+    tooLargeToUpload:
+      "{{megabytes}} MBを超えるファイルはこの端末からアップロードできません。この端末での検証は完了しています。",
     onlineUnavailable: "オンライン検証を利用できません",
   },
   verdict: {
@@ -239,6 +252,7 @@ export const ja: Translation = {
     fresh: "GPS測位は最新でした。",
     clockConfirmed: "端末の時計が正しいことを衛星の時刻で確認しました。",
     wholeClip: "時刻と場所は動画の開始時点のものです。注意点は動画全体を対象としています。",
+    cutShort: "録画は中断され、途中で切れています。これは保存できた部分です。",
     inBrowser:
       "ウェブブラウザで撮影されました。ブラウザは、シミュレーションのカメラや位置を本物と区別できません。",
     proves:
@@ -361,6 +375,7 @@ export const ja: Translation = {
     "line-heightPx": "高さ（ピクセル）",
     "line-durationSec": "長さ（秒）",
     "line-stampLines": "画像にスタンプされた文字",
+    "line-cutShort": "録画が途中で終了",
     "line-texts": "ユーザーのカスタムテキスト",
     "line-device": "端末",
     "line-platform": "端末の種類",
@@ -436,6 +451,9 @@ export const ja: Translation = {
     leave: "移動",
     watermark: "透かし",
     logo: "ロゴ",
+    importing: "画像を読み込み中",
+    watermarkUnreadable: "透かしを読み込めなかったため省きました。もう一度選んでください。",
+    logoUnreadable: "ロゴを読み込めなかったため省きました。もう一度選んでください。",
     fromFiles: "ファイルから",
     fromPhotos: "「写真」から",
     opacity: "不透明度",

@@ -13,6 +13,10 @@ export const pl: Translation = {
     failed: "Nie udało się. Spróbuj ponownie.",
     settingNotSaved:
       "Nie udało się zapisać ustawienia. Będzie działać tylko do zamknięcia aplikacji.",
+    storageMayBeCleared:
+      "Ta przeglądarka nie gwarantuje zachowania ujęć i może je usunąć, aby zwolnić miejsce. Udostępnij ZIP z tym, czego potrzebujesz.",
+    storageInBackups:
+      "Nie udało się wyłączyć ujęć z kopii zapasowych tego urządzenia, więc kopia obejmie je wraz z ich pozycjami.",
     storageUnreadable: "Nie udało się odczytać folderu ujęć. Niczego nie usunięto.",
   },
   stamp: {
@@ -54,6 +58,8 @@ export const pl: Translation = {
     absentHelp: "Tryb ćwiczeń wykonuje te same kroki na narysowanej scenie i symulowanej trasie.",
     failed: "Aparat się nie uruchomił",
     failedHelp: "Może używa go inna aplikacja.",
+    stopped: "Aparat przestał działać",
+    stoppedHelp: "Został odłączony lub przejęła go inna aplikacja.",
     practice: "Tryb ćwiczeń",
     leavePractice: "Zakończ ćwiczenia",
     photo: "Zdjęcie",
@@ -79,6 +85,10 @@ export const pl: Translation = {
     expandMap: "Pokaż mapę",
     photoSaved: "Zdjęcie zapisane",
     videoSaved: "Film zapisany",
+    videoCutShort: "Film zapisany, ale został urwany",
+    microphoneLost: "Utracono dostęp do mikrofonu. Reszta nagrania jest bez dźwięku.",
+    fontMissing:
+      "Nie udało się wczytać czcionki, więc stempel jest po angielsku i pomija to, czego nie może narysować.",
     savedUnsigned: "Zapisano, ale bez podpisu: klucz podpisu był niedostępny.",
     silent: "Nagrywanie bez dźwięku: mikrofon jest wyłączony.",
     lowSpace: "Zostało mniej niż {{megabytes}} MB. Nagrywanie zatrzyma się, gdy zabraknie miejsca.",
@@ -117,6 +127,7 @@ export const pl: Translation = {
       "Nie zapisano: pamięć jest pełna. Zwolnij miejsce. Wcześniejsze ujęcia są bezpieczne.",
     processing: "Nie zapisano: nie udało się ostemplować i zapisać ujęcia.",
     interrupted: "Ujęcie zostało przerwane i nie udało się go dokończyć.",
+    lostAtLaunch: "Przerwane ujęcia, których nie udało się dokończyć: {{number}}.",
     "manifest-lost": "Manifest ujęcia zaginął lub jest uszkodzony, więc nie można go zweryfikować.",
   },
   gallery: {
@@ -207,6 +218,7 @@ export const pl: Translation = {
     front: "przedni",
     back: "tylny",
     duration: "Czas trwania",
+    cutShort: "urwany",
     file: "Plik",
   },
   verify: {
@@ -230,6 +242,8 @@ export const pl: Translation = {
     upload: "Wyślij",
     uploading: "Wysyłanie",
     onlineVerdict: "Serwer odpowiada: {{verdict}}",
+    tooLargeToUpload:
+      "Z tego urządzenia nie można wysłać pliku większego niż {{megabytes}} MB. Wykonana tu weryfikacja jest pełna.",
     onlineUnavailable: "Weryfikacja online niedostępna",
   },
   verdict: {
@@ -246,6 +260,7 @@ export const pl: Translation = {
     fresh: "Pozycja GPS była aktualna.",
     clockConfirmed: "Czas satelitarny potwierdził wskazanie zegara urządzenia.",
     wholeClip: "Czas i miejsce dotyczą początku filmu. Zastrzeżenia obejmują cały film.",
+    cutShort: "Nagrywanie przerwano i film jest urwany. To część, którą udało się zachować.",
     inBrowser:
       "Ujęcie wykonano w przeglądarce, która nie odróżnia symulowanego aparatu ani pozycji od prawdziwych.",
     proves:
@@ -367,6 +382,7 @@ export const pl: Translation = {
     "line-heightPx": "Wysokość w pikselach",
     "line-durationSec": "Czas trwania w sekundach",
     "line-stampLines": "Tekst stempla na obrazie",
+    "line-cutShort": "Nagranie urwane",
     "line-texts": "Własne teksty użytkownika",
     "line-device": "Urządzenie",
     "line-platform": "Rodzaj urządzenia",
@@ -442,6 +458,10 @@ export const pl: Translation = {
     leave: "Wyjdź",
     watermark: "Znak wodny",
     logo: "Logo",
+    importing: "Wczytywanie obrazu",
+    watermarkUnreadable:
+      "Nie udało się odczytać znaku wodnego, więc go pominięto. Wybierz go ponownie.",
+    logoUnreadable: "Nie udało się odczytać logo, więc je pominięto. Wybierz je ponownie.",
     fromFiles: "Z Plików",
     fromPhotos: "Ze Zdjęć",
     opacity: "Krycie",

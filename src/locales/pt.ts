@@ -12,6 +12,10 @@ export const pt: Translation = {
     openSettings: "Abrir ajustes do sistema",
     failed: "Não funcionou. Tente de novo.",
     settingNotSaved: "Não foi possível salvar o ajuste; ele só vale até o app ser fechado.",
+    storageMayBeCleared:
+      "Este navegador não garante manter as capturas e pode apagá-las para liberar espaço. Compartilhe um ZIP do que você precisa.",
+    storageInBackups:
+      "Não foi possível deixar as capturas fora dos backups deste aparelho: um backup as incluirá, com suas posições.",
     storageUnreadable: "Não foi possível ler a pasta de capturas. Nada foi removido.",
   },
   stamp: {
@@ -54,6 +58,8 @@ export const pt: Translation = {
       "O modo de treino segue os mesmos passos com uma cena desenhada e uma rota simulada.",
     failed: "A câmera não iniciou",
     failedHelp: "Outro app pode estar usando a câmera.",
+    stopped: "A câmera parou",
+    stoppedHelp: "Ela foi desconectada, ou outro app passou a usá-la.",
     practice: "Modo de treino",
     leavePractice: "Sair do treino",
     photo: "Foto",
@@ -79,6 +85,10 @@ export const pt: Translation = {
     expandMap: "Mostrar o mapa",
     photoSaved: "Foto salva",
     videoSaved: "Vídeo salvo",
+    videoCutShort: "Vídeo salvo, mas ficou incompleto",
+    microphoneLost: "O microfone ficou indisponível. O resto da gravação está sem som.",
+    fontMissing:
+      "Não foi possível carregar uma fonte, então o carimbo está em inglês e omite o que não consegue desenhar.",
     savedUnsigned: "Captura salva, mas não assinada: a chave de assinatura não estava disponível.",
     silent: "Gravando sem som: o microfone está desativado.",
     lowSpace: "Há menos de {{megabytes}} MB livres. A gravação para quando o espaço acabar.",
@@ -117,6 +127,7 @@ export const pt: Translation = {
       "Não foi salvo: o armazenamento está cheio. Libere espaço. As capturas anteriores estão seguras.",
     processing: "Não foi salvo: não foi possível carimbar e gravar a captura.",
     interrupted: "Uma captura foi interrompida e não pôde ser concluída.",
+    lostAtLaunch: "Capturas que foram interrompidas e não puderam ser concluídas: {{number}}.",
     "manifest-lost":
       "O manifesto de uma captura se perdeu ou está danificado; ela não pode ser verificada.",
   },
@@ -206,6 +217,7 @@ export const pt: Translation = {
     front: "frontal",
     back: "traseira",
     duration: "Duração",
+    cutShort: "incompleto",
     file: "Arquivo",
   },
   verify: {
@@ -230,6 +242,8 @@ export const pt: Translation = {
     upload: "Enviar",
     uploading: "Enviando",
     onlineVerdict: "O servidor diz: {{verdict}}",
+    tooLargeToUpload:
+      "Um arquivo com mais de {{megabytes}} MB não pode ser enviado deste aparelho. A verificação feita aqui é completa.",
     onlineUnavailable: "Verificação on-line indisponível",
   },
   verdict: {
@@ -246,6 +260,8 @@ export const pt: Translation = {
     fresh: "A posição GPS era atual.",
     clockConfirmed: "A hora dos satélites confirmou o relógio do aparelho.",
     wholeClip: "A hora e o local são os do início do vídeo. As ressalvas abrangem o vídeo inteiro.",
+    cutShort:
+      "A gravação foi interrompida e ficou incompleta. Esta é a parte que pôde ser mantida.",
     inBrowser:
       "A captura foi feita em um navegador, que não distingue uma câmera ou posição simulada de uma real.",
     proves:
@@ -366,6 +382,7 @@ export const pt: Translation = {
     "line-heightPx": "Altura em pixels",
     "line-durationSec": "Duração em segundos",
     "line-stampLines": "Texto carimbado na imagem",
+    "line-cutShort": "Gravação incompleta",
     "line-texts": "Textos próprios do usuário",
     "line-device": "Aparelho",
     "line-platform": "Tipo de aparelho",
@@ -441,6 +458,10 @@ export const pt: Translation = {
     leave: "Sair",
     watermark: "Marca d'água",
     logo: "Logotipo",
+    importing: "Lendo a imagem",
+    watermarkUnreadable:
+      "Não foi possível ler a marca d'água, então ela foi omitida. Escolha-a de novo.",
+    logoUnreadable: "Não foi possível ler o logotipo, então ele foi omitido. Escolha-o de novo.",
     fromFiles: "De Arquivos",
     fromPhotos: "De Fotos",
     opacity: "Opacidade",

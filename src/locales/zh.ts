@@ -12,6 +12,9 @@ export const zh: Translation = {
     openSettings: "打开系统设置",
     failed: "操作未成功，请重试。",
     settingNotSaved: "无法保存此设置，它只在应用关闭前有效。",
+    storageMayBeCleared:
+      "此浏览器未保证保留记录，可能会为腾出空间而将其清除。请将需要的内容分享为ZIP。",
+    storageInBackups: "无法将记录排除在此设备的备份之外，备份中会包含记录及其位置。",
     storageUnreadable: "无法读取记录文件夹。未移除任何内容。",
   },
   stamp: {
@@ -49,6 +52,8 @@ export const zh: Translation = {
     absentHelp: "练习模式用绘制的场景和模拟路线执行相同的步骤。",
     failed: "相机未能启动",
     failedHelp: "可能有其他应用正在使用它。",
+    stopped: "相机已停止",
+    stoppedHelp: "相机已断开，或被其他应用占用。",
     practice: "练习模式",
     leavePractice: "退出练习",
     photo: "照片",
@@ -74,6 +79,9 @@ export const zh: Translation = {
     expandMap: "显示地图",
     photoSaved: "照片已保存",
     videoSaved: "视频已保存",
+    videoCutShort: "视频已保存，但提前中断",
+    microphoneLost: "麦克风已不可用，之后的录像没有声音。",
+    fontMissing: "有字体未能加载，因此标注改用英文，并略去无法绘制的内容。",
     savedUnsigned: "已保存，但未签名：签名密钥不可用。",
     silent: "麦克风已关闭，正在无声录像。",
     lowSpace: "可用空间不足{{megabytes}} MB。空间用完时录像将停止。",
@@ -106,6 +114,7 @@ export const zh: Translation = {
     "no-space": "未保存：存储空间已满，请释放空间。之前的记录完好。",
     processing: "未保存：无法标注并写入此记录。",
     interrupted: "一次拍摄被中断，无法完成。",
+    lostAtLaunch: "被中断且无法完成的拍摄：{{number}}。",
     "manifest-lost": "一条记录的清单丢失或损坏，无法验证。",
   },
   gallery: {
@@ -188,6 +197,7 @@ export const zh: Translation = {
     front: "前置",
     back: "后置",
     duration: "时长",
+    cutShort: "提前中断",
     file: "文件",
   },
   verify: {
@@ -209,6 +219,7 @@ export const zh: Translation = {
     upload: "上传",
     uploading: "正在上传",
     onlineVerdict: "服务器的结果：{{verdict}}",
+    tooLargeToUpload: "此设备无法上传超过{{megabytes}} MB的文件。本机的验证已完整完成。",
     onlineUnavailable: "在线验证不可用",
   },
   verdict: {
@@ -225,6 +236,7 @@ export const zh: Translation = {
     fresh: "GPS定位是实时的。",
     clockConfirmed: "卫星时间已确认设备时钟准确。",
     wholeClip: "时间和地点以视频开头为准。注意事项涵盖整段视频。",
+    cutShort: "录像被中断，提前结束。这是得以保留的部分。",
     inBrowser: "这是在网页浏览器中拍摄的，浏览器无法分辨相机或位置是模拟的还是真实的。",
     proves:
       "一致表明文件自密钥签名以来未被改动。它不能证明是谁拍摄的：密钥不等于人，任何人都能生成新密钥和一整套全新的记录。如果时钟最多只回拨到上次使用应用的时间，或是在开始新系列之前回拨，则只有与GPS时间矛盾时才能发现。所示的最后一条记录之后可能还有其他记录。要把一套记录与某一天、某台设备对应起来，靠的是事先收到的回执或密钥指纹。",
@@ -326,6 +338,7 @@ export const zh: Translation = {
     "line-heightPx": "高度（像素）",
     "line-durationSec": "时长（秒）",
     "line-stampLines": "标注在画面上的文字",
+    "line-cutShort": "录像提前中断",
     "line-texts": "用户的自定义文字",
     "line-device": "设备",
     "line-platform": "设备类型",
@@ -401,6 +414,9 @@ export const zh: Translation = {
     leave: "离开",
     watermark: "水印",
     logo: "徽标",
+    importing: "正在读取图片",
+    watermarkUnreadable: "无法读取水印，已将其略去。请重新选择。",
+    logoUnreadable: "无法读取徽标，已将其略去。请重新选择。",
     fromFiles: "从“文件”选择",
     fromPhotos: "从“照片”选择",
     opacity: "不透明度",
