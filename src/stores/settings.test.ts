@@ -62,11 +62,25 @@ const localTime = (locale) =>
     stampStyleOf({ ...defaultSettings(null), locale, dateFormat: "local" }),
   );
 
-test.each(LANGUAGES)("the local date in %s has ASCII digits and the whole year", (locale) => {
-  expect(localTime(locale)).toMatch(/^(0?6\D0?1\D2027|2027\D01\D06) 14:05:09 UTC\+00:00$/);
-});
-
-test("English puts the month first only in the United States", () => {
-  phone.locales = [{ languageCode: "en", regionCode: "US" }];
-  expect(localTime("en")).toMatch(/^01\/06\/2027/);
-});
+test.each([
+  ["en", "US", "01/06/2027"],
+  ["en", "PH", "01/06/2027"],
+  ["en", "CA", "2027-01-06"],
+  ["en", "GB", "06/01/2027"],
+  ["ko", "KR", "2027.01.06"],
+  ["de", "DE", "06.01.2027"],
+  ["ja", "JP", "2027/01/06"],
+  ["ar", "SA", "06/01/2027"],
+  ["fa", "IR", "2027/01/06"],
+  ["th", "TH", "06/01/2027"],
+  ["bg", "BG", "06.01.2027"],
+  ["en", "KR", "2027-01-06"],
+  ["en", null, "2027-01-06"],
+])(
+  "the local date on a device in %s-%s is %s, in any language",
+  (languageCode, regionCode, date) => {
+    phone.locales = [{ languageCode, regionCode }];
+    for (const locale of ["device", ...LANGUAGES])
+      expect(localTime(locale)).toBe(`${date} 14:05:09 UTC+00:00`);
+  },
+);
