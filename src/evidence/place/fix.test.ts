@@ -78,9 +78,13 @@ test("a stale fix gives no speed and no address", () => {
   ]);
 });
 
-test("with location off, all four overlays say so, whatever fix was held", () => {
+test("with location off, each anchor says so once, whatever fix was held", () => {
   const sensors = sensorsWith({}, { locationOn: false, address: HERE });
-  expect(linesOf({ sensors, style: ALL_ON })).toEqual(Array(4).fill("Location off"));
+  const linesAt = (coordsAnchor, mapAnchor, speedAnchor, addressAnchor) =>
+    linesOf({ sensors, style: { ...ALL_ON, coordsAnchor, mapAnchor, speedAnchor, addressAnchor } });
+  expect(linesAt("BL", "BL", "BL", "BL")).toEqual(["Location off"]);
+  expect(linesAt("BL", "TR", "TR", "BL")).toEqual(Array(2).fill("Location off"));
+  expect(linesAt("BL", "TR", "TL", "BR")).toEqual(Array(4).fill("Location off"));
   expect(aSnapshot({ sensors }).timeAndPlace).toMatchObject({
     location: null,
     address: null,

@@ -38,6 +38,22 @@ const SQUEEZES: Squeeze[] = [
   })),
 ];
 
+/** Line breaks give way before the facts do: those of long texts first, then all. */
+const ATTEMPTS = [
+  ...SQUEEZES.filter(({ pictures }) => pictures === 1).map((squeeze) => ({
+    squeeze,
+    maxLines: Infinity,
+  })),
+  ...SQUEEZES.filter(({ rest }) => rest === 1).map((squeeze) => ({ squeeze, maxLines: 3 })),
+  ...SQUEEZES.map((squeeze) => ({ squeeze, maxLines: 1 })),
+];
+
+/** A text with too many lines runs on, with a mark for each break so that numbers stay apart. */
+const limitLines = (block: TextBlock, maxLines: number): TextBlock => {
+  const lines = block.text.split("\n");
+  return lines.length > maxLines ? { ...block, text: lines.join("¶") } : block;
+};
+
 const UNWRAPPED = 1_000_000;
 
 /** Time and coordinates are never wrapped or cut: a long line gets smaller type instead. */
@@ -75,9 +91,9 @@ export const layoutStamp = (
     height: frame.height - 2 * margin,
   };
   const map = wantsMap(stamp) ? pictures.map : undefined;
-  const blocks = stampBlocks(stamp, map !== undefined);
+  const wanted = stampBlocks(stamp, map !== undefined);
 
-  const arrange = (squeeze: Squeeze): StampLayout["items"] => {
+  const arrange = (blocks: TextBlock[], squeeze: Squeeze): StampLayout["items"] => {
     const taken: Rect[] = [];
     const place = (size: Size, anchor: Anchor): Rect => {
       const rect = placeAtAnchor(size, anchor, area, taken, gap);
@@ -137,10 +153,12 @@ export const layoutStamp = (
   };
 
   let items: StampLayout["items"] = [];
-  for (const squeeze of SQUEEZES) {
-    items = arrange(squeeze);
+  let blocks = wanted;
+  for (const { squeeze, maxLines } of ATTEMPTS) {
+    blocks = wanted.map((block) => limitLines(block, maxLines));
+    items = arrange(blocks, squeeze);
     if (items.every(({ rect }) => rect.y >= area.y && rect.y + rect.height <= area.y + area.height))
       break;
   }
-  return { items, lines: blocks.map(({ text }) => text) };
+  return { items, lines: blocks.flatMap(({ text }) => text.split("\n")) };
 };

@@ -7,7 +7,7 @@ import { formatAge, formatTime } from "../place/time";
 
 export type Stamp = { timeAndPlace: StampTimeAndPlace; style: StampStyle };
 
-/** A fact stays on one line. Addresses and custom texts wrap. */
+/** A fact stays on one line. Addresses and custom texts wrap, and custom texts keep their line breaks. */
 export type TextBlock = { role: "fact" | "address" | "custom"; text: string; anchor: Anchor };
 
 /** Hebrew or Arabic, after nothing but digits, punctuation, symbols and emoji. */
@@ -24,6 +24,15 @@ const keepNumbersInOrder = (text: string): string =>
 const oneParagraph = (text: string): string =>
   // eslint-disable-next-line no-control-regex
   text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ").trim();
+
+const withoutBlankLines = (text: string): string =>
+  text
+    .split(/[\n\v\f\r\u0085\u2028\u2029]/)
+    .map(oneParagraph)
+    .filter(Boolean)
+    .join("\n");
+
+const TIDY = { fact: keepNumbersInOrder, address: oneParagraph, custom: withoutBlankLines };
 
 export const stalenessText = ({ clockDiffers, ageMs }: FixState, words: StampWords): string =>
   `${words.stale} ${clockDiffers ? `(${words.clockDiffers})` : formatAge(ageMs)}`;
@@ -57,8 +66,10 @@ export const stampBlocks = (stamp: Stamp, mapDrawn: boolean): TextBlock[] => {
   const off = timeAndPlace.locationStatus === "off";
   const blocks: TextBlock[] = [];
   const add = (role: TextBlock["role"], anchor: Anchor, text: string): void => {
-    const clean = role === "fact" ? keepNumbersInOrder(text) : oneParagraph(text);
-    if (clean) blocks.push({ role, anchor, text: clean });
+    const clean = TIDY[role](text);
+    const saidAlready =
+      role === "fact" && blocks.some((block) => block.anchor === anchor && block.text === clean);
+    if (clean && !saidAlready) blocks.push({ role, anchor, text: clean });
   };
 
   if (timeAndPlace.mocked) add("fact", style.coordsAnchor, words.simulated);

@@ -1,9 +1,17 @@
 import fc from "fast-check";
 import sharp from "sharp";
 
-import { aSnapshot, clockAt, NOON, plainImage, SEED, sensorsWith } from "../../../jest/fixtures";
+import {
+  aSnapshot,
+  clockAt,
+  NOON,
+  OUTCOME,
+  plainImage,
+  SEED,
+  sensorsWith,
+} from "../../../jest/fixtures";
 import { coordinatesIn, expectSamePlace, readStamp } from "../../../jest/judges";
-import { layoutStamp, overlaps } from "../../evidence";
+import { factsOf, layoutStamp, overlaps } from "../../evidence";
 import { anchorSchema } from "../../validation";
 import { captureFolder } from "../files/folders";
 import { stamper } from "../stamper/stamper";
@@ -28,7 +36,13 @@ const text = fc.record({
   id: fc.uuid(),
   enabled: fc.constant(true),
   anchor,
-  text: fc.constantFrom("W".repeat(120), "word ".repeat(24), "Flat 4B"),
+  text: fc.constantFrom(
+    "W".repeat(120),
+    "word ".repeat(24),
+    "Flat 4B",
+    "1\n".repeat(60),
+    "Flat 4B\n12\n500",
+  ),
 });
 const brand = (role) =>
   fc.record({
@@ -78,7 +92,7 @@ test("with everything on, nothing overlaps or leaves the frame, and no fact is w
           measure,
         );
         const texts = items.filter(({ kind }) => kind === "text");
-        expect(texts.map((item) => item.text).sort()).toEqual([...lines].sort());
+        expect(texts.flatMap((item) => item.text.split("\n")).sort()).toEqual([...lines].sort());
         expect(items.slice(-texts.length)).toEqual(texts);
         items.forEach(({ rect }, at) => {
           expect(
@@ -101,6 +115,28 @@ test("with everything on, nothing overlaps or leaves the frame, and no fact is w
     ),
     { ...SEED, numRuns: 150 },
   );
+});
+
+const withTexts = (...texts) =>
+  aSnapshot({
+    style: { texts: texts.map((text, at) => ({ id: `${at}`, text, anchor: "BL", enabled: true })) },
+  });
+
+test("a text on three lines is drawn and recorded on three lines", async () => {
+  const snapshot = withTexts("Meter 12\r\n500 kWh \n\n Flat 4\n");
+  await captureFolder.write(`${snapshot.shot.fileName}.raw`, [
+    await plainImage(1600, 1200).jpeg().toBuffer(),
+  ]);
+  const { jpeg, stampLines } = await stamper.stampPhoto(snapshot, null);
+  expect(stampLines.slice(-3)).toEqual(["Meter 12", "500 kWh", "Flat 4"]);
+  expect(factsOf(snapshot, OUTCOME).texts).toEqual(["Meter 12\n500 kWh\nFlat 4"]);
+  expect(await readStamp(Buffer.from(jpeg))).toMatch(/Meter 12\s*\n\s*500 kWh\s*\n\s*Flat 4/);
+});
+
+test("a text with more lines than fit runs on with marks, and a short one keeps its lines", async () => {
+  const { measure } = await loadTypesetter("");
+  const { lines } = layoutStamp(withTexts("1\n".repeat(60), "a\nb\nc"), FRAMES[1], {}, measure);
+  expect(lines.slice(-4)).toEqual([Array(60).fill("1").join("¶"), "a", "b", "c"]);
 });
 
 test.each([
