@@ -8,11 +8,13 @@ import {
   type Size,
   type TextItem,
 } from "../../evidence";
+import { en } from "../../locales/en";
 import { logError, once, palette } from "../../utils";
 import type { BrandImage, StampStyle, StampTimeAndPlace } from "../../validation";
 import { brandFolder } from "../files/folders";
 import { decodeImage, skRect, type StampLayer, withPaint } from "./stamp-layer";
-import { loadTypesetter } from "./typesetter";
+import { reportStampOmissions } from "./stamp-omissions";
+import { type FontWait, loadTypesetter, type Typesetter } from "./typesetter";
 
 const INKS = {
   white: palette.white,
@@ -76,20 +78,51 @@ const pictureLayer = (item: PictureItem, { key, image }: StampPicture): StampLay
     }),
 });
 
-export const loadStampPainter = async (style: StampStyle): Promise<StampPainter> => {
+/** An ellipsis stands for what is left out, so that the numbers around it do not run together. */
+const drawableText = (text: string, typesetter: Typesetter): string => {
+  const lacking = typesetter.lacking(text);
+  if (lacking.length === 0) return text;
+  return Array.from(text, (character) => (lacking.includes(character) ? "…" : character))
+    .join("")
+    .replace(/…[…\p{Default_Ignorable_Code_Point}]*/gu, "…");
+};
+
+type Lettering = { typesetter: Typesetter; style: StampStyle; fontMissing: boolean };
+
+/** A typesetter, and the style reduced to what it can draw. */
+const loadLettering = async (style: StampStyle, wait: FontWait): Promise<Lettering> => {
   const allText = [
     ...Object.values(style.words),
     style.datePattern,
-    ...style.texts.map(({ text }) => text),
+    ...style.texts.map(({ text, enabled }) => (enabled ? text : "")),
   ].join("");
-  const [typesetter, watermark, logo] = await Promise.all([
-    loadTypesetter(allText),
+  const { fontMissing, ...typesetter } = await loadTypesetter(allText, wait);
+  const words = fontMissing ? en.stamp : style.words;
+  const texts = style.texts.map((each) => ({ ...each, text: drawableText(each.text, typesetter) }));
+  return { typesetter, style: { ...style, words, texts }, fontMissing };
+};
+
+export const loadStampPainter = async (style: StampStyle): Promise<StampPainter> => {
+  const [first, watermark, logo] = await Promise.all([
+    loadLettering(style, "limited"),
     loadBrand(style.watermark),
     loadBrand(style.logo),
   ]);
+  reportStampOmissions([
+    ...(first.fontMissing ? ["font" as const] : []),
+    ...(style.watermark && !watermark ? ["watermark" as const] : []),
+    ...(style.logo && !logo ? ["logo" as const] : []),
+  ]);
+  // The preview keeps its painter, so a font that is only slow is taken up when it arrives.
+  let lettering = first;
+  if (first.fontMissing)
+    loadLettering(style, "unlimited").then(
+      (late) => (lettering = late),
+      logError("loading a font"),
+    );
   const ink = INKS[style.textColor];
 
-  const textLayer = (item: TextItem): StampLayer => ({
+  const textLayer = (item: TextItem, typesetter: Typesetter): StampLayer => ({
     key: JSON.stringify([ink, item]),
     rect: item.rect,
     paint: (canvas) => {
@@ -105,9 +138,15 @@ export const loadStampPainter = async (style: StampStyle): Promise<StampPainter>
   return (timeAndPlace, frame, map) => {
     const pictures: Record<PictureRole, StampPicture | undefined> = { watermark, logo, map };
     const sizes = { watermark: sizeOf(watermark), logo: sizeOf(logo), map: sizeOf(map) };
-    const { items, lines } = layoutStamp({ timeAndPlace, style }, frame, sizes, typesetter.measure);
+    const { typesetter, style: drawable } = lettering;
+    const { items, lines } = layoutStamp(
+      { timeAndPlace, style: drawable },
+      frame,
+      sizes,
+      typesetter.measure,
+    );
     const layers = items.flatMap((item) => {
-      if (item.kind === "text") return textLayer(item);
+      if (item.kind === "text") return textLayer(item, typesetter);
       const picture = pictures[item.role];
       return picture ? pictureLayer(item, picture) : [];
     });

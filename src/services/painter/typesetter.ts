@@ -17,18 +17,21 @@ import {
   type TextItem,
   type TextRun,
 } from "../../evidence";
-import { once, palette, logError } from "../../utils";
+import { once, palette, logError, withinTime } from "../../utils";
 import { readUri } from "../files/files";
 import { SCRIPT_FONTS } from "./script-fonts";
 
 const MEASURES_KEPT = 400;
+const FONT_LIMIT_MS = 3000;
 
 export type Typesetter = {
   measure: MeasureText;
   draw(canvas: SkCanvas, item: TextItem, colour: string): void;
-  /** The characters of `text` that none of the supplied fonts has. */
+  /** The characters of `text` that would come out as empty boxes. With system fonts there are none. */
   lacking(text: string): string[];
 };
+
+export type FontWait = "limited" | "unlimited";
 
 type Face = { family: string; typeface: SkTypeface };
 
@@ -42,11 +45,22 @@ const faceLoader = (family: string, asset: number): (() => Promise<Face>) =>
     return { family, typeface };
   });
 
+/** One download has one limit, so a stalled font does not hold up each photo again. */
+const limited = (load: () => Promise<Face>): (() => Promise<Face>) => {
+  let last: { download: Promise<Face>; limit: Promise<Face> } | undefined;
+  return () => {
+    const download = load();
+    if (last?.download !== download)
+      last = { download, limit: withinTime(FONT_LIMIT_MS, download) };
+    return Promise.race([download, last.limit]);
+  };
+};
+
 const loadStampFace = faceLoader("Stamp", plexMono);
-const scriptFaces = SCRIPT_FONTS.map(({ family, covers, asset }) => ({
-  covers,
-  load: faceLoader(family, asset),
-}));
+const scriptFaces = SCRIPT_FONTS.map(({ family, covers, asset }) => {
+  const unlimited = faceLoader(family, asset);
+  return { covers, unlimited, limited: limited(unlimited) };
+});
 
 const createTypesetter = (faces: Face[]): Typesetter => {
   const provider = Skia.TypefaceFontProvider.Make();
@@ -101,30 +115,42 @@ const createTypesetter = (faces: Face[]): Typesetter => {
       paragraph.dispose();
     },
     lacking: (text) =>
-      Array.from(
-        new Set(text.replace(/[\s\p{Control}\p{Default_Ignorable_Code_Point}]/gu, "")),
-      ).filter((character) =>
-        faces.every(({ typeface }) => !typeface.getGlyphIDs(character, 1)[0]),
-      ),
+      SCRIPT_FONTS.length === 0
+        ? []
+        : Array.from(
+            new Set(text.replace(/[\s\p{Control}\p{Default_Ignorable_Code_Point}]/gu, "")),
+          ).filter((character) =>
+            faces.every(({ typeface }) => !typeface.getGlyphIDs(character, 1)[0]),
+          ),
   };
 };
 
 const typesetters = new Map<string, Typesetter>();
 
-/** A typesetter with the fonts that `text` needs. A script font that fails never costs a photo. */
-export const loadTypesetter = async (text: string): Promise<Typesetter> => {
+/**
+ * A typesetter with the fonts that `text` needs. A script font that fails or is late never costs a
+ * photo: it is left out, and `fontMissing` says whether the text suffers for it.
+ */
+export const loadTypesetter = async (
+  text: string,
+  wait: FontWait = "limited",
+): Promise<Typesetter & { fontMissing: boolean }> => {
   const wanted = scriptFaces.filter(({ covers }) => covers.test(text));
   const loaded = await Promise.all([
     loadStampFace(),
-    ...wanted.map(({ load }) => load().catch(logError("loading a font"))),
+    ...wanted.map((face) => face[wait]().catch(logError("loading a font"))),
   ]);
   const faces = loaded.filter((face) => face !== undefined);
   const key = faces.map(({ family }) => family).join();
   const typesetter = typesetters.get(key) ?? createTypesetter(faces);
   typesetters.set(key, typesetter);
-  return typesetter;
+  const fontMissing = faces.length < loaded.length && typesetter.lacking(text).length > 0;
+  return { ...typesetter, fontMissing };
 };
 
-/** The characters that would come out as empty boxes. With system fonts there are none. */
-export const undrawableCharacters = async (text: string): Promise<string[]> =>
-  SCRIPT_FONTS.length === 0 ? [] : (await loadTypesetter(text)).lacking(text);
+/** The characters that the app has no font for. While a font is missing, none is ruled out. */
+export const undrawableCharacters = async (text: string): Promise<string[]> => {
+  if (SCRIPT_FONTS.length === 0) return [];
+  const { lacking, fontMissing } = await loadTypesetter(text);
+  return fontMissing ? [] : lacking(text);
+};
