@@ -7,6 +7,7 @@ import { explainFix, showError } from "../../actions";
 import { Readout } from "../../components";
 import { clockMarkOf, fixStateOf, formatAccuracy, stalenessText } from "../../evidence";
 import { useTimeAndPlace } from "../../hooks";
+import { numbersInOrder } from "../../services/language/number-order";
 import { useSensors } from "../../stores";
 import type { StampTimeAndPlace } from "../../validation";
 
@@ -42,11 +43,11 @@ export const FixBadge = (): ReactElement => {
       className={`min-h-11 justify-center px-2 active:opacity-60 ${clockMark && look === "bg-phosphor" ? "bg-caution" : look}`}
     >
       <Readout size="large" tone="inverse" className="text-center">
-        {text}
+        {numbersInOrder(text)}
       </Readout>
       {clockMark ? (
         <Readout tone="inverse" className="text-center">
-          {t(`stamp.${clockMark.key}`, { amount: `\u200e${clockMark.amount}` })}
+          {numbersInOrder(t(`stamp.${clockMark.key}`, { amount: clockMark.amount }))}
         </Readout>
       ) : null}
       {approximate ? (

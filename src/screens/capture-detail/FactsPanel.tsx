@@ -38,11 +38,12 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
     none: words.noFix,
     off: words.locationOff,
   }[fix.quality];
+  const cutShort = "cutShort" in capture && capture.cutShort;
   const altitude = location?.altitudeM ?? null;
   return (
     <View testID="capture-facts" className="gap-1">
       {capture.texts?.length ? (
-        <FactRow label={t("detail.texts")} value={capture.texts.join("\n")} />
+        <FactRow prose label={t("detail.texts")} value={capture.texts.join("\n")} />
       ) : null}
       {capture.added ? <FactRow label={t("detail.origin")} value={t("detail.added")} /> : null}
       <FactRow label={t("detail.time")} value={formatTime(capture, style)} />
@@ -83,6 +84,7 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
       />
       <FactRow label={t("detail.speed")} value={formatSpeed(capture.speedMps, style.speedUnit)} />
       <FactRow
+        prose
         label={t("detail.address")}
         value={address ? addressText(address, addressCached, words) : NO_READING}
       />
@@ -90,7 +92,11 @@ export const FactsPanel = ({ capture }: Props): ReactElement => {
       <FactRow label={t("detail.lens")} value={t(`detail.${capture.lens}`)} />
       <FactRow label={t("camera.zoom")} value={formatZoom(capture.zoom)} />
       {durationSec ? (
-        <FactRow label={t("detail.duration")} value={formatClipLength(durationSec)} />
+        <FactRow
+          label={t("detail.duration")}
+          value={formatClipLength(durationSec) + (cutShort ? `, ${t("detail.cutShort")}` : "")}
+          tone={cutShort ? "caution" : "normal"}
+        />
       ) : null}
       {capture.sequence ? (
         <FactRow label={t("detail.number")} value={String(capture.sequence)} />

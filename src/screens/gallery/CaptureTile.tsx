@@ -13,6 +13,7 @@ import {
   whenOf,
 } from "../../evidence";
 import { verdictText } from "../../services";
+import { numbersInOrder } from "../../services/language/number-order";
 import { type Capture, isReady, type StampStyle } from "../../validation";
 import { CheckMark } from "./CheckMark";
 import { TileLabel } from "./TileLabel";
@@ -65,7 +66,7 @@ const Tile = ({
     status === "failed" && capture.failure === "manifest-lost" && t("gallery.noManifest");
   const state = !lost && (status === "processing" || status === "failed") && t(`gallery.${status}`);
   const added = ready?.added && t("gallery.added");
-  const text = ready?.texts?.[0];
+  const text = ready?.texts?.[0]?.replaceAll("\n", " / ");
   const cautions = ready ? cautionsOf(ready, Boolean(ready.keyFingerprint)) : [];
   const [caution, ...more] = cautions;
   const label = [
@@ -112,13 +113,15 @@ const Tile = ({
               testID="tile-caution"
               icon="warning"
               tone="caution"
-              text={t(CAUTION_WORDS[caution.key]) + (more.length > 0 ? ` +${more.length}` : "")}
+              text={numbersInOrder(
+                t(CAUTION_WORDS[caution.key]) + (more.length > 0 ? ` +${more.length}` : ""),
+              )}
             />
           ) : null}
         </View>
       </View>
       <Readout testID="tile-time" size="small" numberOfLines={1} className="max-w-full self-start">
-        {formatTimeOfDay(whenOf(capture), stampStyle)}
+        {numbersInOrder(formatTimeOfDay(whenOf(capture), stampStyle))}
       </Readout>
       {text ? (
         <Readout

@@ -5,6 +5,7 @@ import { MenuScreen, OptionTree, Readout } from "../../components";
 import { thisDevice } from "../../services";
 import { useCamera, useSettings } from "../../stores";
 import type { ScreenProps } from "../routes";
+import { LanguageOptions } from "./LanguageOptions";
 import { SeriesOptions } from "./SeriesOptions";
 import { settingOptions } from "./setting-options";
 
@@ -19,6 +20,7 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactElement 
   };
   return (
     <MenuScreen title={t("settings.title")}>
+      <LanguageOptions />
       <OptionTree title={t("settings.stamp")} options={stamp} />
       <OptionTree title={t("settings.overlays")} options={[editor, ...overlays]} />
       <OptionTree title={t("settings.camera")} options={camera} />

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 
 import type { Option } from "../../components";
-import { LANGUAGE_NAMES } from "../../locales";
 import { addressSource, addToPhotos, hasMapsKey, takeVolumeKeys } from "../../services";
 import { changeSettings } from "../../stores";
 import { nextInCycle } from "../../utils";
@@ -109,11 +108,6 @@ export const settingOptions = (
         addToPhotos ? undefined : phoneOnly,
       ),
     ],
-    app: [
-      toggle("zipIncludesPage", t("settings.zipIncludesPage"), t("settings.zipPageNote")),
-      cycle("locale", t("settings.locale"), shape.locale.options, (locale) =>
-        locale === "device" ? t("settings.deviceLanguage") : LANGUAGE_NAMES[locale],
-      ),
-    ],
+    app: [toggle("zipIncludesPage", t("settings.zipIncludesPage"), t("settings.zipPageNote"))],
   };
 };
