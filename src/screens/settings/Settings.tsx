@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MenuScreen, OptionTree, Readout } from "../../components";
+import { StorageWarning } from "../../components/storage-warning/StorageWarning";
 import { thisDevice } from "../../services";
 import { useCamera, useSettings } from "../../stores";
 import type { ScreenProps } from "../routes";
@@ -21,6 +22,7 @@ export const Settings = ({ navigation }: ScreenProps<"Settings">): ReactElement 
   return (
     <MenuScreen title={t("settings.title")}>
       <LanguageOptions />
+      <StorageWarning />
       <OptionTree title={t("settings.stamp")} options={stamp} />
       <OptionTree title={t("settings.overlays")} options={[editor, ...overlays]} />
       <OptionTree title={t("settings.camera")} options={camera} />
