@@ -1,6 +1,7 @@
 import type { BrandImage } from "../../validation";
 import type { Bytes, ReadableFile } from "../ports";
 import type { Size } from "../stamp/geometry";
+import { isWholeGif, isWholeJpeg, isWholePng } from "./image-ends";
 import { isJpeg, jpegSegments, startsWithText } from "./jpeg-segments";
 
 export const MAX_BRAND_MEGABYTES = 10;
@@ -11,6 +12,7 @@ export type BrandFile = Size & { mime: BrandImage["mime"]; bytes: Bytes };
 
 const HEADER_BYTES = 24;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const IS_WHOLE = { "image/jpeg": isWholeJpeg, "image/png": isWholePng, "image/gif": isWholeGif };
 
 const mimeOf = (head: Bytes): BrandImage["mime"] | undefined => {
   if (isJpeg(head)) return "image/jpeg";
@@ -40,7 +42,6 @@ export const judgeBrandFile = async (file: ReadableFile): Promise<BrandFile | Br
   const bytes = await file.read(0, file.size);
   const size = declaredSize(mime, bytes);
   if (!size?.width || !size.height) return "damaged";
-  return size.width * size.height > MAX_BRAND_MEGAPIXELS * 1e6
-    ? "too-many-pixels"
-    : { ...size, mime, bytes };
+  if (size.width * size.height > MAX_BRAND_MEGAPIXELS * 1e6) return "too-many-pixels";
+  return IS_WHOLE[mime](bytes) ? { ...size, mime, bytes } : "damaged";
 };

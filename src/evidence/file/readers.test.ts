@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import sharp from "sharp";
 
 import { aCapture, memoryFile, plainImage, SEED } from "../../../jest/fixtures";
 import { judgeBrandFile } from "./brand-file";
@@ -49,6 +50,35 @@ describe("a watermark or logo", () => {
       );
     },
   );
+
+  test.each([
+    ["jpeg", {}],
+    ["jpeg", { progressive: true }],
+    ["png", {}],
+    ["gif", {}],
+  ])(
+    "as a %s %j is damaged when cut anywhere, and may have bytes after its end",
+    async (format, options) => {
+      const noise = Uint8Array.from(fc.sample(fc.nat(255), { ...SEED, numRuns: 24 * 16 * 3 }));
+      const bytes = await sharp(noise, { raw: { width: 24, height: 16, channels: 3 } })
+        .toFormat(format, options)
+        .toBuffer();
+      const verdicts = new Set();
+      for (let cut = 8; cut < bytes.length; cut += 1)
+        verdicts.add(await judge(bytes.subarray(0, cut)));
+      expect([...verdicts]).toEqual(["damaged"]);
+      expect(await judge(Buffer.concat([bytes, noise]))).toMatchObject({ width: 24 });
+    },
+  );
+
+  test("is damaged when only the thumbnail inside it has an end", async () => {
+    const jpeg = await plainImage(30, 20).jpeg().toBuffer();
+    const segment = Buffer.from([0xff, 0xe1, 0, 0]);
+    segment.writeUInt16BE(jpeg.length + 2, 2);
+    const whole = Buffer.concat([jpeg.subarray(0, 2), segment, jpeg, jpeg.subarray(2)]);
+    expect(await judge(whole)).toMatchObject({ width: 30 });
+    expect(await judge(whole.subarray(0, -4))).toBe("damaged");
+  });
 
   test.each(["webp", "avif", "tiff"])("may not be a %s", async (format) => {
     expect(await judge(await plainImage(30, 20).toFormat(format).toBuffer())).toBe("wrong-type");
