@@ -2,6 +2,7 @@ import sharp from "sharp";
 
 import { plainImage } from "../jest/fixtures";
 import { readStamp } from "../jest/judges";
+import { overlaps } from "../src/evidence/stamp/geometry";
 import { cameraFile, chromiumFor, eventually, pause } from "./support/browser";
 
 // Grey, with a red square that is a fifth of the frame's width in the middle.
@@ -132,6 +133,103 @@ test("each script's font is fetched when a text needs it, and text with no font 
   await app.expectText("text-error", /no font for these characters: ሰ ላ ም/);
   expect(await saved()).not.toContain("ሰ");
 });
+
+test("a text that is still being typed is saved when its tab closes", async () => {
+  const app = await open({ path: "/overlays" });
+  await app.press("add-text");
+  await app.all("overlay-preview").waitFor();
+  await app.all("overlay-text").pressSequentially("Flat 4B");
+  await app.page.close({ runBeforeUnload: true });
+  const page = await app.context.newPage();
+  await page.goto(`${app.url}/overlays`);
+  expect(await page.getByTestId("overlay-text").inputValue()).toBe("Flat 4B");
+});
+
+const openWithLogo = async (options) => {
+  const app = await open({ hasTouch: true, ...options });
+  await app.all("stamp-preview").waitFor();
+  await app.press("open-settings");
+  await app.press("open-overlays");
+  await app.pick("pick-logo-file", [
+    { name: "logo", buffer: await plainImage(300, 100).png().toBuffer() },
+  ]);
+  await app.all("logo-scale").scrollIntoViewIfNeeded();
+  return app;
+};
+
+test.each([
+  ["en-IE", 0.75],
+  ["ar-EG", 0.25],
+])(
+  "in %s a slider follows the finger, and a scroll from it only scrolls",
+  async (locale, share) => {
+    const app = await openWithLogo({ locale, viewport: { width: 360, height: 640 } });
+    const slider = app.all("logo-opacity");
+    const { x, y, width } = await slider.boundingBox();
+    await touch(
+      app,
+      between(0.5, 0.75).map((along) => [[x + width * along, y + 22]]),
+    );
+    const chosen = await slider.inputValue();
+    expect(Math.abs((chosen - 0.1) / 0.9 - share)).toBeLessThan(0.06);
+
+    await touch(
+      app,
+      between(0, 1).map((along) => [[x + width * 0.4 + 8 * along, y + 22 + 90 * along]]),
+    );
+    await eventually(async () => expect((await slider.boundingBox()).y).toBeGreaterThan(y + 30));
+    expect(await slider.inputValue()).toBe(chosen);
+  },
+);
+
+test.each([
+  [360, 640],
+  [640, 360],
+])("at %i by %i the preview has the camera's shape, and stays in view", async (width, height) => {
+  const app = await openWithLogo({ viewport: { width, height } });
+  const preview = await app.all("overlay-preview").boundingBox();
+  expect(preview.width / preview.height).toBeCloseTo(1280 / 960, 1);
+  expect([preview.y > 60, preview.y + preview.height < height, preview.width > 200]).not.toContain(
+    false,
+  );
+  expect(overlaps(preview, await app.all("logo-scale").boundingBox())).toBe(false);
+});
+
+test.each([
+  ["TC", "TR", 360, 640],
+  ["BL", "BL", 360, 640],
+  ["TL", "TL", 640, 360],
+])(
+  "with the stamp at %s and the minimap at %s on %i by %i, nothing covers anything",
+  async (anchor, minimapCorner, width, height) => {
+    const settings = { showMap: true, minimapCorner, timeAnchor: anchor, coordsAnchor: anchor };
+    const app = await open({
+      viewport: { width, height },
+      before: ({ context }) =>
+        context.addInitScript((settings) => {
+          for (const [key, value] of Object.entries(settings))
+            localStorage.setItem(`settings\\${key}`, JSON.stringify(value));
+        }, settings),
+    });
+    await app.keepSending();
+    await app.expectStamp(/51\.477880/);
+    const stamp = await app.all("edit-stamp").boundingBox();
+    const expectApart = (ids) =>
+      eventually(async () => {
+        const boxes = await Promise.all(ids.map((id) => app.all(id).boundingBox()));
+        // The stamp's button is wider than its text, to suit a thumb.
+        const all = [{ ...stamp, y: stamp.y + 16, height: stamp.height - 32 }, ...boxes];
+        expect(
+          all.filter((box) => all.some((other) => other !== box && overlaps(box, other))),
+        ).toEqual([]);
+      }, 2000);
+    await app.press("shutter");
+    await expectApart(["toast", "minimap", "fix-state"]);
+    await app.press("mode-toggle");
+    await app.press("shutter");
+    await expectApart(["recording", "minimap", "fix-state"]);
+  },
+);
 
 test("the grid and level show, controls that the camera lacks are disabled, and the minimap moves", async () => {
   const app = await open({ hasTouch: true });

@@ -153,15 +153,15 @@ test("one map is fetched for each capture, from its frozen fix, and only once it
 });
 
 test.each([
-  ["refused", (route) => fulfil(route, 403, "The key is invalid"), "map unavailable"],
-  ["not a picture", (route) => fulfil(route, 200, "<html>"), "map unavailable"],
-  ["slow", () => {}, ""],
-])("when the map is %s the photo has coordinates only", async (_trouble, answer, tile) => {
+  ["refused", (route) => fulfil(route, 403, "The key is invalid")],
+  ["not a picture", (route) => fulfil(route, 200, "<html>")],
+  ["hung", () => {}],
+])("when the map is %s the photo has coordinates only", async (_trouble, answer) => {
   const { app } = await withMap(answer);
   const { path, manifest } = await app.shoot();
   expect([await hasMap(path), manifest.stampLines[1]]).toEqual([
     false,
     "51.477880, -0.001470 ±5 m",
   ]);
-  await app.expectText("minimap", tile);
+  await app.expectText("minimap", "map unavailable");
 });

@@ -8,6 +8,7 @@ import {
   type StoredFile,
 } from "../services";
 import { changeSettings, dismissNotice, showWarning, useSettings } from "../stores";
+import { setImporting } from "../stores/brand-imports";
 import { logError } from "../utils";
 import { type BrandImage, type BrandRole, isReady } from "../validation";
 import { showError } from "./errors";
@@ -22,16 +23,29 @@ export const changeBrand = (role: BrandRole, change: Partial<BrandImage>): void 
     [role]: { role, ...DEFAULTS[role], ...useSettings.getState()[role], ...change },
   });
 
-export const removeBrand = (role: BrandRole): void => changeSettings({ [role]: null });
+/** Picks and deletions are numbered as they are pressed, and each role follows its highest. */
+let presses = 0;
+const latestPress = { watermark: 0, logo: 0 };
+
+export const removeBrand = (role: BrandRole): void => {
+  latestPress[role] = presses += 1;
+  setImporting(role, false);
+  changeSettings({ [role]: null });
+};
 
 export const pickBrand = async (
   role: BrandRole,
   pick: () => Promise<StoredFile[]>,
 ): Promise<void> => {
+  const press = (presses += 1);
+  const isLatest = (): boolean => latestPress[role] === press;
   try {
     const [file] = await pick();
     if (!file) return;
+    latestPress[role] = Math.max(latestPress[role], press);
+    if (isLatest()) setImporting(role, true);
     const imported = await importBrand(file).finally(() => discardPicked(file));
+    if (!isLatest()) return;
     if (typeof imported === "string") {
       const limits = { megabytes: MAX_BRAND_MEGABYTES, megapixels: MAX_BRAND_MEGAPIXELS };
       return showWarning(i18n.t(`editor.${imported}`, limits));
@@ -40,6 +54,8 @@ export const pickBrand = async (
     changeBrand(role, imported);
   } catch (error) {
     showError(`importing a ${role}`)(error);
+  } finally {
+    if (isLatest()) setImporting(role, false);
   }
 };
 

@@ -16,10 +16,19 @@ export type Question = {
   answer(accepted: boolean): void;
 };
 
-export const useNotices = create<{ notice: Notice | null; question: Question | null }>(() => ({
+type Notices = { notice: Notice | null; question: Question | null; placedByScreen: boolean };
+
+export const useNotices = create<Notices>(() => ({
   notice: null,
   question: null,
+  placedByScreen: false,
 }));
+
+/** The calling screen draws notices itself, until it calls the function that this gives. */
+export const placeNoticesOnScreen = (): (() => void) => {
+  useNotices.setState({ placedByScreen: true });
+  return () => useNotices.setState({ placedByScreen: false });
+};
 
 export const showResultToast = (text: string, tone: ResultTone): void =>
   useNotices.setState({ notice: { text, tone } });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "../icon-button/IconButton";
@@ -16,6 +16,8 @@ type Props = {
   /** Replaces the back button. Null leaves its place empty. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Stays in view: above the content, or beside it on a wide screen. */
+  pinned?: ReactNode;
   /** Stays at the bottom. */
   footer?: ReactNode;
   /** False for content that does its own scrolling. */
@@ -28,12 +30,25 @@ export const MenuScreen = ({
   children,
   leading,
   trailing,
+  pinned,
   footer,
   scrolls = true,
 }: Props): ReactElement => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const wide = width > height;
+  const content = scrolls ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-3xl grow gap-4 self-center p-4"
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    children
+  );
   const back = (
     <IconButton
       icon={i18n.dir() === "rtl" ? "forward" : "back"}
@@ -61,15 +76,15 @@ export const MenuScreen = ({
         <View className="w-11">{trailing}</View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={FILL}>
-        {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="w-full max-w-3xl grow gap-4 self-center p-4"
-          >
-            {children}
-          </ScrollView>
+        {pinned ? (
+          <View className={`flex-1 ${wide ? "flex-row" : ""}`}>
+            <View className={`flex-[2] border-divider p-2 ${wide ? "" : "border-b-2"}`}>
+              {pinned}
+            </View>
+            <View className="flex-[3]">{content}</View>
+          </View>
         ) : (
-          children
+          content
         )}
         {footer ? (
           <View className="border-t-2 border-divider">

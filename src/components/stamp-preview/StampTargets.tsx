@@ -12,15 +12,14 @@ const widen = (start: number, length: number, room: number): [start: number, len
   return [Math.max(0, Math.min(start - (wide - length) / 2, room - wide)), wide];
 };
 
-type Props = { rects: Rect[]; frame: Size; size: Size; onPress(): void };
+type Props = { rects: Rect[]; size: Size; onPress(): void };
 
 /** A button over each rectangle of the stamp. Screen readers and keyboards meet only the topmost. */
-export const StampTargets = ({ rects, frame, size, onPress }: Props): ReactElement[] => {
+export const StampTargets = ({ rects, size, onPress }: Props): ReactElement[] => {
   const { t } = useTranslation();
-  const scale = size.width / frame.width;
   return rects.map((rect, at) => {
-    const [left, width] = widen(rect.x * scale, rect.width * scale, size.width);
-    const [top, height] = widen(rect.y * scale, rect.height * scale, size.height);
+    const [left, width] = widen(rect.x, rect.width, size.width);
+    const [top, height] = widen(rect.y, rect.height, size.height);
     const topmost = at === rects.length - 1;
     return (
       <Pressable

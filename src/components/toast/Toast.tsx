@@ -3,16 +3,15 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissNotice, useNotices } from "../../stores";
-import { PanelButton } from "../panel-button/PanelButton";
-import { Readout, TEXT_TONES } from "../readout/Readout";
+import { NoticeCard } from "./NoticeCard";
 
 const SHOWN_FOR_MS = { good: 4000, caution: 8000, bad: 8000 };
-const BORDERS = { good: "border-phosphor", caution: "border-caution", bad: "border-alarm" };
 const BELOW_HEADER = 68;
 
 /** The latest notice. Presses go through it, unless it has a button. */
 export const Toast = (): ReactElement | null => {
   const notice = useNotices((state) => state.notice);
+  const placedByScreen = useNotices((state) => state.placedByScreen);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -22,22 +21,13 @@ export const Toast = (): ReactElement | null => {
     return () => clearTimeout(timer);
   }, [notice]);
 
-  if (!notice) return null;
-  const { text, tone, action } = notice;
+  if (!notice || placedByScreen) return null;
   return (
     <View
-      className={`absolute inset-x-4 items-center ${action ? "" : "pointer-events-none"}`}
+      className={`absolute inset-x-4 items-center ${notice.action ? "" : "pointer-events-none"}`}
       style={{ top: top + BELOW_HEADER }}
     >
-      <View
-        role="alert"
-        className={`w-full max-w-sm gap-2 border-2 bg-ground px-4 py-2 ${BORDERS[tone]}`}
-      >
-        <Readout testID="toast" tone={TEXT_TONES[tone]} className="text-center">
-          {text}
-        </Readout>
-        {action ? <PanelButton label={action.label} onPress={action.run} /> : null}
-      </View>
+      <NoticeCard notice={notice} />
     </View>
   );
 };

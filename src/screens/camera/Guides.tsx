@@ -54,16 +54,14 @@ export const RecordingClock = ({ startedAtMs }: ClockProps): ReactElement => {
     return () => clearInterval(timer);
   }, [startedAtMs]);
   return (
-    <View className="pointer-events-none absolute inset-x-0 top-2 items-center">
-      <View
-        role="timer"
-        aria-label={t("camera.recording")}
-        testID="recording"
-        className="flex-row items-center gap-2 bg-ground px-3 py-1"
-      >
-        <View className="h-3 w-3 rounded-full bg-alarm" />
-        <Readout size="large">{formatDuration(seconds)}</Readout>
-      </View>
+    <View
+      role="timer"
+      aria-label={t("camera.recording")}
+      testID="recording"
+      className="flex-row items-center gap-2 bg-ground px-3 py-1"
+    >
+      <View className="h-3 w-3 rounded-full bg-alarm" />
+      <Readout size="large">{formatDuration(seconds)}</Readout>
     </View>
   );
 };

@@ -4,8 +4,9 @@ import { View } from "react-native";
 import { GestureDetector, usePinchGesture } from "react-native-gesture-handler";
 
 import { StampPreview } from "../../components";
-import { fitInside, type Size } from "../../evidence";
+import { fitInside, type Rect } from "../../evidence";
 import { useFlashInUse } from "../../hooks";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import {
   type CameraHandle,
   type CameraTrouble,
@@ -14,8 +15,8 @@ import {
   Viewfinder,
 } from "../../services";
 import { setCameraInfo, setZoom, useCamera, useSettings, useSensors } from "../../stores";
-import { Grid, Level, RecordingClock } from "./Guides";
-import { Minimap } from "./Minimap";
+import { FloatingPanels } from "./FloatingPanels";
+import { Grid, Level } from "./Guides";
 
 type Props = {
   camera: Ref<CameraHandle>;
@@ -27,18 +28,19 @@ type Props = {
 /** The picture, letterboxed to the shape that will be saved, with the stamp and guides over it. */
 export const LiveView = ({ camera, lampOn, onTrouble, onStampPress }: Props): ReactElement => {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { gridOn, levelOn, showMap, videoRes } = useSettings();
+  const { gridOn, levelOn, videoRes } = useSettings();
   const lens = useCamera((state) => state.lens);
   const mode = useCamera((state) => state.mode);
   const zoom = useCamera((state) => state.zoom);
   const turns = useCamera((state) => state.screenTurns);
   const savedFrame = useCamera((state) => state.info?.frame);
   const lastFrame = useCamera((state) => state.lastInfo?.frame);
-  const recordingSince = useCamera((state) => state.recording?.startedAtMs);
+  const recording = useCamera((state) => state.recording !== null);
   const Finder = useSensors((live) => live.practice) ? PracticeViewfinder : Viewfinder;
   const flash = useFlashInUse();
 
-  const [room, setRoom] = useState<Size>();
+  const [room, onLayout] = useLayoutSize();
+  const [stampRects, setStampRects] = useState<Rect[]>([]);
   const size = room && fitInside(lastFrame ?? uprightSize(3, 4, turns), room);
 
   const zoomAtStart = useRef(zoom);
@@ -53,14 +55,7 @@ export const LiveView = ({ camera, lampOn, onTrouble, onStampPress }: Props): Re
 
   return (
     <GestureDetector gesture={pinch}>
-      <View
-        testID="viewfinder"
-        collapsable={false}
-        className="flex-1"
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setRoom({ width: layout.width, height: layout.height })
-        }
-      >
+      <View testID="viewfinder" collapsable={false} className="flex-1" onLayout={onLayout}>
         <View className="absolute inset-0 items-center justify-center">
           {size ? (
             <View className="overflow-hidden bg-black" style={size}>
@@ -75,17 +70,24 @@ export const LiveView = ({ camera, lampOn, onTrouble, onStampPress }: Props): Re
                   testID="stamp-preview"
                   frame={savedFrame}
                   size={size}
-                  onPress={recordingSince === undefined ? onStampPress : undefined}
+                  onPress={recording ? undefined : onStampPress}
+                  onRects={setStampRects}
                 />
               ) : null}
               {levelOn ? <Level /> : null}
-              {recordingSince === undefined ? null : (
-                <RecordingClock startedAtMs={recordingSince} />
-              )}
             </View>
           ) : null}
         </View>
-        {showMap && room ? <Minimap room={room} /> : null}
+        {size ? (
+          <FloatingPanels
+            room={room}
+            stamp={stampRects.map((rect) => ({
+              ...rect,
+              x: rect.x + (room.width - size.width) / 2,
+              y: rect.y + (room.height - size.height) / 2,
+            }))}
+          />
+        ) : null}
       </View>
     </GestureDetector>
   );

@@ -5,13 +5,12 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { IconButton, Readout } from "../../components";
-import { placeAtAnchor, type Size } from "../../evidence";
+import { type Rect, type Size } from "../../evidence";
 import { useTimeAndPlace } from "../../hooks";
 import { hasMapsKey, LiveMap } from "../../services";
 import { changeSettings, useSettings, useSensors } from "../../stores";
 
 const SIDE = { open: 132, collapsed: 44 };
-const MARGIN = 8;
 const BORDER = 2;
 const RETRY_MS = 30_000;
 
@@ -42,20 +41,16 @@ const MapTile = (): ReactElement => {
   );
 };
 
-type Props = { room: Size };
-
-export const Minimap = ({ room }: Props): ReactElement => {
-  const { t } = useTranslation();
-  const corner = useSettings((settings) => settings.minimapCorner);
-  const collapsed = useSettings((settings) => settings.minimapCollapsed);
+export const minimapSize = (collapsed: boolean): Size => {
   const side = collapsed ? SIDE.collapsed : SIDE.open;
-  const area = {
-    x: MARGIN,
-    y: MARGIN,
-    width: room.width - 2 * MARGIN,
-    height: room.height - 2 * MARGIN,
-  };
-  const { x, y } = placeAtAnchor({ width: side, height: side }, corner, area, [], 0);
+  return { width: side, height: side };
+};
+
+type Props = { room: Size; rect: Rect };
+
+export const Minimap = ({ room, rect: { x, y, width: side } }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const collapsed = useSettings((settings) => settings.minimapCollapsed);
 
   const drag = useSharedValue({ x: 0, y: 0 });
   const dragged = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { changeBrand, pickBrand, removeBrand } from "../../actions";
 import {
@@ -15,6 +15,8 @@ import {
 import { useFileUri } from "../../hooks";
 import { brandFolder, pickFiles, pickFromPhotos, type StoredFile } from "../../services";
 import { useSettings } from "../../stores";
+import { useBrandImports } from "../../stores/brand-imports";
+import { palette } from "../../utils";
 import { BRAND_OPACITY, BRAND_SCALE, type BrandImage, type BrandRole } from "../../validation";
 import { anchorOption } from "./anchor-option";
 
@@ -26,6 +28,7 @@ type Props = { role: BrandRole };
 export const BrandCard = ({ role }: Props): ReactElement => {
   const { t } = useTranslation();
   const brand = useSettings((settings) => settings[role]);
+  const importing = useBrandImports((imports) => imports[role]);
   const uri = useFileUri(brandFolder, brand?.fileName);
   const change = (part: Partial<BrandImage>): void => changeBrand(role, part);
   const pickWith = (pick: () => Promise<StoredFile[]>) => () => pickBrand(role, pick);
@@ -45,7 +48,7 @@ export const BrandCard = ({ role }: Props): ReactElement => {
             alt={t(`editor.${role}`)}
           />
         ) : null}
-        {brand ? (
+        {brand || importing ? (
           <IconButton
             icon="close"
             label={`${t("common.delete")}: ${t(`editor.${role}`)}`}
@@ -54,6 +57,12 @@ export const BrandCard = ({ role }: Props): ReactElement => {
           />
         ) : null}
       </View>
+      {importing ? (
+        <View role="status" testID={`importing-${role}`} className="flex-row items-center gap-2">
+          <ActivityIndicator color={palette.phosphor} />
+          <Readout className="shrink uppercase">{t("editor.importing")}</Readout>
+        </View>
+      ) : null}
       <ActionRow>
         <PanelButton
           label={t("editor.fromFiles")}

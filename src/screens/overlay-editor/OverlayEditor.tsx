@@ -1,18 +1,15 @@
 import { usePreventRemove } from "@react-navigation/native";
-import { type ReactElement, useCallback, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { addOverlayText } from "../../actions";
-import { ActionRow, MenuScreen, PanelButton, Readout, StampPreview } from "../../components";
+import { ActionRow, MenuScreen, PanelButton, Readout } from "../../components";
 import { askToConfirm, useSettings } from "../../stores";
 import { MAX_OVERLAY_TEXTS } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { BrandCard } from "./BrandCard";
+import { SamplePreview } from "./SamplePreview";
 import { TextCard } from "./TextCard";
-
-const SAMPLE_FRAME = { width: 1600, height: 1200 };
-const SAMPLE_SIZE = { width: 320, height: 240 };
 
 export const OverlayEditor = ({ navigation }: ScreenProps<"OverlayEditor">): ReactElement => {
   const { t } = useTranslation();
@@ -21,6 +18,13 @@ export const OverlayEditor = ({ navigation }: ScreenProps<"OverlayEditor">): Rea
   const markInvalid = useCallback((id: string, invalid: boolean) => {
     setUnsaved((ids) => [...ids.filter((other) => other !== id), ...(invalid ? [id] : [])]);
   }, []);
+  const [drafts, setDrafts] = useState<Record<string, string | undefined>>({});
+  const showDraft = (id: string, draft?: string): void =>
+    setDrafts((others) => ({ ...others, [id]: draft }));
+  const previewed = useMemo(
+    () => texts.map((overlay) => ({ ...overlay, text: drafts[overlay.id] ?? overlay.text })),
+    [texts, drafts],
+  );
 
   usePreventRemove(unsaved.length > 0, async ({ data }) => {
     if (await askToConfirm(t("editor.discard"), t("editor.leave")))
@@ -28,17 +32,20 @@ export const OverlayEditor = ({ navigation }: ScreenProps<"OverlayEditor">): Rea
   });
 
   return (
-    <MenuScreen title={t("editor.title")}>
-      <View className="self-center bg-divider" style={SAMPLE_SIZE}>
-        <StampPreview testID="overlay-preview" frame={SAMPLE_FRAME} size={SAMPLE_SIZE} />
-      </View>
+    <MenuScreen title={t("editor.title")} pinned={<SamplePreview texts={previewed} />}>
       <Readout
         role="heading"
         size="large"
         className="uppercase"
       >{`${t("editor.texts")} ${texts.length}/${MAX_OVERLAY_TEXTS}`}</Readout>
       {texts.map((overlay, at) => (
-        <TextCard key={overlay.id} overlay={overlay} number={at + 1} onInvalid={markInvalid} />
+        <TextCard
+          key={overlay.id}
+          overlay={overlay}
+          number={at + 1}
+          onInvalid={markInvalid}
+          onDraft={showDraft}
+        />
       ))}
       <ActionRow>
         <PanelButton

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useCallback, useEffect, useRef } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { AppState, TextInput, View } from "react-native";
 
-import { changeOverlayText, removeOverlayText } from "../../actions";
+import { changeOverlayText, removeOverlayText, showError } from "../../actions";
 import { IconButton, OptionTree, Readout } from "../../components";
 import { i18n, undrawableCharacters } from "../../services";
 import { palette } from "../../utils";
@@ -30,16 +30,19 @@ type Props = {
   overlay: OverlayText;
   number: number;
   onInvalid(id: string, invalid: boolean): void;
+  /** The valid text in the field, or nothing while it has an error. */
+  onDraft(id: string, draft?: string): void;
 };
 
-/** One custom text. Each valid change is saved as it is typed. */
+/** One custom text. It is saved when it is left, so that no half-typed text replaces a saved one. */
 export const TextCard = ({
   overlay: { id, text, anchor, enabled },
   number,
   onInvalid,
+  onDraft,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text },
   });
@@ -53,13 +56,38 @@ export const TextCard = ({
     return () => onInvalid(id, false);
   }, [id, invalid, onInvalid]);
 
+  // Checks can finish out of order while a font loads, so each acts only if it is still the latest.
+  const latest = useRef({ typed: text, left: text });
+
   const type = (typed: string): void => {
+    latest.current.typed = typed;
     field.onChange(typed);
-    // Checks can finish out of order while a font loads. Only the latest text is saved.
-    void handleSubmit(
-      (valid) => valid.text === getValues("text") && changeOverlayText(id, valid),
-    )();
+    const preview = (draft?: string): void => {
+      if (latest.current.typed === typed) onDraft(id, draft);
+    };
+    handleSubmit(
+      () => preview(typed),
+      () => preview(),
+    )().catch(showError("checking a text"));
   };
+
+  const save = useCallback(() => {
+    const { typed, left } = latest.current;
+    if (typed === left) return;
+    latest.current.left = typed;
+    formSchema.safeParseAsync({ text: typed }).then(({ data }) => {
+      if (data && latest.current.left === typed) changeOverlayText(id, data);
+    }, showError("saving a text"));
+  }, [id]);
+
+  // Neither leaving the screen nor closing the app or its tab blurs the field.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", save);
+    return () => {
+      subscription.remove();
+      save();
+    };
+  }, [save]);
 
   return (
     <View className="gap-2 border-2 border-divider bg-ground p-3">
@@ -82,7 +110,7 @@ export const TextCard = ({
         aria-label={label}
         value={field.value}
         onChangeText={type}
-        onBlur={field.onBlur}
+        onBlur={save}
         selectionColor={palette.muted}
         className={`min-h-16 border-2 p-2 font-screen text-body text-phosphor ${invalid ? "border-alarm" : "border-phosphor"}`}
       />

@@ -1,10 +1,10 @@
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import MapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 
 import type { Point } from "../../evidence";
+import { useLoadLimit } from "./load-limit";
 
 const SPAN_DEGREES = 0.003;
-const LOAD_LIMIT_MS = 10_000;
 
 export type LiveMapProps = { point: Point; side: number; onUnavailable(): void };
 
@@ -12,13 +12,7 @@ export type LiveMapProps = { point: Point; side: number; onUnavailable(): void }
 export const LiveMap = ({ point, side, onUnavailable }: LiveMapProps): ReactElement => {
   const [loaded, setLoaded] = useState(false);
   const centre = { latitude: point.lat, longitude: point.lon };
-
-  // The SDK reports no error for a refused key. It only never finishes loading.
-  useEffect(() => {
-    if (loaded) return;
-    const timer = setTimeout(onUnavailable, LOAD_LIMIT_MS);
-    return () => clearTimeout(timer);
-  }, [loaded, onUnavailable]);
+  useLoadLimit(!loaded, onUnavailable);
 
   return (
     <MapView
