@@ -179,6 +179,9 @@ test.each([
     );
     await eventually(async () => expect((await slider.boundingBox()).y).toBeGreaterThan(y + 30));
     expect(await slider.inputValue()).toBe(chosen);
+
+ await slider.tap();
+ await app.expectText("logo-opacity-value", "55%");
   },
 );
 
