@@ -4,8 +4,10 @@ import { version } from "./package.json";
 import { ground } from "./tailwind.palette.json";
 
 const APP_ID = process.env.APP_ID ?? "org.example.evidencecamera";
-const MAPS_KEY = process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
 const MICROPHONE = "The microphone records the sound of your videos.";
+
+const orSharedKey = (own: string | undefined): string | undefined =>
+  [own, process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY].find(Boolean);
 
 const config: ExpoConfig = {
   name: "Evidence Camera",
@@ -76,7 +78,13 @@ const config: ExpoConfig = {
         enableBackgroundRecording: false,
       },
     ],
-    ["react-native-maps", { iosGoogleMapsApiKey: MAPS_KEY, androidGoogleMapsApiKey: MAPS_KEY }],
+    [
+      "react-native-maps",
+      {
+        iosGoogleMapsApiKey: orSharedKey(process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY),
+        androidGoogleMapsApiKey: orSharedKey(process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY),
+      },
+    ],
   ],
 };
 

@@ -9,8 +9,11 @@ buildVerifierPage();
 const config = getDefaultConfig(__dirname);
 
 // Build settings are inlined into the cached code, so a changed one must not find the old cache.
-const { EXPO_PUBLIC_GOOGLE_MAPS_KEY, EXPO_PUBLIC_VERIFIER_URL } = process.env;
-config.cacheVersion = JSON.stringify([EXPO_PUBLIC_GOOGLE_MAPS_KEY, EXPO_PUBLIC_VERIFIER_URL]);
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort(),
+);
 
 module.exports = withNativeWind(config, {
   input: "./global.css",

@@ -19,8 +19,14 @@ const env = {
   CI: "1",
 };
 
-const run = (args, cwd = ".") =>
-  execFileSync("npx", args, { cwd, env, encoding: "utf8", stdio: "pipe", maxBuffer: 1 << 26 });
+const run = (args, cwd = ".", settings = {}) =>
+  execFileSync("npx", args, {
+    cwd,
+    env: { ...env, ...settings },
+    encoding: "utf8",
+    stdio: "pipe",
+    maxBuffer: 1 << 26,
+  });
 const filesIn = (folder, ending) =>
   readdirSync(folder, { recursive: true })
     .filter((name) => name.endsWith(ending))
@@ -62,7 +68,11 @@ describe("the generated native projects", () => {
     ])
       cpSync(name, join(copy, name), { recursive: true });
     symlinkSync(resolve("node_modules"), join(copy, "node_modules"));
-    run(["expo", "prebuild", "--no-install"], copy);
+    run(["expo", "prebuild", "--no-install"], copy, {
+      EXPO_PUBLIC_GOOGLE_MAPS_KEY: "shared-key",
+      EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY: "ios-key",
+      EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY: "",
+    });
     read = (path) => readFileSync(join(copy, path), "utf8");
   }, 300_000);
 
@@ -99,6 +109,13 @@ describe("the generated native projects", () => {
     const properties = read("android/gradle.properties");
     for (const scanner of ["barcode", "document"])
       expect(properties).toContain(`expo.camera.${scanner}-scanner-enabled=false`);
+  });
+
+  test("a Maps SDK gets its own key, or else the shared one", () => {
+    expect(read("ios/EvidenceCamera/Info.plist")).toMatch(/GMSApiKey<\/key>\s*<string>ios-key</);
+    expect(read("android/app/src/main/AndroidManifest.xml")).toContain(
+      'geo.API_KEY" android:value="shared-key"',
+    );
   });
 
   test("every library that uses Media3 gets the same version", () => {

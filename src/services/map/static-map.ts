@@ -1,13 +1,30 @@
 import axios from "axios";
+import { Platform } from "react-native";
 
 import type { Bytes, Point } from "../../evidence";
 import { logError, withinTime } from "../../utils";
 
 const LIMIT_MS = 3_000;
 
-const mapsKey = (): string | undefined => process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+const orSharedKey = (own: string | undefined): string | undefined =>
+  [own, process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY].find(Boolean);
+
+const mapsKey = (): string | undefined =>
+  orSharedKey(process.env.EXPO_PUBLIC_GOOGLE_MAPS_STATIC_KEY);
 
 export const hasMapsKey = (): boolean => Boolean(mapsKey());
+
+/** Whether the minimap has a key. A browser's minimap is a static map. */
+export const hasLiveMapKey = (): boolean =>
+  Boolean(
+    orSharedKey(
+      Platform.select({
+        ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+        android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+        web: process.env.EXPO_PUBLIC_GOOGLE_MAPS_STATIC_KEY,
+      }),
+    ),
+  );
 
 /** Square, and drawn whole, so that Google's attribution is never cropped. */
 export const staticMapUrl = ({ lat, lon }: Point): string => {
