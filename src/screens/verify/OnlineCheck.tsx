@@ -6,6 +6,7 @@ import { ActionRow, PanelButton, ProgressBar, Readout, TEXT_TONES } from "../../
 import type { PickedFile, ResultTone } from "../../evidence";
 import { useTask } from "../../hooks";
 import { checkOnline, type StoredFile, verifierUrl } from "../../services";
+import { isTooLargeToUpload, UPLOAD_LIMIT_MB } from "../../services/online-check/online-check";
 import { askToConfirm, showResultToast } from "../../stores";
 
 type Props = Record<"file" | "manifest", PickedFile<StoredFile>> & { localTone: ResultTone };
@@ -23,6 +24,8 @@ export const OnlineCheck = ({ file, manifest, localTone }: Props): ReactElement 
   const start = async (): Promise<void> => {
     const url = verifierUrl();
     if (!url) return show(t("verify.onlineUnavailable"), "caution");
+    if (isTooLargeToUpload(file))
+      return show(t("verify.tooLargeToUpload", { megabytes: UPLOAD_LIMIT_MB }), "caution");
     if (!(await askToConfirm(t("verify.consent", { host: new URL(url).host }), t("verify.upload"))))
       return;
     setAnswer(undefined);

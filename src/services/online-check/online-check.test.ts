@@ -9,7 +9,7 @@ const PAIR = {
 
 afterEach(() => jest.useRealTimers());
 
-test("the 30 s run from the last progress, and the files are streamed from their URIs", async () => {
+test("the 30 s run from the last progress, and the files are given by their URIs", async () => {
   jest.useFakeTimers();
   const append = jest.spyOn(FormData.prototype, "append").mockImplementation(() => {});
   let upload;

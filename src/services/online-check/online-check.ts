@@ -1,4 +1,5 @@
 import axios from "axios";
+import { Platform } from "react-native";
 
 import {
   isSafeVerifierUrl,
@@ -13,13 +14,19 @@ import type { StoredFile } from "../files/types";
 /** Counted from the last progress, so that a large video can finish. */
 const STALL_LIMIT_MS = 30_000;
 
+/** On iOS, React Native builds the whole request in memory. Android and browsers stream it. */
+export const UPLOAD_LIMIT_MB = Platform.OS === "ios" ? 200 : Infinity;
+
+export const isTooLargeToUpload = ({ size }: { size: number }): boolean =>
+  size > UPLOAD_LIMIT_MB * 1024 * 1024;
+
 /** The build's verifier address, unless it has none or one that is not safe to upload to. */
 export const verifierUrl = (): string | undefined => {
   const url = process.env.EXPO_PUBLIC_VERIFIER_URL;
   return url && isSafeVerifierUrl(url) ? url : undefined;
 };
 
-/** React Native's FormData takes a URI where a browser's takes a Blob, and streams from it. */
+/** React Native's FormData takes a URI where a browser's takes a Blob. */
 const formPart = ({ content, name }: StoredFile): Blob =>
   typeof content === "string"
     ? ({ uri: content, name, type: "application/octet-stream" } as unknown as Blob)
