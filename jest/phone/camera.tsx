@@ -27,14 +27,19 @@ export const Camera = {
   requestMicrophonePermissionsAsync: request("microphone"),
 };
 
+let droppingView = false;
+
 export class CameraView extends Component {
   componentDidMount() {
     phone.camera = this;
-    setTimeout(() => this.props.onCameraReady());
+    // Android drops the old view after it has made the new one, and that unbinds both.
+    if (!(isAndroid && droppingView)) setTimeout(() => this.props.onCameraReady());
   }
   componentWillUnmount() {
     if (phone.camera === this) phone.camera = null;
     clearInterval(this.reports);
+    droppingView = true;
+    queueMicrotask(() => (droppingView = false));
   }
   async takePictureAsync() {
     return { uri: cacheFile(await phone.sensor()) };

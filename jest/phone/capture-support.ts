@@ -1,4 +1,6 @@
 import { execFile } from "node:child_process";
+import { createHash } from "node:crypto";
+import { createReadStream } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 import { ffprobe } from "../judges";
@@ -19,6 +21,17 @@ export const captureSupport = {
   describeLens: async () => phone.lens,
   excludeFromBackup: async (uri) => void phone.excludedFromBackup.push(uri),
   satelliteClockOffset: async () => (isAndroid ? phone.satelliteOffsetMs : null),
+  addToHash: async (id, uri, start, length) => {
+    if (!phone.hashes.has(id)) phone.hashes.set(id, createHash("sha256"));
+    const piece = createReadStream(fileURLToPath(uri), { start, end: start + length - 1 });
+    for await (const bytes of piece) phone.hashes.get(id).update(bytes);
+    if (piece.bytesRead < length) throw new Error("The file ended early");
+  },
+  endHash: async (id) => {
+    const hasher = phone.hashes.get(id) ?? createHash("sha256");
+    phone.hashes.delete(id);
+    return hasher.digest("hex");
+  },
   inspectClip: async (uri) => {
     const { streams, format } = ffprobe(fileURLToPath(uri));
     return {

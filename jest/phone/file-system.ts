@@ -1,12 +1,15 @@
 import { createHash } from "node:crypto";
 import * as fs from "node:fs";
-import { basename, join } from "node:path";
+import { basename, extname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
 // expo-file-system's File, Directory and Paths over a real folder. Like the library, it throws
 // when a file to be deleted, moved or opened is not there.
 
-export const disk = { root: "", freeBytes: 1e10, beforeWrite: () => {} };
+/** `crashes` lists what would have ended the app on iOS, where no `catch` could help. */
+export const disk = { root: "", freeBytes: 1e10, beforeWrite: () => {}, crashes: [] };
+
+const MEMORY_TO_SPARE = 64 * 1024 * 1024;
 
 class Entry {
   constructor(first, ...rest) {
@@ -40,6 +43,12 @@ export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
+  get extension() {
+    return extname(this.path);
+  }
+  get creationTime() {
+    return this.exists ? Math.floor(fs.statSync(this.path).birthtimeMs) : null;
+  }
   create({ overwrite } = {}) {
     fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
   }
@@ -50,7 +59,12 @@ export class File extends Entry {
     return fs.readFileSync(this.path, "utf8");
   }
   writeSync(content, { append } = {}) {
-    disk.beforeWrite(this.name);
+    try {
+      disk.beforeWrite(this.name);
+    } catch (error) {
+      if (append && this.exists) disk.crashes.push(`appending to ${this.name}`);
+      throw error;
+    }
     fs.writeFileSync(this.path, content, { flag: append ? "a" : "w" });
   }
   async write(content, options) {
@@ -67,18 +81,22 @@ export class File extends Entry {
     await fs.promises.copyFile(this.path, target.path);
   }
   async digest(algorithm) {
+    if (this.size > MEMORY_TO_SPARE) disk.crashes.push(`hashing ${this.name} in memory`);
     return createHash(algorithm).update(fs.readFileSync(this.path)).digest("hex");
   }
   open(mode) {
     const { name } = this;
     const descriptor = fs.openSync(this.path, mode === "r" ? "r" : "r+");
     return {
-      offset: 0,
+      offset: mode === "wa" ? this.size : 0,
       async readBytes(length) {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
       },
       async writeBytes(bytes) {
+        this.writeBytesSync(bytes);
+      },
+      writeBytesSync(bytes) {
         disk.beforeWrite(name);
         this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
@@ -87,7 +105,9 @@ export class File extends Entry {
   }
 }
 
-export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+export const FileMode = { ReadOnly: "r", WriteOnly: "w", Append: "wa" };
+
+export const readDirectoryAsync = (uri) => fs.promises.readdir(fileURLToPath(uri));
 
 const under = (name) => {
   const directory = new Directory(pathToFileURL(disk.root).href, name);

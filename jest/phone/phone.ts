@@ -45,6 +45,7 @@ export const resetPhone = () =>
     network: emitter(),
     motion: emitter(),
     screen: emitter(),
+    orientation: 1,
     screenLock: null,
     volume: emitter(),
     level: 1,
@@ -54,6 +55,7 @@ export const resetPhone = () =>
     clip: null,
     lens: { maxZoom: 8, hasLamp: true, hasOtherLens: true, maxVideoSide: 1080 },
     burnIn: jest.fn(),
+    hashes: new Map(),
     picked: [],
     shared: [],
     /** Called with the paths of the files, or of the ZIP, before the ZIP library starts on them. */
@@ -120,5 +122,12 @@ export const setLevel = (wanted) => {
 };
 
 export const pressVolume = (steps) => setLevel(phone.level + steps / VOLUME_STEPS);
+
+/** Android reports a turn only when the window changes its shape. */
+export const turnScreen = (orientation) => {
+  const reshaped = orientation > 2 !== phone.orientation > 2;
+  phone.orientation = orientation;
+  if (reshaped || !isAndroid) phone.screen.emit({ orientationInfo: { orientation } });
+};
 
 export const setAppState = (state) => phone.appState.emit((AppState.currentState = state));

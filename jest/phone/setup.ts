@@ -11,6 +11,10 @@ const mockAnswer = (permission) => require("./camera").answer(permission)();
 const mockAsk = (permission) => require("./camera").request(permission);
 
 jest.mock("expo-file-system", () => require("./file-system"));
+jest.mock("expo-file-system/legacy", () => require("./file-system"));
+jest.mock("expo-sharing", () => require("./handover"));
+jest.mock("expo-document-picker", () => require("./handover"));
+jest.mock("react-native-image-picker", () => require("./handover"));
 jest.mock("react-native-zip-archive", () => require("./zip-archive"));
 jest.mock("expo-camera", () => require("./camera"));
 jest.mock("../../modules/capture-support", () => require("./capture-support"));
@@ -34,7 +38,6 @@ jest.mock("expo-asset", () => ({
 jest.mock("expo-audio", () => ({
   createAudioPlayer: () => ({ seekTo: async () => {}, play: () => (mockPhone().sounds += 1) }),
 }));
-jest.mock("expo-sharing", () => ({ shareAsync: async (uri) => void mockPhone().shared.push(uri) }));
 
 jest.mock("expo-crypto", () => ({
   CryptoDigestAlgorithm: { SHA256: "SHA-256" },
@@ -115,7 +118,7 @@ jest.mock("expo-sensors", () => ({
 jest.mock("expo-screen-orientation", () => ({
   Orientation: { PORTRAIT_UP: 1, PORTRAIT_DOWN: 2, LANDSCAPE_LEFT: 3, LANDSCAPE_RIGHT: 4 },
   OrientationLock: { PORTRAIT_UP: 3, LANDSCAPE_LEFT: 6, LANDSCAPE_RIGHT: 7 },
-  getOrientationAsync: async () => 1,
+  getOrientationAsync: async () => mockPhone().orientation,
   addOrientationChangeListener: (listener) => mockPhone().screen.add(listener),
   lockAsync: async (lock) => void (mockPhone().screenLock = lock),
   unlockAsync: async () => void (mockPhone().screenLock = null),
@@ -143,19 +146,6 @@ jest.mock("expo-media-library", () => ({
       mockPhone().photos.push(uri);
     },
   },
-}));
-
-jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: async () =>
-    mockPhone().picked.length > 0
-      ? { canceled: false, assets: mockPhone().picked }
-      : { canceled: true, assets: null },
-}));
-
-jest.mock("react-native-image-picker", () => ({
-  launchImageLibrary: async () => ({
-    assets: mockPhone().picked.map(({ uri, name }) => ({ uri, fileName: name, type: "image/jpg" })),
-  }),
 }));
 
 jest.mock("expo-image-manipulator", () => ({
@@ -196,4 +186,9 @@ beforeEach(() => {
   jest.spyOn(console, "error").mockImplementation((...message) => {
     throw new Error(require("node:util").format(...message));
   });
+});
+
+afterEach(() => {
+  const crashes = disk.crashes.splice(0);
+  if (crashes.length > 0) throw new Error(`iOS would have ended the app: ${crashes}`);
 });

@@ -1,8 +1,13 @@
+import { fileURLToPath } from "node:url";
+
 import { screen } from "@testing-library/react-native";
 
 import { sha256sum } from "../../../jest/judges";
 import { openCamera, shoot } from "../../../jest/phone/drive";
-import { phone } from "../../../jest/phone/phone";
+import { cacheFile, isAndroid, phone } from "../../../jest/phone/phone";
+import { ONE_SHOT_HASH_BYTES } from "../../evidence";
+import { protectStorage } from "../../services";
+import { pickedFile } from "../../services/files/files";
 
 jest.mock("../../../modules/capture-support", () => ({ captureSupport: null }));
 
@@ -13,4 +18,10 @@ test("without the native module photos work, with zoom and video disabled", asyn
   expect(phone.camera.props.zoom).toBe(0);
   expect(screen.getByTestId("zoom").props.disabled).toBe(true);
   expect(screen.getByTestId("mode-toggle")).toBeDisabled();
+});
+
+test("a large file is still hashed, and iOS says that backups are not kept away", async () => {
+  const uri = cacheFile(Buffer.alloc(ONE_SHOT_HASH_BYTES + 1, "abc"));
+  expect(await pickedFile({ uri, name: "a.mp4" }).sha256()).toBe(sha256sum(fileURLToPath(uri)));
+  expect(await protectStorage()).toBe(isAndroid);
 });

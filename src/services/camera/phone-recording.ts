@@ -1,9 +1,10 @@
 import type { CameraView, RecordingProgress } from "expo-camera";
 
-import { type Exposure, namesOf, timelineLine } from "../../evidence";
+import { type Exposure, namesOf, timelineLine, utf8 } from "../../evidence";
 import { logError } from "../../utils";
 import { readClock } from "../clock/clock";
 import { cameraFileExposure, captureFile } from "../files/phone-paths";
+import { appendToSync } from "../files/phone-writer";
 import type { Recording, RecordingJob } from "./types";
 
 const LOG_EVERY_MS = 1000;
@@ -20,9 +21,10 @@ export const recordOnPhone = (
   let lateStop: ReturnType<typeof setTimeout> | undefined;
 
   const log = (recordedMs: number | null): void =>
-    timeline.writeSync(timelineLine({ clock: readClock(), sensors: sensors(), recordedMs }), {
-      append: true,
-    });
+    appendToSync(
+      timeline,
+      utf8(timelineLine({ clock: readClock(), sensors: sensors(), recordedMs })),
+    );
   // A line that cannot be written leaves a gap, over which the fix ages.
   const logIfPossible = (recordedMs: number | null): void => {
     try {

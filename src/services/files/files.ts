@@ -1,11 +1,13 @@
-import { toHex } from "@exodus/bytes/hex.js";
-import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import type { DocumentPickerAsset } from "expo-document-picker";
 import { type Directory, File, FileMode, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
+import { Platform } from "react-native";
 
 import { captureSupport } from "../../../modules/capture-support";
-import { type Bytes, type HasRoom, ONE_SHOT_HASH_BYTES } from "../../evidence";
+import type { Bytes, HasRoom } from "../../evidence";
+import { sha256OfFile } from "./phone-hash";
 import { existingDirectory, phoneDirectory } from "./phone-paths";
+import { appendTo } from "./phone-writer";
 import type { AppFolder, FileLink, FolderName, StoredFile } from "./types";
 
 /** A failed write with less than this left is put down to the disk being full. */
@@ -28,15 +30,7 @@ const storedFile = (file: File, name: string): StoredFile => {
         handle.close();
       }
     },
-    sha256: async (options) => {
-      if (options?.signal?.aborted) throw new Error("The check was left");
-      const hash =
-        size > ONE_SHOT_HASH_BYTES
-          ? await file.digest("SHA-256")
-          : toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes())));
-      options?.onProgress?.(size);
-      return hash;
-    },
+    sha256: (options) => sha256OfFile(file, options),
   };
 };
 
@@ -45,10 +39,8 @@ export const openFolder = (folder: FolderName): AppFolder => {
   const fileAt = (name: string): File => new File(directory(), name);
 
   return {
-    list: async () =>
-      directory()
-        .list()
-        .map(({ name }) => name),
+    // `Directory.list` holds the JS thread while it makes a native object for each file.
+    list: async () => readDirectoryAsync(directory().uri),
     open: async (name) => {
       const file = fileAt(name);
       return file.exists ? storedFile(file, name) : null;
@@ -56,12 +48,13 @@ export const openFolder = (folder: FolderName): AppFolder => {
     write: async (name, parts) => {
       const file = fileAt(name);
       if (parts.length === 0) file.create({ overwrite: true });
-      for (const [at, part] of parts.entries()) await file.write(part, { append: at > 0 });
+      for (const [at, part] of parts.entries())
+        await (at === 0 ? file.write(part) : appendTo(file, part));
       // Android's write can stop short on a full disk without an error.
       if (file.size !== parts.reduce((sum, { length }) => sum + length, 0))
         throw new Error(`${name} was cut short`);
     },
-    append: (name, bytes) => fileAt(name).write(bytes, { append: true }),
+    append: (name, bytes) => appendTo(fileAt(name), bytes),
     copyIn: ({ content }, name) =>
       new File(String(content)).copy(fileAt(name), { overwrite: true }),
     rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
@@ -103,8 +96,9 @@ export const hasRoom: HasRoom = async (bytes) => Paths.availableDiskSpace >= byt
 export const isOutOfSpace: (error: unknown) => Promise<boolean> = async () =>
   !(await hasRoom(NEARLY_FULL_BYTES));
 
-/** Keeps the documents folder, which also holds MMKV's files, out of iOS backups. */
-export const protectStorage = async (): Promise<void> => {
+/** Keeps the documents folder, which also holds MMKV's files, out of iOS backups. False if this build cannot. */
+export const protectStorage = async (): Promise<boolean> => {
   phoneDirectory("captures").create({ intermediates: true, idempotent: true });
   await captureSupport?.excludeFromBackup(Paths.document.uri);
+  return captureSupport !== null || Platform.OS !== "ios";
 };

@@ -1,8 +1,32 @@
-import { File, FileMode } from "expo-file-system";
+import { File, type FileHandle, FileMode } from "expo-file-system";
 
 import type { Bytes } from "../../evidence";
 import { existingDirectory } from "./phone-paths";
 import type { FolderName } from "./types";
+
+/** On a full iOS disk, `File.write` with `append` ends the app. A handle's write throws. */
+const openAtEnd = (file: File): FileHandle => {
+  if (!file.exists) file.create();
+  return file.open(FileMode.Append);
+};
+
+export const appendTo = async (file: File, bytes: Bytes): Promise<void> => {
+  const handle = openAtEnd(file);
+  try {
+    await handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+};
+
+export const appendToSync = (file: File, bytes: Bytes): void => {
+  const handle = openAtEnd(file);
+  try {
+    handle.writeBytesSync(bytes);
+  } finally {
+    handle.close();
+  }
+};
 
 /** Starts a file afresh, and lets `fill` write it piece by piece. */
 export const writeInPieces = async (

@@ -1,7 +1,7 @@
 import { launchImageLibrary } from "react-native-image-picker";
 
-import { pickedFile } from "../files/files";
 import type { StoredFile } from "../files/types";
+import { takePicked } from "./take-picked";
 
 /** Null where there is no photo library. Cancelling gives no files. */
 export const pickFromPhotos: (() => Promise<StoredFile[]>) | null = async () => {
@@ -16,7 +16,7 @@ export const pickFromPhotos: (() => Promise<StoredFile[]>) | null = async () => 
     quality: 1,
   });
   if (errorCode) throw new Error(errorMessage ?? errorCode);
-  return assets.flatMap(({ uri, fileName }) =>
-    uri ? pickedFile({ uri, name: fileName ?? "" }) : [],
+  return Promise.all(
+    assets.flatMap(({ uri, fileName }) => (uri ? takePicked({ uri, name: fileName ?? "" }) : [])),
   );
 };

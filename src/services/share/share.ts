@@ -1,4 +1,5 @@
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { StoredFile } from "../files/types";
 
@@ -10,6 +11,7 @@ export const shareFile = async (
   { content }: StoredFile,
   mimeType: string,
 ): Promise<ShareResult> => {
-  await shareAsync(String(content), { mimeType });
+  // Given a type, iOS shares a copy under that type's own extension (".jpg.jpeg"), and keeps it.
+  await shareAsync(String(content), Platform.OS === "ios" ? {} : { mimeType });
   return "offered";
 };

@@ -19,6 +19,7 @@ import {
 import type { TimeAndPlace } from "../../validation";
 import { takeTemporary } from "../files/files";
 import { captureFile } from "../files/phone-paths";
+import { appendTo } from "../files/phone-writer";
 import { mapPicture } from "../painter/map-picture";
 import { rasterise, type StampLayer } from "../painter/stamp-layer";
 import { loadStampPainter } from "../painter/stamp-painter";
@@ -96,7 +97,7 @@ export const stampVideo: MediaStamper["stampVideo"] = async (
         .map((span): TimeAndPlace => span.timeAndPlace)
         .reduce(addClipSecond, timeAndPlace),
     };
-    await stamped.write(trailer(outcome), { append: true });
+    await appendTo(stamped, trailer(outcome));
     await stamped.move(captureFile(target), { overwrite: true });
     return outcome;
   } finally {
