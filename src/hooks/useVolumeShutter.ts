@@ -2,12 +2,15 @@ import { useEffect } from "react";
 
 import { takeVolumeKeys } from "../services";
 import { useCamera, useNotices, useSettings } from "../stores";
+import { useIsAppIn } from "./useIsOnScreen";
 
 /** Makes the volume keys call `press` while `active`. `press` must keep its identity. */
 export const useVolumeShutter = (active: boolean, press: () => void): void => {
   const wanted = useSettings((settings) => settings.volumeShutter);
+  // Under Control Centre, a call or Siri, a change of volume is meant as one.
+  const covered = useIsAppIn("inactive");
   useEffect(() => {
-    if (!active || !wanted || !takeVolumeKeys) return;
+    if (!active || covered || !wanted || !takeVolumeKeys) return;
     const keys = takeVolumeKeys(() => {
       if (!useNotices.getState().question) press();
     });
@@ -19,5 +22,5 @@ export const useVolumeShutter = (active: boolean, press: () => void): void => {
       unsubscribe();
       keys.stop();
     };
-  }, [active, wanted, press]);
+  }, [active, covered, wanted, press]);
 };

@@ -1,5 +1,6 @@
 import { renameSync } from "node:fs";
 
+import { Skia } from "@shopify/react-native-skia";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -30,7 +31,14 @@ import {
   storedNames,
 } from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
-import { isAndroid, phone, pressVolume, sendFix } from "../../../jest/phone/phone";
+import {
+  isAndroid,
+  phone,
+  pressVolume,
+  sendFix,
+  setAppState,
+  turnScreen,
+} from "../../../jest/phone/phone";
 import { captureIndex, captureQueue } from "../../services";
 import { changeSettings, useSettings } from "../../stores";
 
@@ -275,12 +283,13 @@ test("flash steps through its modes, and the strobe ends on the front lens and o
 
   await press("switch-lens");
   await waitFor(() =>
-    expect(phone.camera.props).toMatchObject({
+    expect(phone.camera?.props).toMatchObject({
       facing: "front",
       enableTorch: false,
       mirror: false,
     }),
   );
+  await cameraReady();
   expect(screen.getByTestId("flash")).toBeDisabled();
   expect([(await shoot()).manifest.lens, useSettings.getState().flashMode]).toEqual([
     "front",
@@ -320,7 +329,7 @@ test.each([0, 1])(
     await pause(700);
 
     await atOneInstant(async () => {
-      phone.screen.emit({ orientationInfo: { orientation: 4 } });
+      turnScreen(4);
       pressVolume(1);
       await pause(200);
     });
@@ -331,6 +340,37 @@ test.each([0, 1])(
     expect([captureIndex.all().length, phone.sounds]).toEqual([1, 1]);
   },
 );
+
+test("Control Centre's slider takes no photo, keeps its level and leaves the camera open", async () => {
+  await openCamera();
+  await pause(500);
+  const view = phone.camera;
+  setAppState("inactive");
+  await waitFor(() => expect(phone.level).toBe(1));
+  pressVolume(-1);
+  await pause(300);
+  expect([captureIndex.all(), phone.level, phone.camera === view]).toEqual([[], 15 / 16, true]);
+  setAppState("active");
+  await waitFor(() => expect(phone.level).toBeLessThan(0.6));
+  await pause(500);
+  pressVolume(1);
+  await settled(1);
+});
+
+test("a burst in both shapes stops making surfaces", async () => {
+  await openCamera();
+  const shootSized = async (width, height) => {
+    phone.sensor = () => plainImage(width, height, "#9db8d2").jpeg().toBuffer();
+    expect(await sharp((await shoot()).path).metadata()).toMatchObject({ width, height });
+  };
+  await shootSized(900, 600);
+  await shootSized(600, 900);
+  const make = jest.spyOn(Skia.Surface, "Make");
+  await shootSized(900, 600);
+  await shootSized(600, 900);
+  expect(make).not.toHaveBeenCalled();
+  make.mockRestore();
+});
 
 test("auto-save copies a ready capture to Photos, and its failure leaves the capture ready", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});

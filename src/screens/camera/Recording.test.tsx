@@ -14,6 +14,7 @@ import {
 } from "../../../jest/judges";
 import {
   atOneInstant,
+  cameraReady,
   expectText,
   openCamera,
   pause,
@@ -24,7 +25,7 @@ import {
   storedNames,
 } from "../../../jest/phone/drive";
 import { disk } from "../../../jest/phone/file-system";
-import { phone, pressVolume, sendFix, setAppState } from "../../../jest/phone/phone";
+import { phone, pressVolume, sendFix, setAppState, turnScreen } from "../../../jest/phone/phone";
 import { createCaptureIndex, createCaptureQueue } from "../../evidence";
 import { captureDeps, captureIndex, openKeyValues } from "../../services";
 import { logError } from "../../utils";
@@ -54,7 +55,7 @@ const openVideoMode = async () => {
   phone.clip = clip;
   await openCamera();
   await press("mode-toggle");
-  await waitFor(() => expect(phone.camera.props.mode).toBe("video"));
+  await waitFor(() => expect(phone.camera?.props.mode).toBe("video"));
   await screen.findByTestId("stamp-preview");
   sendFix({ lat: 10, lon: 20 });
 };
@@ -226,4 +227,39 @@ test("leaving the app ends the recording, whose burn-in waits for the app and ou
   setAppState("active");
   expect(await settled(1)).toMatchObject({ status: "ready" });
   expect(phone.burnIn).toHaveBeenCalledTimes(2);
+});
+
+test("a half turn reopens the camera, unstabilised, and Control Centre does not end its clip", async () => {
+  await openVideoMode();
+  for (const orientation of [4, 3]) {
+    const before = phone.camera;
+    turnScreen(orientation);
+    await waitFor(() => expect([null, before].includes(phone.camera)).toBe(false));
+    await cameraReady();
+  }
+  expect(phone.camera.props.videoStabilizationMode).toBe("off");
+  await press("shutter");
+  await screen.findByTestId("recording");
+  setAppState("inactive");
+  await pause(400);
+  expect(screen.getByTestId("recording")).toBeOnTheScreen();
+  setAppState("active");
+  await press("shutter");
+  expect(stored(await settled(1)).manifest.orientation).toBe("landscapeRight");
+});
+
+test("a disk that fills under the log and the clip's last box fails the clip, not the app", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  await openVideoMode();
+  await press("shutter");
+  await screen.findByTestId("recording");
+  const refused = new Set();
+  disk.beforeWrite = (name) => {
+    if (!/timeline|^stamped/.test(name)) return;
+    refused.add(name);
+    throw new Error("No space left on device");
+  };
+  await waitFor(() => expect(refused.size).toBe(1));
+  await press("shutter");
+  expect([(await settled(1)).status, refused.size, disk.crashes]).toEqual(["failed", 2, []]);
 });

@@ -20,6 +20,9 @@ const PICTURE_SIZE = Platform.OS === "android" ? "4096x3072" : "Photo";
 /** Without the native module photos work, with no zoom and no video. */
 const UNKNOWN_LENS: LensFacts = { maxZoom: 1, hasLamp: true, hasOtherLens: true, maxVideoSide: 0 };
 
+/** Android unbinds every camera when a view is dropped, so the next view waits for that. */
+const BETWEEN_VIEWS_MS = 100;
+
 const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement => {
   const { ref, size, lens, mode, videoRes, turns, zoom, flash, lampOn, mute, onInfo, onTrouble } =
     props;
@@ -44,7 +47,7 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
       },
       prepareRecording: async () => ({
         start: (job) => {
-          if (mute) job.onSilent();
+          if (mute) job.onNotice("silent");
           return (recording.current = recordOnPhone(view(), job));
         },
         cancel: () => undefined,
@@ -88,6 +91,8 @@ const OpenCamera = (props: ViewfinderProps & { mute: boolean }): ReactElement =>
       enableTorch={lampOn}
       mirror={false}
       mute={mute}
+      // Stabilising crops the clip, and delays its frames against the stamp.
+      videoStabilizationMode="off"
       responsiveOrientationWhenOrientationLocked={mode === "photo"}
       onCameraReady={describeLens}
       onMountError={() => onTrouble("failed")}
@@ -118,7 +123,13 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement | null => {
 
   // iOS says "ready" once for each view, and Android fixes a video's rotation when the view opens.
   const session = mode === "photo" ? lens : `${lens} ${videoRes} ${turns}`;
-  return allowed?.mode === mode ? (
-    <OpenCamera key={session} {...props} mute={!allowed.microphone} />
+  const [openSession, setOpenSession] = useState(session);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpenSession(session), BETWEEN_VIEWS_MS);
+    return () => clearTimeout(timer);
+  }, [session]);
+
+  return allowed?.mode === mode && openSession === session ? (
+    <OpenCamera {...props} mute={!allowed.microphone} />
   ) : null;
 };

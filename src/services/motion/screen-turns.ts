@@ -6,6 +6,7 @@ import {
   OrientationLock,
   unlockAsync,
 } from "expo-screen-orientation";
+import { Platform } from "react-native";
 
 import { logError } from "../../utils";
 import type { Turns } from "./attitude";
@@ -17,13 +18,28 @@ const TURNS: Partial<Record<Orientation, Turns>> = {
   [Orientation.LANDSCAPE_LEFT]: 3,
 };
 
+/** Android reports a turn only when the window's size changes, which a half turn does not do. */
+const ASK_EVERY_MS = 250;
+
 export const watchScreenTurns = (onChange: (turns: Turns) => void): (() => void) => {
-  const tell = (orientation: Orientation): void => onChange(TURNS[orientation] ?? 0);
-  getOrientationAsync().then(tell, logError("reading the orientation"));
+  let watching = true;
+  let told: Orientation | undefined;
+  const tell = (orientation: Orientation): void => {
+    if (watching && orientation !== told) onChange(TURNS[orientation] ?? 0);
+    told = orientation;
+  };
+  const ask = (): void =>
+    void getOrientationAsync().then(tell, logError("reading the orientation"));
+  ask();
+  const timer = Platform.OS === "android" ? setInterval(ask, ASK_EVERY_MS) : undefined;
   const subscription = addOrientationChangeListener(({ orientationInfo }) =>
     tell(orientationInfo.orientation),
   );
-  return () => subscription.remove();
+  return () => {
+    watching = false;
+    clearInterval(timer);
+    subscription.remove();
+  };
 };
 
 /**

@@ -7,6 +7,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import type { Bytes, Rect, Size } from "../../evidence";
+import { createKeptSurface, drawOn } from "./kept-surface";
 
 /** One rectangle of a stamp. Layers with the same key have the same pixels. */
 export type StampLayer = { key: string; rect: Rect; paint(canvas: SkCanvas): void };
@@ -45,23 +46,21 @@ export const scaleRect = ({ x, y, width, height }: Rect, scale: number): Rect =>
   };
 };
 
+const layerSurface = createKeptSurface();
+
 /** Paints one layer alone, and lends its pixels to `read`. */
 export const rasterise = <T>(layer: StampLayer, scale: number, read: (image: SkImage) => T): T => {
   const { rect } = layer;
-  const { width, height } = scaleRect(rect, scale);
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`No memory for ${width}x${height} pixels`);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color("transparent"));
-  canvas.scale(width / rect.width, height / rect.height);
-  canvas.translate(-rect.x, -rect.y);
-  layer.paint(canvas);
-  const image = surface.makeImageSnapshot();
+  const size = scaleRect(rect, scale);
+  const image = drawOn(layerSurface(size), size, (canvas) => {
+    canvas.scale(size.width / rect.width, size.height / rect.height);
+    canvas.translate(-rect.x, -rect.y);
+    layer.paint(canvas);
+  });
   try {
     return read(image);
   } finally {
     image.dispose();
-    surface.dispose();
   }
 };
 

@@ -4,9 +4,9 @@ import {
   FilterMode,
   ImageFormat,
   MipmapMode,
-  Skia,
   type SkImage,
   type SkPicture,
+  type SkSurface,
 } from "@shopify/react-native-skia";
 import {
   createWorkletRuntime,
@@ -14,8 +14,9 @@ import {
   type WorkletRuntime,
 } from "react-native-worklets";
 
-import { type Bytes, type MediaStamper, namesOf, readWhole } from "../../evidence";
+import { type Bytes, type MediaStamper, namesOf, readWhole, type Size } from "../../evidence";
 import { captureFolder } from "../files/folders";
+import { createKeptSurface, drawOn } from "../painter/kept-surface";
 import { mapPicture } from "../painter/map-picture";
 import { decodeImage, recordLayers } from "../painter/stamp-layer";
 import { loadStampPainter } from "../painter/stamp-painter";
@@ -31,40 +32,51 @@ const ONE_PIXEL = {
 
 type Encoded = { jpeg: Bytes; thumbnail: Bytes | undefined };
 
-const encodeThumbnail = (stamped: SkImage): Bytes | undefined => {
+type Sheet = { surface: SkSurface; size: Size };
+
+const encodeThumbnail = (stamped: SkImage, { surface, size }: Sheet): Bytes | undefined => {
   "worklet";
-  const scale = THUMBNAIL.width / stamped.width();
-  const surface = Skia.Surface.Make(
-    THUMBNAIL.width,
-    Math.max(1, Math.floor(stamped.height() * scale)),
-  );
-  if (!surface) return undefined;
-  const canvas = surface.getCanvas();
-  canvas.scale(scale, scale);
-  canvas.drawImageOptions(stamped, 0, 0, SMOOTH, NO_MIPMAPS);
-  const small = surface.makeImageSnapshot();
+  const scale = size.width / stamped.width();
+  const small = drawOn(surface, size, (canvas) => {
+    canvas.scale(scale, scale);
+    canvas.drawImageOptions(stamped, 0, 0, SMOOTH, NO_MIPMAPS);
+  });
   const jpeg = small.encodeToBytes(JPEG, THUMBNAIL.quality * 100);
   small.dispose();
-  surface.dispose();
   return (jpeg as Bytes | null) ?? undefined;
 };
 
 /** Decodes, draws and encodes: the slow part, which runs off the JS thread. */
-const composite = (photo: SkImage, stamp: SkPicture, quality: number): Encoded | null => {
+const composite = (
+  photo: SkImage,
+  stamp: SkPicture,
+  quality: number,
+  { full, small }: Record<"full" | "small", Sheet>,
+): Encoded | null => {
   "worklet";
-  const surface = Skia.Surface.Make(photo.width(), photo.height());
-  if (!surface) return null;
-  const canvas = surface.getCanvas();
-  canvas.drawImage(photo, 0, 0);
-  // Skia decodes as it draws, and draws nothing when that fails.
-  const decoded = canvas.readPixels(0, 0, ONE_PIXEL)?.[3] === 255;
-  canvas.drawPicture(stamp);
-  const stamped = surface.makeImageSnapshot();
+  let decoded = false;
+  const stamped = drawOn(full.surface, full.size, (canvas) => {
+    canvas.drawImage(photo, 0, 0);
+    // Skia decodes as it draws, and draws nothing when that fails.
+    decoded = canvas.readPixels(0, 0, ONE_PIXEL)?.[3] === 255;
+    canvas.drawPicture(stamp);
+  });
   const jpeg = decoded ? stamped.encodeToBytes(JPEG, quality) : null;
-  const encoded = jpeg && { jpeg: jpeg as Bytes, thumbnail: encodeThumbnail(stamped) };
+  const encoded = jpeg && { jpeg: jpeg as Bytes, thumbnail: encodeThumbnail(stamped, small) };
   stamped.dispose();
-  surface.dispose();
   return encoded;
+};
+
+// Photos are stamped one at a time, so they can share these.
+const [photoSurface, thumbnailSurface] = [createKeptSurface(), createKeptSurface()];
+
+const sheetsFor = (frame: Size): Record<"full" | "small", Sheet> => {
+  const { width } = THUMBNAIL;
+  const size = { width, height: Math.max(1, Math.floor((frame.height * width) / frame.width)) };
+  return {
+    full: { surface: photoSurface(frame), size: frame },
+    small: { surface: thumbnailSurface(size), size },
+  };
 };
 
 let runtime: WorkletRuntime | undefined;
@@ -92,6 +104,7 @@ export const stampPhoto: MediaStamper["stampPhoto"] = async (
       photo,
       stamp,
       Math.round(photoQuality * 100),
+      sheetsFor(frame),
     );
     if (!encoded) throw new Error("The picture could not be stamped");
     return {
