@@ -87,6 +87,7 @@ test.each(["decimal", "dms"])("the frame, EXIF and manifest agree, in %s", async
   const place = { lat: -33.856784, lon: 151.215297 };
   sendFix({ ...place, altitude: 12.5, speed: 10 });
   const { path, manifest } = await shoot();
+  await expectText("toast", "Photo saved");
   const tags = exiftool(path);
   for (const other of [exifPlace(tags), manifest.location, place])
     expectSamePlace(coordinatesIn(await readStamp(path)), other);
@@ -105,7 +106,6 @@ test.each(["decimal", "dms"])("the frame, EXIF and manifest agree, in %s", async
     mocked: false,
   });
   expect(storedNames()).toHaveLength(3);
-  await expectText("toast", "Photo saved");
 });
 
 test("all eight EXIF orientations come out upright and unmirrored", async () => {
