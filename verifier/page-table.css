@@ -224,3 +224,6 @@ figure.video::after {
   margin-bottom: 12px;
   font-size: 1.25rem;
 }
+.texts {
+  white-space: pre-line;
+}

@@ -7,8 +7,7 @@ import {
   removeBrandFiles,
   type StoredFile,
 } from "../services";
-import { changeSettings, dismissNotice, showWarning, useSettings } from "../stores";
-import { setImporting } from "../stores/brand-imports";
+import { changeSettings, dismissNotice, setImporting, showWarning, useSettings } from "../stores";
 import { logError } from "../utils";
 import { type BrandImage, type BrandRole, isReady } from "../validation";
 import { showError } from "./errors";

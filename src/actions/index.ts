@@ -17,5 +17,6 @@ export { recordVideo } from "./record-video";
 export { saveToPhotos } from "./save-to-photos";
 export { loadSeries, startNewSeries } from "./series";
 export { shareReceipt, shareSelection, shareStored } from "./share";
+export { warnOfStampOmissions } from "./stamp-omissions";
 export { checkStorageProtection } from "./storage";
 export { showRefusal, takePhoto } from "./take-photo";

@@ -1,5 +1,4 @@
-import { i18n } from "../services";
-import { onStampOmissions } from "../services/painter/stamp-omissions";
+import { i18n, onStampOmissions } from "../services";
 import { showWarning } from "../stores";
 
 const NOTICES = {

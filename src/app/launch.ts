@@ -5,6 +5,7 @@ import {
   removeUnusedBrandFiles,
   saveToPhotos,
   showError,
+  warnOfStampOmissions,
 } from "../actions";
 import {
   captureIndex,
@@ -39,6 +40,7 @@ export const launch = async (): Promise<void> => {
   followLanguage(useSettings.getState());
   useSettings.subscribe(followLanguage);
   onCaptureSettled(showOutcome);
+  warnOfStampOmissions();
   warnOnClose(() => captureQueue.pending() > 0);
   onOtherTabChange("index", captureIndex.refresh);
   onOtherTabChange("settings", reloadSettings);

@@ -54,6 +54,7 @@ export {
   type Bytes,
   type Exposure,
   type Folder,
+  type HashOptions,
   type HasRoom,
   type KeyValues,
   type MediaStamper,

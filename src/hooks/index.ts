@@ -7,6 +7,7 @@ export { useFileUri, useOpenedUri } from "./useFileUri";
 export { useIndexState } from "./useIndexState";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
+export { useLayoutSize } from "./useLayoutSize";
 export { useShutter, useShutterState } from "./useShutter";
 export { useStampPainter } from "./useStampPainter";
 export { useTask } from "./useTask";

@@ -22,15 +22,22 @@ export { brandFolder, captureFolder } from "./files/folders";
 export type { AppFolder, FileLink, StoredFile } from "./files/types";
 export { openKeyValues } from "./key-values/key-values";
 export { deviceRegion, i18n, languageOf, stampStyleOf, verdictText } from "./language/language";
+export { numbersInOrder } from "./language/number-order";
 export { LiveMap } from "./map/LiveMap";
-export { fetchStaticMap, hasMapsKey } from "./map/static-map";
+export { fetchStaticMap, hasLiveMapKey, hasMapsKey } from "./map/static-map";
 export { isLevel, orientationOf, type Turns } from "./motion/attitude";
 export { watchAttitude } from "./motion/gravity";
 export { holdScreen, watchScreenTurns } from "./motion/screen-turns";
 export { watchOnline } from "./network/network";
-export { checkOnline, verifierUrl } from "./online-check/online-check";
+export {
+  checkOnline,
+  isTooLargeToUpload,
+  UPLOAD_LIMIT_MB,
+  verifierUrl,
+} from "./online-check/online-check";
 export { LayerView } from "./painter/LayerView";
 export { mapOutline } from "./painter/map-picture";
+export { onStampOmissions } from "./painter/stamp-omissions";
 export { loadStampPainter, type StampPainter } from "./painter/stamp-painter";
 export { undrawableCharacters } from "./painter/typesetter";
 export { askPermission, askUnlessRefused, openSystemSettings } from "./permissions/permissions";

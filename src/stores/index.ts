@@ -1,7 +1,10 @@
+export { setImporting, useBrandImports } from "./brand-imports";
 export { setCameraInfo, setZoom, useCamera } from "./camera";
 export {
   askToConfirm,
   dismissNotice,
+  type Notice,
+  placeNoticesOnScreen,
   showExplanation,
   showMinorToast,
   showResultToast,

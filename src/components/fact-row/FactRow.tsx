@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { numbersInOrder } from "../../services/language/number-order";
+import { numbersInOrder } from "../../services";
 import { Readout, type Tone } from "../readout/Readout";
 
 type Props = {

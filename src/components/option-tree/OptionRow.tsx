@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from "react";
 import { Pressable, View } from "react-native";
 
-import { numbersInOrder } from "../../services/language/number-order";
+import { numbersInOrder } from "../../services";
 import { Readout } from "../readout/Readout";
 
 export type Option = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { Notice } from "../../stores/notices";
+import type { Notice } from "../../stores";
 import { PanelButton } from "../panel-button/PanelButton";
 import { Readout, TEXT_TONES } from "../readout/Readout";
 

@@ -7,7 +7,7 @@ import { explainFix, showError } from "../../actions";
 import { Readout } from "../../components";
 import { clockMarkOf, fixStateOf, formatAccuracy, stalenessText } from "../../evidence";
 import { useTimeAndPlace } from "../../hooks";
-import { numbersInOrder } from "../../services/language/number-order";
+import { numbersInOrder } from "../../services";
 import { useSensors } from "../../stores";
 import type { StampTimeAndPlace } from "../../validation";
 

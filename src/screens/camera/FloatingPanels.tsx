@@ -2,11 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { NoticeCard } from "../../components/toast/NoticeCard";
+import { NoticeCard } from "../../components";
 import { overlaps, type Rect, type Size } from "../../evidence";
-import { useLayoutSize } from "../../hooks/useLayoutSize";
-import { useCamera, useNotices, useSettings } from "../../stores";
-import { placeNoticesOnScreen } from "../../stores/notices";
+import { useLayoutSize } from "../../hooks";
+import { placeNoticesOnScreen, useCamera, useNotices, useSettings } from "../../stores";
 import { clearPlace, MARGIN } from "./clear-place";
 import { RecordingClock } from "./Guides";
 import { Minimap, minimapSize } from "./Minimap";

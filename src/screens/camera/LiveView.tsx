@@ -5,8 +5,7 @@ import { GestureDetector, usePinchGesture } from "react-native-gesture-handler";
 
 import { StampPreview } from "../../components";
 import { fitInside, type Rect } from "../../evidence";
-import { useFlashInUse } from "../../hooks";
-import { useLayoutSize } from "../../hooks/useLayoutSize";
+import { useFlashInUse, useLayoutSize } from "../../hooks";
 import {
   type CameraHandle,
   type CameraTrouble,
@@ -14,7 +13,7 @@ import {
   uprightSize,
   Viewfinder,
 } from "../../services";
-import { setCameraInfo, setZoom, useCamera, useSettings, useSensors } from "../../stores";
+import { setCameraInfo, setZoom, useCamera, useSensors, useSettings } from "../../stores";
 import { FloatingPanels } from "./FloatingPanels";
 import { Grid, Level } from "./Guides";
 

@@ -5,10 +5,10 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { IconButton, Readout } from "../../components";
-import { type Rect, type Size } from "../../evidence";
+import type { Rect, Size } from "../../evidence";
 import { useTimeAndPlace } from "../../hooks";
-import { hasMapsKey, LiveMap } from "../../services";
-import { changeSettings, useSettings, useSensors } from "../../stores";
+import { hasLiveMapKey, LiveMap } from "../../services";
+import { changeSettings, useSensors, useSettings } from "../../stores";
 
 const SIDE = { open: 132, collapsed: 44 };
 const BORDER = 2;
@@ -27,7 +27,7 @@ const MapTile = (): ReactElement => {
     return () => clearTimeout(timer);
   }, [failed]);
 
-  const showing = location && locationStatus === "fresh" && online && hasMapsKey() && !failed;
+  const showing = location && locationStatus === "fresh" && online && hasLiveMapKey() && !failed;
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-end overflow-hidden border-2 border-phosphor bg-ground">
       {showing ? (

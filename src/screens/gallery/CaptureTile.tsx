@@ -12,8 +12,7 @@ import {
   formatTimeOfDay,
   whenOf,
 } from "../../evidence";
-import { verdictText } from "../../services";
-import { numbersInOrder } from "../../services/language/number-order";
+import { numbersInOrder, verdictText } from "../../services";
 import { type Capture, isReady, type StampStyle } from "../../validation";
 import { CheckMark } from "./CheckMark";
 import { TileLabel } from "./TileLabel";

@@ -14,8 +14,7 @@ import {
 } from "../../components";
 import { useFileUri } from "../../hooks";
 import { brandFolder, pickFiles, pickFromPhotos, type StoredFile } from "../../services";
-import { useSettings } from "../../stores";
-import { useBrandImports } from "../../stores/brand-imports";
+import { useBrandImports, useSettings } from "../../stores";
 import { palette } from "../../utils";
 import { BRAND_OPACITY, BRAND_SCALE, type BrandImage, type BrandRole } from "../../validation";
 import { anchorOption } from "./anchor-option";

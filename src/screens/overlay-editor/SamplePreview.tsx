@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { StampView } from "../../components/stamp-preview/StampView";
+import { StampView } from "../../components";
 import { fitInside } from "../../evidence";
-import { useLayoutSize } from "../../hooks/useLayoutSize";
+import { useLayoutSize } from "../../hooks";
 import { readClock } from "../../services";
 import { useCamera } from "../../stores";
 import type { OverlayText, StampTimeAndPlace } from "../../validation";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MenuScreen, OptionTree, Readout } from "../../components";
-import { StorageWarning } from "../../components/storage-warning/StorageWarning";
+import { MenuScreen, OptionTree, Readout, StorageWarning } from "../../components";
 import { thisDevice } from "../../services";
 import { useCamera, useSettings } from "../../stores";
 import type { ScreenProps } from "../routes";

@@ -5,8 +5,13 @@ import { showError } from "../../actions";
 import { ActionRow, PanelButton, ProgressBar, Readout, TEXT_TONES } from "../../components";
 import type { PickedFile, ResultTone } from "../../evidence";
 import { useTask } from "../../hooks";
-import { checkOnline, type StoredFile, verifierUrl } from "../../services";
-import { isTooLargeToUpload, UPLOAD_LIMIT_MB } from "../../services/online-check/online-check";
+import {
+  checkOnline,
+  isTooLargeToUpload,
+  type StoredFile,
+  UPLOAD_LIMIT_MB,
+  verifierUrl,
+} from "../../services";
 import { askToConfirm, showResultToast } from "../../stores";
 
 type Props = Record<"file" | "manifest", PickedFile<StoredFile>> & { localTone: ResultTone };

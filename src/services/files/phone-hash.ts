@@ -3,8 +3,7 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
 import type { File } from "expo-file-system";
 
 import { type CaptureSupport, captureSupport } from "../../../modules/capture-support";
-import { ONE_SHOT_HASH_BYTES } from "../../evidence";
-import type { HashOptions } from "../../evidence/ports";
+import { type HashOptions, ONE_SHOT_HASH_BYTES } from "../../evidence";
 
 const PIECE_BYTES = 16 * 1024 * 1024;
 
