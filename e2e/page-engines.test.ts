@@ -59,8 +59,11 @@ describe.each(ENGINES)("the verifier page in $name", ({ start }) => {
     await eventually(async () => expect((await browser.evaluate(readPage)).pictures).toBe(3));
   });
 
-  test("checks a file too large to hash at one go", async () => {
-    const picture = Buffer.concat([await tinyJpeg(), Buffer.alloc(ONE_SHOT_HASH_BYTES + 1, "ab")]);
+  test.each([
+    ["of a photo's size, in a worker", 3e6],
+    ["too large to hash at one go", ONE_SHOT_HASH_BYTES + 1],
+  ])("checks a file %s", async (_size, bytes) => {
+    const picture = Buffer.concat([await tinyJpeg(), Buffer.alloc(bytes, "ab")]);
     const captures = await numbered([1], () => ({ picture }));
     expect(await check(onDisk(captures))).toMatchObject({
       verdicts: ["Match"],

@@ -7,7 +7,7 @@ import type { PickedFile } from "../src/evidence/verify/archive";
 import type { RowView } from "../src/evidence/verify/describe-set";
 import type { Finding } from "../src/evidence/verify/verdict";
 import type { CaptureKind } from "../src/validation";
-import { element } from "./page-dom";
+import { element, nextTask } from "./page-dom";
 import { firstFrame } from "./page-first-frame";
 import type { Shrinker } from "./page-shrink.worker";
 
@@ -63,8 +63,11 @@ export const startPictures = (): Pictures => {
   const createPicture = (file: PickedFile<BlobFile>, kind: CaptureKind, side: number): Picture => {
     const frame = element("figure", { className: kind });
     const alt = `${kind === "photo" ? "Photo" : "First frame of"} ${file.name}`;
-    const open = async (): Promise<Blob> =>
-      new Blob([(await file.open()).content], { type: TYPES[kind] });
+    const open = async (): Promise<Blob> => {
+      // A picked file opens at once, so without this every picture would start before the summary shows.
+      await nextTask();
+      return new Blob([(await file.open()).content], { type: TYPES[kind] });
+    };
 
     // The browser's own print command waits for nothing, so until a photo has been shrunk its
     // original stands by. That is hidden on the screen, and so is decoded only for a print.

@@ -1,5 +1,7 @@
 import type { BlobFile } from "../src/browser/blob-file";
-import type { RowView } from "../src/evidence/verify/describe-set";
+import { describeRow } from "../src/evidence/verify/describe-set";
+import type { CheckRow } from "../src/evidence/verify/set-rows";
+import { englishText } from "../src/evidence/verify/verdict-text";
 import { element, nextTask } from "./page-dom";
 import type { Picture, Pictures } from "./page-pictures";
 import { rowElement } from "./page-rows";
@@ -19,7 +21,7 @@ export type Table = {
 /** Fills `table`. A large set arrives in slices, which get their pictures near the screen. */
 export const fillTable = (
   table: HTMLTableElement,
-  rows: RowView<BlobFile>[],
+  rows: CheckRow<BlobFile>[],
   { pictureOf }: Pictures,
 ): Table => {
   const [alone, ordinary] = [rows.length === 1, rows.length <= ORDINARY_ROWS];
@@ -36,7 +38,9 @@ export const fillTable = (
   );
 
   const addSlice = (): void => {
-    const views = rows.slice(added, (added += ROWS_IN_SLICE));
+    const views = rows
+      .slice(added, (added += ROWS_IN_SLICE))
+      .map((row) => describeRow(row, englishText));
     const found = views.map((view) => pictureOf(view, alone));
     const slice = element(
       "tbody",

@@ -1,4 +1,5 @@
 import { blobFile } from "../src/browser/blob-file";
+import { startHashWorkers } from "../src/browser/hash-workers";
 import { watchDrops } from "../src/browser/watch-drops";
 import { mapWithProgress } from "../src/evidence/map-with-progress";
 import { asPicked } from "../src/evidence/verify/archive";
@@ -69,6 +70,7 @@ const printExhibit = async (): Promise<void> => {
   window.print();
 };
 
+startHashWorkers();
 byId("proves").textContent = englishText("proves");
 byId("pick").onclick = () => input.click();
 byId("print").onclick = () => void printExhibit();

@@ -7,7 +7,10 @@ import {
   ONE_SHOT_HASH_BYTES,
   type ReadableFile,
 } from "../evidence/ports";
+import { digestInWorker } from "./hash-workers";
 
+/** Below this, handing the bytes to a worker takes longer than hashing them. */
+const IN_WORKER_FROM_BYTES = 256 * 1024;
 const BUFFER_BYTES = 1024 * 1024;
 const BYTES_PER_TURN = 24 * BUFFER_BYTES;
 
@@ -52,12 +55,18 @@ export const blobFile = (content: File): BlobFile => ({
   name: content.name,
   size: content.size,
   content,
-  read: async (offset, length) =>
-    new Uint8Array(await content.slice(offset, offset + length).arrayBuffer()),
+  read: async (offset, length) => {
+    // Each slice costs a message to the browser's own process.
+    const part =
+      offset === 0 && length >= content.size ? content : content.slice(offset, offset + length);
+    return new Uint8Array(await part.arrayBuffer());
+  },
   sha256: async (options = {}) => {
     options.signal?.throwIfAborted();
     if (content.size > ONE_SHOT_HASH_BYTES) return streamedSha256(content, options);
-    const digest = await crypto.subtle.digest("SHA-256", await content.arrayBuffer());
+    const digest = await (content.size < IN_WORKER_FROM_BYTES
+      ? crypto.subtle.digest("SHA-256", await content.arrayBuffer())
+      : digestInWorker(content));
     options.onProgress?.(content.size);
     return toHex(new Uint8Array(digest));
   },

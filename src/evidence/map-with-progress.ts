@@ -1,7 +1,7 @@
 import type { TaskOptions } from "./ports";
 
 /** Enough to keep the storage and the cores busy, and few enough to bound the memory. */
-const AT_ONCE = 8;
+const AT_ONCE = 16;
 
 export const throwIfCancelled = (signal: AbortSignal | undefined): void => {
   if (signal?.aborted) throw new Error("Cancelled");

@@ -12,10 +12,13 @@ import { receiptText } from "../export/receipt";
 import { keyFingerprint } from "../series/signature";
 import { isPastArchiveLimits } from "./archive";
 import { reasonText } from "./describe-result";
-import { describeSet } from "./describe-set";
+import { describeRow, describeSet } from "./describe-set";
 import { englishText } from "./verdict-text";
 
-const viewOf = (report) => describeSet(report, englishText);
+const viewOf = (report) => {
+  const view = describeSet(report, englishText);
+  return { ...view, rows: view.rows.map((row) => describeRow(row, englishText)) };
+};
 const check = async (picks) => viewOf(await aCheckSet().add(picks));
 const outcomes = ({ rows }) => rows.map((view) => view.row.problem ?? view.result.verdict);
 

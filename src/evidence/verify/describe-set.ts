@@ -39,8 +39,8 @@ export type SetView<File> = {
   gaps?: string;
   /** Of the set as a whole. */
   cautions: string[];
-  /** The worst first, then in order of time. */
-  rows: RowView<File>[];
+  /** The worst first, then in order of time. `describeRow` puts one into words when it is shown. */
+  rows: CheckRow<File>[];
 };
 
 /** The first few, and how many more there are. */
@@ -51,7 +51,7 @@ export const someOf = (names: string[], t: VerdictText, most = MAX_NAMED): strin
 const matchedFacts = <File>(row: CheckRow<File>): Facts | undefined =>
   "finding" in row && row.finding.verdict === "match" ? row.finding.facts : undefined;
 
-const describeRow = <File>(row: CheckRow<File>, t: VerdictText): RowView<File> => {
+export const describeRow = <File>(row: CheckRow<File>, t: VerdictText): RowView<File> => {
   const { name } = row;
   if ("problem" in row) return { row, name, tone: "caution", problem: t(row.problem) };
   const result = describeResult(row.finding, t);
@@ -126,10 +126,10 @@ const describeCautions = ({ series, lists }: SetReport<unknown>, t: VerdictText)
 
 export const describeSet = <File>(report: SetReport<File>, t: VerdictText): SetView<File> => {
   const { series, lists } = report;
-  const rows = worstFirst(report.rows).map((row) => describeRow(row, t));
+  const rows = worstFirst(report.rows);
   const cautions = describeCautions(report, t);
   const summary = summarise(report.rows, t);
-  const [worst] = rows;
+  const worst = rows[0] && describeRow(rows[0], t);
   return {
     summary,
     headline:

@@ -1,5 +1,5 @@
 import { NOTE_NAME, PAGE_NAME, SUMS_NAME } from "../export/bundle-notes";
-import { embeddedFacts, isMovie, readEdges } from "../file/embedded-facts";
+import { EDGE_BYTES, embeddedFacts, isMovie, readEdges } from "../file/embedded-facts";
 import { isJpeg, startsWithText } from "../file/jpeg-segments";
 import { decodeText } from "../file/text";
 import type { HashOptions, ReadableFile } from "../ports";
@@ -52,11 +52,22 @@ export const examineFile = async (
 export const openManifest = async (file: ReadableFile): Promise<ManifestReading> =>
   readManifest(await file.read(0, MAX_MANIFEST_BYTES + 1));
 
+/** Reads the file's start once, and serves later reads of it from memory. */
+const withStartKept = async (file: ReadableFile): Promise<ReadableFile> => {
+  const start = await file.read(0, EDGE_BYTES);
+  const read: ReadableFile["read"] = async (offset, length) =>
+    Math.min(offset + length, file.size) <= start.length
+      ? start.subarray(offset, offset + length)
+      : file.read(offset, length);
+  return { ...file, read };
+};
+
 export const sortFile = async (
-  file: ReadableFile,
+  opened: ReadableFile,
   name: string,
   options: HashOptions,
 ): Promise<SortedFile> => {
+  const file = await withStartKept(opened);
   const head = await file.read(0, SNIFF_BYTES);
   if (isJpeg(head) || isMovie(head))
     return { kind: "media", examined: await examineFile(file, name, options) };

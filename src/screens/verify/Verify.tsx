@@ -4,7 +4,7 @@ import { FlatList, View } from "react-native";
 
 import { addToGallery, showError } from "../../actions";
 import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
-import { checkedCaptures, describeSet, EMPTY_REPORT } from "../../evidence";
+import { checkedCaptures, describeRow, describeSet, EMPTY_REPORT } from "../../evidence";
 import { useTask, useVerification } from "../../hooks";
 import { verdictText } from "../../services";
 import { showResultToast } from "../../stores";
@@ -15,6 +15,7 @@ import { VerdictRowCard } from "./VerdictRowCard";
 
 /** An ordinary set is drawn whole. A larger one is drawn as it is scrolled. */
 const ROWS_AT_FIRST = 100;
+const ROWS_AT_A_TIME = 6;
 
 export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
   const { t, i18n } = useTranslation();
@@ -56,13 +57,17 @@ export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
       <FlatList
         data={view.rows}
         keyExtractor={({ name }, at) => `${at} ${name}`}
-        initialNumToRender={ROWS_AT_FIRST}
+        initialNumToRender={view.rows.length <= ROWS_AT_FIRST ? ROWS_AT_FIRST : ROWS_AT_A_TIME}
+        maxToRenderPerBatch={ROWS_AT_A_TIME}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-3xl gap-2 self-center p-4"
         ListHeaderComponent={
           isEmpty ? <Readout tone="muted">{t("verify.intro")}</Readout> : <SetSummary view={view} />
         }
-        renderItem={({ item }) => <VerdictRowCard view={item} alone={view.rows.length === 1} />}
+        renderItem={({ item }) => (
+          <VerdictRowCard view={describeRow(item, verdictText)} alone={view.rows.length === 1} />
+        )}
         ListFooterComponent={
           <View className="gap-4 pt-2">
             <ReceiptField
