@@ -35,7 +35,9 @@ module.exports = {
     {
       ...plainTypeScript,
       displayName: "rules",
-      testMatch: ["<rootDir>/{src/browser,src/evidence,src/locales,verifier}/**/*.test.ts"],
+      testMatch: [
+        "<rootDir>/{src/browser,src/evidence,src/locales,src/utils,verifier}/**/*.test.ts",
+      ],
     },
     phone("ios"),
     phone("android"),

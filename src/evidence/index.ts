@@ -31,7 +31,7 @@ export { factsBox } from "./file/facts-box";
 export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
 export { photoFile } from "./file/photo-file";
 export { decodeText, utf8 } from "./file/text";
-export { mapWithProgress } from "./map-with-progress";
+export { mapWithProgress, throwIfCancelled } from "./map-with-progress";
 export { clockMarkOf, nextLatestSeen } from "./place/clock-check";
 export { formatAccuracy, formatCoordinates } from "./place/coordinates";
 export { metresBetween, type Point } from "./place/distance";
@@ -85,7 +85,13 @@ export { asPicked, type OpenArchive, type PickedFile } from "./verify/archive";
 export { type Caution, cautionsOf } from "./verify/cautions";
 export { type CheckSet, createCheckSet, EMPTY_REPORT, type SetReport } from "./verify/check-set";
 export type { ReasonLine, ResultTone } from "./verify/describe-result";
-export { describeSet, type RowView, type SetView, someOf } from "./verify/describe-set";
+export {
+  describeRow,
+  describeSet,
+  type RowView,
+  type SetView,
+  someOf,
+} from "./verify/describe-set";
 export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
 export type { VerdictRow } from "./verify/set-rows";
 export { baseName, examineFile, openManifest } from "./verify/sort-files";
@@ -97,5 +103,5 @@ export { canKeepRecording, LOW_SPACE_MB, roomBeforeRecording } from "./video/rec
 export { parseTimeline, timelineLine, timelineSpans } from "./video/timeline";
 export { addClipSecond, isInStartingMap } from "./video/whole-clip";
 export { copyPacked, readZipDirectory } from "./zip/read-zip";
-export { repackInto } from "./zip/repack-zip";
 export { STORED, type ZipEntry } from "./zip/zip-format";
+export { createZipWriter } from "./zip/zip-writer";

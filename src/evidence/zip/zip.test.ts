@@ -7,7 +7,7 @@ import fc from "fast-check";
 import { sha256 } from "../../../jest/fixtures";
 import { infoZip, pythonZip, readByAll, scratchFile, scratchFolder } from "../../../jest/judges";
 import { copyPacked, readZipDirectory } from "./read-zip";
-import { repackInto } from "./repack-zip";
+import { createZipWriter } from "./zip-writer";
 
 const sourceOf = (bytes) => ({
   size: bytes.length,
@@ -17,7 +17,7 @@ const zipAt = (path) => sourceOf(readFileSync(path));
 
 const repacked = async (fill) => {
   const chunks = [];
-  const zip = repackInto(async (bytes) => void chunks.push(bytes));
+  const zip = createZipWriter(async (bytes) => void chunks.push(bytes));
   await fill(zip);
   await zip.finish();
   return scratchFile("repacked.zip", Buffer.concat(chunks));
@@ -37,7 +37,7 @@ test("entries of several ZIPs, also with ZIP64 fields or descriptors, join into 
   ].map(zipAt);
   const path = await repacked(async (zip) => {
     for (const [at, source] of sources.entries())
-      await zip.add(source, { ...(await readZipDirectory(source))[0], name: `${at}.txt` });
+      await zip.copy(source, { ...(await readZipDirectory(source))[0], name: `${at}.txt` });
   });
   const lines = sources.map((_, at) => `${sha256(Buffer.from(text))}  ${at}.txt`);
   expect(readByAll(path)).toEqual({ unzip: lines, python: lines, java: lines });
@@ -47,7 +47,7 @@ test("more than 65,535 entries are written and read", async () => {
   const source = zipAt(pythonZip([["a", "x", "stored"]]));
   const [entry] = await readZipDirectory(source);
   const path = await repacked(async (zip) => {
-    for (let at = 0; at < 66_000; at += 1) await zip.add(source, { ...entry, name: `${at}` });
+    for (let at = 0; at < 66_000; at += 1) await zip.copy(source, { ...entry, name: `${at}` });
   });
   expect(python("print(len(z.namelist()), z.read('65999'))", path)).toBe("66000 b'x'");
   expect(execFileSync("unzip", ["-p", path, "65999"]).toString()).toBe("x");
@@ -64,12 +64,12 @@ test("an entry over 4 GB, and one after it, are written and read", async () => {
   const path = join(scratchFolder(), "large.zip");
   const descriptor = openSync(path, "w+");
   let position = 0;
-  const zip = repackInto(async (bytes) => {
+  const zip = createZipWriter(async (bytes) => {
     if (bytes !== zeros) writeSync(descriptor, bytes, 0, bytes.length, position);
     position += bytes.length;
   });
-  await zip.add(large, { ...entry, name: "large", size, packedSize: size });
-  await zip.add(small, entry);
+  await zip.copy(large, { ...entry, name: "large", size, packedSize: size });
+  await zip.copy(small, entry);
   await zip.finish();
 
   expect(python("print(z.getinfo('large').file_size, z.read('after'))", path)).toBe(`${size} b'x'`);

@@ -8,7 +8,7 @@ import {
   type OpenArchive,
   openExisting,
   readZipDirectory,
-  repackInto,
+  createZipWriter,
   STORED,
   type ZipEntry,
 } from "../../evidence";
@@ -46,8 +46,8 @@ const extract = async (
       await writeInPieces("unzipped", name, (write) => copyPacked(zip, entry, whileWanted(write)));
     else {
       await writeInPieces("unzipped", loneName, async (write) => {
-        const lone = repackInto(whileWanted(write));
-        await lone.add(zip, { ...entry, name });
+        const lone = createZipWriter(whileWanted(write));
+        await lone.copy(zip, { ...entry, name });
         await lone.finish();
       });
       const { content } = await openExisting(unzipped, loneName);

@@ -99,6 +99,9 @@ test("a shared ZIP outlasts a deletion, another export and a launch, and then go
   expect(readFileSync(sharedPaths()[0]).equals(first)).toBe(true);
 
   await jest.advanceTimersByTimeAsync(2 * MINUTE);
+  // The timer has only started the removal, which waits for the disk.
+  for (let turn = 0; turn < 1000 && (await exportFolder.list()).length > 0; turn += 1)
+    await jest.advanceTimersByTimeAsync(1);
   expect(await exportFolder.list()).toEqual([]);
 });
 

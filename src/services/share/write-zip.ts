@@ -7,7 +7,7 @@ import {
   inBatches,
   openExisting,
   readZipDirectory,
-  repackInto,
+  createZipWriter,
   type TaskOptions,
   zipBytesAtMost,
 } from "../../evidence";
@@ -48,7 +48,7 @@ export const writeZip = (
       if (signal.aborted) throw new Error("The ZIP was cancelled");
       onProgress(Math.min(1, (doneBytes += bytes) / totalBytes));
     };
-    const whole = repackInto((bytes) => {
+    const whole = createZipWriter((bytes) => {
       count(bytes.length);
       return write(bytes);
     });
@@ -67,7 +67,7 @@ export const writeZip = (
         // On iOS the library does not report a read or write that failed.
         if (!made || made.size !== files[at]?.size)
           throw new Error(`${entry.name} was not zipped whole`);
-        await whole.add(packed, { ...made, name: entry.name });
+        await whole.copy(packed, { ...made, name: entry.name });
       }
       await exportFolder.remove(batchName);
     }

@@ -1,22 +1,10 @@
 import { proxy, releaseProxy } from "comlink";
 import pLimit from "p-limit";
 
-import { connectWorker } from "../../browser/connect-worker";
 import { contentBytes, inBatches, zipBytesAtMost } from "../../evidence";
-import { logError, once } from "../../utils";
-import { loadVerifierPage } from "./verifier-page";
+import { logError } from "../../utils";
+import { startZipper } from "./start-zipper";
 import type * as Phone from "./write-zip";
-import type { Zipper } from "./zip-worker";
-
-const startZipper = once(async () => {
-  const worker = new Worker(new URL("./zip-worker", window.location.href));
-  const call = connectWorker<Zipper>(worker);
-  await call((zipper) => zipper.ready());
-  return call;
-});
-
-// Fetched at launch, so that a ZIP can be made after the network has gone. A failure is tried again then.
-Promise.all([startZipper(), loadVerifierPage()]).catch(logError("preparing to make ZIPs"));
 
 export const roomToZip: typeof Phone.roomToZip = zipBytesAtMost;
 

@@ -78,27 +78,44 @@ const endRecords = (count: number, start: number, end: number): number[] => {
   ];
 };
 
-export type Repacker = {
-  /** Copies an entry of `source`, as it is packed there, under `entry.name`. */
-  add(source: ZipSource, entry: ZipEntry): Promise<void>;
+type Write = (bytes: Bytes) => Promise<void>;
+type NewEntry = Omit<ZipEntry, "offset" | "encrypted">;
 
+/** The time and date as a ZIP holds them: local, to two seconds, from 1980. */
+export const zipTime = (time: Date): number =>
+  ((Math.max(0, time.getFullYear() - 1980) << 25) |
+    ((time.getMonth() + 1) << 21) |
+    (time.getDate() << 16) |
+    (time.getHours() << 11) |
+    (time.getMinutes() << 5) |
+    (time.getSeconds() >> 1)) >>>
+  0;
+
+export type ZipWriter = {
+  /** Writes an entry's header, and lets `fill` write its content as it is packed. */
+  add(entry: NewEntry, fill: (write: Write) => Promise<void>): Promise<void>;
+  /** Copies an entry of `source`, as it is packed there, under `entry.name`. */
+  copy(source: ZipSource, entry: ZipEntry): Promise<void>;
   finish(): Promise<void>;
 };
 
-/** Writes a ZIP out of other ZIPs' entries. Its headers are complete, so it has no data descriptors. */
-export const repackInto = (write: (bytes: Bytes) => Promise<void>): Repacker => {
+/** Its headers are complete, so it has no data descriptors, which Java refuses on a stored entry. */
+export const createZipWriter = (write: Write): ZipWriter => {
   const entries: ZipEntry[] = [];
   let written = 0;
   const put = (bytes: Bytes): Promise<void> => {
     written += bytes.length;
     return write(bytes);
   };
+  const add: ZipWriter["add"] = async (given, fill) => {
+    const entry = { ...given, offset: written, encrypted: false };
+    entries.push(entry);
+    await put(new Uint8Array(localHeader(entry)));
+    await fill(put);
+  };
   return {
-    add: async (source, entry) => {
-      entries.push({ ...entry, offset: written });
-      await put(new Uint8Array(localHeader(entry)));
-      await copyPacked(source, entry, put);
-    },
+    add,
+    copy: (source, entry) => add(entry, (into) => copyPacked(source, entry, into)),
     finish: async () => {
       const start = written;
       for (let at = 0; at < entries.length; at += RECORDS_PER_WRITE)
