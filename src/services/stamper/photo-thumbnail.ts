@@ -3,8 +3,7 @@ import { SaveFormat } from "expo-image-manipulator";
 import { type Bytes, openExisting } from "../../evidence";
 import { captureFolder } from "../files/folders";
 import { shrinkImage } from "./shrink-image";
-
-export const THUMBNAIL = { width: 400, quality: 0.8 };
+import { THUMBNAIL } from "./thumbnail-size";
 
 export const photoThumbnail = async (fileName: string): Promise<Bytes> =>
   shrinkImage(await openExisting(captureFolder, fileName), THUMBNAIL.width, {

@@ -5,7 +5,7 @@ import { createTiler } from "../painter/browser-tiles";
 import { mapPicture } from "../painter/map-picture";
 import { loadStampPainter } from "../painter/stamp-painter";
 import type { HeldFrame } from "./encoders";
-import { THUMBNAIL } from "./photo-thumbnail";
+import { THUMBNAIL } from "./thumbnail-size";
 
 const tile = createTiler();
 

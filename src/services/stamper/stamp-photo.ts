@@ -20,7 +20,7 @@ import { createKeptSurface, drawOn } from "../painter/kept-surface";
 import { mapPicture } from "../painter/map-picture";
 import { decodeImage, recordLayers } from "../painter/stamp-layer";
 import { loadStampPainter } from "../painter/stamp-painter";
-import { THUMBNAIL } from "./photo-thumbnail";
+import { THUMBNAIL } from "./thumbnail-size";
 
 const [JPEG, SMOOTH, NO_MIPMAPS] = [ImageFormat.JPEG, FilterMode.Linear, MipmapMode.None];
 const ONE_PIXEL = {

@@ -24,7 +24,7 @@ import { mapPicture } from "../painter/map-picture";
 import { rasterise, type StampLayer } from "../painter/stamp-layer";
 import { loadStampPainter } from "../painter/stamp-painter";
 import { inForeground } from "./in-foreground";
-import { THUMBNAIL } from "./photo-thumbnail";
+import { THUMBNAIL } from "./thumbnail-size";
 
 const nativeModule = (): CaptureSupport => {
   if (!captureSupport) throw new Error("This build has no native module, so it cannot stamp video");

@@ -13,7 +13,7 @@ import { clipProgressSchema, parseStored } from "../../validation";
 import { captureFolder } from "../files/folders";
 import { openInPlace } from "../files/in-place-file";
 import { opaqueContext, toJpeg } from "./browser-canvas";
-import { THUMBNAIL } from "./photo-thumbnail";
+import { THUMBNAIL } from "./thumbnail-size";
 
 const openVideo = (content: Blob): Input =>
   new Input({ source: new BlobSource(content), formats: [MP4] });

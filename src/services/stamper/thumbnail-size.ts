@@ -1,0 +1,1 @@
+export const THUMBNAIL = { width: 400, quality: 0.8 };
