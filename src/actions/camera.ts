@@ -24,7 +24,7 @@ export const startPractice = (): void => {
 const SHUTTER_WAIT_MS = 700;
 let shutterTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Keeps the shutter disabled until there has been no press for a moment. */
+/** Keeps touches from the shutter until there has been no press for a moment. */
 export const holdShutter = (): void => {
   clearTimeout(shutterTimer);
   useCamera.setState({ justOnboarded: true });

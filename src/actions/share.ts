@@ -18,6 +18,7 @@ import {
   verdictText,
 } from "../services";
 import { askToConfirm, showToast, showWarning, useSettings } from "../stores";
+import { yieldIfBusy } from "../utils";
 import { type Capture, isReady, type ReadyCapture } from "../validation";
 import { showError } from "./errors";
 
@@ -26,6 +27,7 @@ const MAX_NAMED = 8;
 const markExported = (captures: ReadyCapture[]): Promise<unknown> =>
   captureIndex.inBulk(() =>
     mapWithProgress(captures, async ({ fileName }) => {
+      await yieldIfBusy();
       const entry = captureIndex.get(fileName);
       if (isReady(entry) && !entry.exported) captureIndex.put({ ...entry, exported: true });
     }),

@@ -15,10 +15,11 @@ import {
   languageOf,
   onCaptureSettled,
   onOtherTabChange,
+  preload,
   warnOnClose,
 } from "../services";
 import { reloadSettings, showMinorToast, showWarning, useSettings } from "../stores";
-import { logError } from "../utils";
+import { logError, yieldIfBusy } from "../utils";
 import type { FailedCapture, ReadyCapture, Settings } from "../validation";
 
 const showOutcome = (capture: ReadyCapture | FailedCapture): void => {
@@ -45,12 +46,17 @@ export const launch = async (): Promise<void> => {
   onOtherTabChange("index", captureIndex.refresh);
   onOtherTabChange("settings", reloadSettings);
   void loadSeries();
+  preload().catch(logError("loading what captures need"));
   void checkStorageProtection();
   clearExports().catch(logError("removing old ZIPs"));
 
   // An empty index may be a lost one, and that cannot wait.
-  if (captureIndex.all().length > 0)
-    await new Promise((resolve) => setTimeout(resolve, LISTING_DELAY_MS));
+  if (captureIndex.newest()) await new Promise((resolve) => setTimeout(resolve, LISTING_DELAY_MS));
+  // Read now, a few at a time, so that no screen has to read thousands at once.
+  for (const fileName of captureIndex.names()) {
+    captureIndex.get(fileName);
+    await yieldIfBusy();
+  }
 
   await captureQueue.recover().then(
     ({ lost }) => {

@@ -1,6 +1,6 @@
 export { useAttitude } from "./useAttitude";
 export { useCameraTrouble } from "./useCameraTrouble";
-export { useCaptures } from "./useCaptures";
+export { useCaptures, useNewestCapture } from "./useCaptures";
 export { type CaptureWork, useCaptureWork } from "./useCaptureWork";
 export { useClockWatch } from "./useClockWatch";
 export { useFileUri, useOpenedUri } from "./useFileUri";

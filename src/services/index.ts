@@ -49,6 +49,7 @@ export { pickFromPhotos } from "./pickers/photo-picker";
 export { positionSource } from "./position/position";
 export { practiceSource } from "./position/practice-position";
 export { type Position, trackPosition } from "./position/tracker";
+export { preload } from "./preload/preload";
 export { series, verifyEcdsa } from "./series/series-storage";
 export { shareFile } from "./share/share";
 export { clearExports, removeExportsSoon, shareBundle } from "./share/share-bundle";

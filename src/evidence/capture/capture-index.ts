@@ -5,10 +5,14 @@ import type { KeyValues, LogError } from "../ports";
 
 const PREFIX = "capture.";
 const BULK_GROUP = 250;
+const NEWEST_NAMES = 32;
 
 export type CaptureIndex = {
   /** Newest first. The same array comes back until something changes. */
   all(): Capture[];
+  /** The first of `all`, found without reading the others. */
+  newest(): Capture | undefined;
+  names(): string[];
   get(fileName: string): Capture | undefined;
   put(capture: Capture): void;
   drop(fileName: string): void;
@@ -46,19 +50,38 @@ export const createCaptureIndex = (store: KeyValues, logError: LogError): Captur
   const newestFirst = (captures: Capture[]): Capture[] =>
     captures.sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0));
 
-  const storedNames = (): string[] =>
-    store.keys().flatMap((key) => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []));
+  const names = (): string[] => {
+    const stored = store
+      .keys()
+      .flatMap((key) => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []));
+    return Array.from(new Set([...stored, ...unsaved.keys()]));
+  };
 
   const all = (): Capture[] => {
     if (sorted && changed.size === 0) return sorted;
-    const toRead = sorted ? changed : new Set([...storedNames(), ...unsaved.keys()]);
+    const toRead = sorted ? changed : names();
     const kept = sorted?.filter(({ fileName }) => !changed.has(fileName)) ?? [];
     sorted = newestFirst([...Array.from(toRead).flatMap((name) => get(name) ?? []), ...kept]);
     changed.clear();
     return sorted;
   };
 
+  let found: { newest: Capture | undefined } | undefined;
+  // A name starts with its time, to the second, and a second holds fewer captures than this.
+  const newest = (): Capture | undefined =>
+    sorted
+      ? all()[0]
+      : (found ??= {
+          newest: newestFirst(
+            names()
+              .sort()
+              .slice(-NEWEST_NAMES)
+              .flatMap((name) => get(name) ?? []),
+          )[0],
+        }).newest;
+
   const tell = (): void => {
+    found = undefined;
     untold = 0;
     revision.setState((before) => before + 1, true);
   };
@@ -70,6 +93,8 @@ export const createCaptureIndex = (store: KeyValues, logError: LogError): Captur
 
   return {
     all,
+    newest,
+    names,
     get,
     refresh: () => {
       sorted = undefined;

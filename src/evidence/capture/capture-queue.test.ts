@@ -1,13 +1,16 @@
 import { findingOf } from "../../../jest/checking";
 import {
   aSnapshot,
+  clockAt,
   deferred,
   memoryFile,
+  NOON,
   OUTCOME,
   sensorsWith,
   sha256,
 } from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
+import { entryFromSnapshot } from "./entries";
 import { removeCaptures, removeMissing } from "./removal";
 import { refreshEntry } from "./stored-entry";
 
@@ -304,6 +307,16 @@ test("deleting everything leaves no stray manifest, thumbnail or swap file", asy
   run.index.drop(names[1]);
   expect(await removeCaptures(run.deps, [names[0]])).toBe(1);
   expect([disk.files.size, disk.keys.size]).toEqual([0, 0]);
+});
+
+test("the newest capture is found without reading the whole index", async () => {
+  const run = startRun(emptyDisk());
+  const put = (seconds) =>
+    run.index.put(entryFromSnapshot(aSnapshot({ clock: clockAt(NOON + seconds * 1000) })));
+  for (let second = 0; second < 200; second += 1) put((second * 7) % 200);
+  for (const seconds of [200.1, 200.9, 200.5]) put(seconds);
+  expect(run.index.newest().createdAt).toBe("2027-01-06T12:03:20.900Z");
+  expect(run.index.newest()).toBe(run.index.all()[0]);
 });
 
 test("an index entry that disagrees with the folder gives way", async () => {

@@ -10,7 +10,7 @@ import type { CaptureDeps } from "./capture-deps";
 import { entryFromManifest } from "./entries";
 import { openExisting, readWhole, writeWhole } from "./folder-io";
 import { namesOf, partialName } from "./names";
-import { markError, markReady } from "./status";
+import { ensureThumbnail, markError, markReady } from "./status";
 
 export type FinishJob = {
   snapshot: Snapshot;
@@ -115,9 +115,12 @@ export const finishCapture = async (deps: CaptureDeps, job: FinishJob): Promise<
   const { fileName } = job.entry;
   try {
     const { facts, thumbnail } = await writeStamped(deps, job);
+    // A thumbnail that the painter has made is stored beside the rest, to save time.
+    const thumbnailStored = thumbnail && ensureThumbnail(deps, facts, thumbnail);
     const manifest = await makeManifest(deps, job, facts);
     await writeWhole(folder, namesOf(fileName).manifest, [manifestBytes(manifest)]);
-    await markReady(deps, entryFromManifest(manifest), thumbnail);
+    await (thumbnailStored ?? ensureThumbnail(deps, facts));
+    await markReady(deps, entryFromManifest(manifest));
   } catch (error) {
     await markError(deps, job.entry, error, "processing");
   }

@@ -38,6 +38,7 @@ export const recoverCapture = async (
       index.put(plan.entry);
       return tidy();
     case "markReady":
+      await ensureThumbnail(deps, plan.entry);
       return markReady(deps, plan.entry);
     case "finish": {
       const { entry, snapshot } = plan;

@@ -36,12 +36,7 @@ export const removeWorkFiles = async (
   }
 };
 
-export const markReady = async (
-  deps: CaptureDeps,
-  capture: ReadyCapture,
-  thumbnail?: Bytes,
-): Promise<void> => {
-  await ensureThumbnail(deps, capture, thumbnail);
+export const markReady = async (deps: CaptureDeps, capture: ReadyCapture): Promise<void> => {
   deps.index.put(capture);
   deps.onSettled(capture);
   await removeWorkFiles(deps, capture.fileName);

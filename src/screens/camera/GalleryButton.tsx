@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
 import { Icon, Thumbnail } from "../../components";
-import { useCaptures } from "../../hooks";
+import { useNewestCapture } from "../../hooks";
 
 type Props = { onPress(): void };
 
 export const GalleryButton = ({ onPress }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [latest] = useCaptures();
+  const latest = useNewestCapture();
   return (
     <Pressable
       role="button"

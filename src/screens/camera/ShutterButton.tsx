@@ -16,7 +16,7 @@ export const ShutterButton = ({ onPress }: Props): ReactElement => {
   const recording = useCamera((camera) => camera.recording);
   const hasCamera = useCamera((camera) => camera.info !== null);
   const justOnboarded = useCamera((camera) => camera.justOnboarded);
-  const disabled = recording ? recording.stopping : state !== "free" || !hasCamera || justOnboarded;
+  const disabled = recording ? recording.stopping : state !== "free" || !hasCamera;
   const label = recording ? "stopRecording" : mode === "video" ? "startRecording" : "takePhoto";
   const face = recording
     ? "h-8 w-8 bg-alarm"
@@ -41,8 +41,8 @@ export const ShutterButton = ({ onPress }: Props): ReactElement => {
           <View className={`${face} ${disabled ? "opacity-30" : ""}`} />
         )}
       </Pressable>
-      {/* A disabled button hears no press, and one that takes nothing has to say so. */}
-      {disabled && !recording ? (
+      {/* Takes the presses that run on from onboarding, and those that a disabled button would not hear. */}
+      {justOnboarded || (disabled && !recording) ? (
         <Pressable
           aria-hidden
           tabIndex={-1}

@@ -37,7 +37,7 @@ test("a large logo is copied in, shrunk, and drawn on the next photo", async () 
     { name: "logo", uri: cacheFile(await plainImage(3000, 1500, "#ff00ff").jpeg().toBuffer()) },
   ];
   await press("pick-logo-file");
-  await screen.findByTestId("remove-logo");
+  await waitFor(() => expect(useSettings.getState().logo).not.toBeNull());
   const folder = join(disk.root, "documents/brands");
   expect(await sharp(join(folder, readdirSync(folder)[0])).metadata()).toMatchObject({
     width: 2048,
@@ -60,7 +60,7 @@ test("a deleted logo leaves the stamp at once, and the storage at the next launc
   for (const role of ["watermark", "logo"]) {
     phone.picked = [{ name: role, uri: cacheFile(picture) }];
     await press(`pick-${role}-file`);
-    await screen.findByTestId(`remove-${role}`);
+    await waitFor(() => expect(useSettings.getState()[role]).not.toBeNull());
   }
   await press("remove-logo");
   const { logo, watermark } = useSettings.getState();

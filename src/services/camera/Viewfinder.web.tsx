@@ -2,8 +2,7 @@ import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } f
 
 import type { Size } from "../../evidence";
 import { logError } from "../../utils";
-import { startInPlaceWriter } from "../files/in-place-file";
-import { holdFrame, startEncoders } from "../stamper/encoders";
+import { holdFrame } from "../stamper/encoders";
 import { stampHeldFrame } from "../stamper/stamp-held-frame";
 import { prepareBrowserRecording } from "./browser-recorder";
 import {
@@ -25,9 +24,6 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
   const crop = camera?.zoomsItself ? 1 : zoom;
   const latestCrop = useRef(crop);
   const frames = useRef<FrameWatch>(null);
-
-  // With the camera, so that the first capture needs no network to fetch their script.
-  useEffect(() => void Promise.all([startEncoders(), startInPlaceWriter()]), []);
 
   useEffect(() => {
     const watch = video.current && watchFrames(video.current);
@@ -96,7 +92,8 @@ export const Viewfinder = (props: ViewfinderProps): ReactElement => {
     };
     return {
       takePicture: async () => {
-        await live().frames.current();
+        // With no wait in the usual case, the worker has the frame before the screen is redrawn.
+        if (!live().frames.isCurrent()) await live().frames.next();
         const grabbed = new VideoFrame(live().element);
         const size = { width: grabbed.displayWidth, height: grabbed.displayHeight };
         const held = await holdFrame(grabbed, size, latestCrop.current);

@@ -41,7 +41,7 @@ export const recordClip = async (
   stopped: Promise<void>,
 ): Promise<Exposure> => {
   const { shot, timeAndPlace } = job.snapshot;
-  await camera.frames.current();
+  if (!camera.frames.isCurrent()) await camera.frames.next();
 
   const files = await openClipFiles(shot.fileName);
   const output = new Output({

@@ -5,8 +5,10 @@ const CHECK_EVERY_MS = 250;
 const STOPPED_AFTER_CHECKS = 6;
 
 export type FrameWatch = {
-  /** Resolves once the picture on show is current, and rejects if the frames have stopped. */
-  current(): Promise<void>;
+  /** Whether the picture on show is of the present. */
+  isCurrent(): boolean;
+  /** Resolves with the next frame, and rejects if the frames have stopped. */
+  next(): Promise<void>;
   /** Calls `listener` once if the frames stop. It gives the function that cancels that. */
   onStopped(listener: () => void): () => void;
   dispose(): void;
@@ -34,9 +36,9 @@ export const watchFrames = (video: HTMLVideoElement): FrameWatch => {
 
   return {
     onStopped,
-    current: () =>
+    isCurrent: () => performance.now() - lastFrameMs <= CURRENT_FOR_MS,
+    next: () =>
       new Promise((resolve, reject) => {
-        if (performance.now() - lastFrameMs <= CURRENT_FOR_MS) return resolve();
         const cancel = onStopped(() => reject(new Error("The camera's frames have stopped")));
         video.requestVideoFrameCallback(() => resolve(cancel()));
       }),

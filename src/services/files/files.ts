@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 
 import { captureSupport } from "../../../modules/capture-support";
 import type { Bytes, HasRoom } from "../../evidence";
+import { yieldIfBusy } from "../../utils";
 import { sha256OfFile } from "./phone-hash";
 import { existingDirectory, phoneDirectory } from "./phone-paths";
 import { appendTo } from "./phone-writer";
@@ -41,7 +42,9 @@ export const openFolder = (folder: FolderName): AppFolder => {
   return {
     // `Directory.list` holds the JS thread while it makes a native object for each file.
     list: async () => readDirectoryAsync(directory().uri),
+    // `open` and `remove` block the JS thread, and are called thousands of times in a row.
     open: async (name) => {
+      await yieldIfBusy();
       const file = fileAt(name);
       return file.exists ? storedFile(file, name) : null;
     },
@@ -59,6 +62,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
       new File(String(content)).copy(fileAt(name), { overwrite: true }),
     rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
     remove: async (name) => {
+      await yieldIfBusy();
       const file = fileAt(name);
       if (file.exists) file.delete();
     },

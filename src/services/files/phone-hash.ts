@@ -3,13 +3,9 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
 import type { File } from "expo-file-system";
 
 import { type CaptureSupport, captureSupport } from "../../../modules/capture-support";
-import { type HashOptions, ONE_SHOT_HASH_BYTES } from "../../evidence";
+import { type HashOptions, ONE_SHOT_HASH_BYTES, throwIfCancelled } from "../../evidence";
 
 const PIECE_BYTES = 16 * 1024 * 1024;
-
-const stopIfLeft = (signal?: AbortSignal): void => {
-  if (signal?.aborted) throw new Error("The check was left");
-};
 
 /** On iOS, `File.digest` keeps all that it has read in memory until it returns. */
 const hashInPieces = async (
@@ -24,7 +20,7 @@ const hashInPieces = async (
       await native.addToHash(id, uri, done, length);
       done += length;
       onProgress?.(done);
-      stopIfLeft(signal);
+      throwIfCancelled(signal);
     }
   } catch (error) {
     await native.endHash(id);
@@ -34,7 +30,7 @@ const hashInPieces = async (
 };
 
 export const sha256OfFile = async (file: File, options: HashOptions = {}): Promise<string> => {
-  stopIfLeft(options.signal);
+  throwIfCancelled(options.signal);
   const { size } = file;
   const isLarge = size > ONE_SHOT_HASH_BYTES;
   if (isLarge && captureSupport) return hashInPieces(captureSupport, file, options);

@@ -5,6 +5,7 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 
 import pLimit from "p-limit";
 
 import { type Bytes, createSeries, type SeriesStorage, type VerifyEcdsa } from "../../evidence";
+import { yieldIfBusy } from "../../utils";
 import { counterSchema, parseStored, phoneKeysSchema } from "../../validation";
 import { openKeyValues } from "../key-values/key-values";
 
@@ -34,6 +35,12 @@ const storage: SeriesStorage<string> = {
 
 export const series = createSeries(storage);
 
-/** WebCrypto, which signs in browsers, gives a high S half of the time. */
-export const verifyEcdsa: VerifyEcdsa = async (point, signature, message) =>
-  p256.verify(signature, message, point, { lowS: false });
+// Each takes about 50 ms on Hermes, so they take turns with the interface.
+const inTurn = pLimit(1);
+
+export const verifyEcdsa: VerifyEcdsa = (point, signature, message) =>
+  inTurn(async () => {
+    await yieldIfBusy();
+    // WebCrypto, which signs in browsers, gives a high S half of the time.
+    return p256.verify(signature, message, point, { lowS: false });
+  });

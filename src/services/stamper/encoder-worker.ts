@@ -15,9 +15,16 @@ export type Encoded = { jpeg: Bytes; thumbnail: Bytes };
 
 const photos = new Map<number, OffscreenCanvasRenderingContext2D>();
 
+/** The last canvas to be dropped. Using it again saves allocating and clearing 48 MB. */
+let spare: OffscreenCanvasRenderingContext2D | undefined;
+
 const hold = (id: number, { frame, size, crop }: Hold): void => {
   try {
-    const photo = opaqueContext(size);
+    const photo =
+      spare?.canvas.width === size.width && spare.canvas.height === size.height
+        ? spare
+        : opaqueContext(size);
+    if (photo === spare) spare = undefined;
     drawFrame(photo, frame, size, crop);
     photos.set(id, photo);
   } finally {
@@ -45,8 +52,8 @@ const encode = async (id: number, { tiles, quality, thumbnail }: Encode): Promis
 
 const drop = (id: number): void => {
   // The collector does not see how large a canvas is, so its pixels are let go here.
-  const photo = photos.get(id);
-  if (photo) photo.canvas.width = 0;
+  if (spare) spare.canvas.width = 0;
+  spare = photos.get(id);
   photos.delete(id);
 };
 

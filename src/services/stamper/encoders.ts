@@ -2,14 +2,16 @@ import { transfer } from "comlink";
 
 import { connectWorker, type WorkerCall } from "../../browser/connect-worker";
 import type { Size } from "../../evidence";
-import { once } from "../../utils";
 import type { Encode, Encoded, Encoder, Hold } from "./encoder-worker";
 
 const startEncoder = (): WorkerCall<Encoder> =>
   connectWorker(new Worker(new URL("./encoder-worker", window.location.href)));
 
+let encoders: [WorkerCall<Encoder>, WorkerCall<Encoder>] | undefined;
+
 /** Two, so that one is always free to take a frame and give the camera its buffer back. */
-export const startEncoders = once(async () => [startEncoder(), startEncoder()] as const);
+export const startEncoders = (): NonNullable<typeof encoders> =>
+  (encoders ??= [startEncoder(), startEncoder()]);
 
 let encoding: WorkerCall<Encoder> | undefined;
 let frames = 0;
@@ -22,7 +24,7 @@ export const holdFrame = async (
   size: Size,
   crop: number,
 ): Promise<HeldFrame> => {
-  const [first, second] = await startEncoders();
+  const [first, second] = startEncoders();
   const call = encoding === first ? second : first;
   const id = (frames += 1);
   await call((encoder) => encoder.hold(id, transfer({ frame, size, crop }, [frame])));

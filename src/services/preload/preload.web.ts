@@ -1,0 +1,16 @@
+import { startInPlaceWriter } from "../files/in-place-file";
+import { loadTypesetter } from "../painter/typesetter";
+import { startZipper } from "../share/start-zipper";
+import { loadVerifierPage } from "../share/verifier-page";
+import { startEncoders } from "../stamper/encoders";
+import type * as Phone from "./preload";
+
+// All of these are fetched, and the network may be gone by the time they are needed.
+export const preload: typeof Phone.preload = () =>
+  Promise.all([
+    loadTypesetter(""),
+    startEncoders(),
+    startInPlaceWriter(),
+    startZipper(),
+    loadVerifierPage(),
+  ]);
