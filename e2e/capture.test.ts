@@ -1,3 +1,5 @@
+import { extname } from "node:path";
+
 import {
   coordinatesIn,
   exifPlace,
@@ -123,7 +125,11 @@ test("twenty quick presses, each followed by a new fix, lose no accepted photo a
     await app.sendFix({ latitude: press + 1 });
   }
   expect(accepted.length).toBeGreaterThan(10);
-  await eventually(async () => expect(await app.storage.names()).toHaveLength(accepted.length * 3));
+  await eventually(async () =>
+    expect((await app.storage.names()).map(extname).sort()).toEqual(
+      [".jpg", ".json", ".thumb"].flatMap((ending) => accepted.map(() => ending)),
+    ),
+  );
   const captures = await Promise.all((await app.storage.manifests()).map(app.storage.capture));
   captures.sort((a, b) => a.manifest.createdAt.localeCompare(b.manifest.createdAt));
   expect(captures.map(({ manifest }) => manifest.location.lat)).toEqual(accepted);
