@@ -107,7 +107,7 @@ export class File extends Entry {
 
 export const FileMode = { ReadOnly: "r", WriteOnly: "w", Append: "wa" };
 
-export const readDirectoryAsync = (uri) => fs.promises.readdir(fileURLToPath(uri));
+export const readDirectoryAsync = async (uri) => fs.readdirSync(fileURLToPath(uri));
 
 const under = (name) => {
   const directory = new Directory(pathToFileURL(disk.root).href, name);

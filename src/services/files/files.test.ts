@@ -28,7 +28,7 @@ test("a long clip is hashed in pieces, with progress, and can be left midway", a
 
   const leaving = new AbortController();
   const onProgress = jest.fn(() => leaving.abort());
-  await expect(file.sha256({ signal: leaving.signal, onProgress })).rejects.toThrow("was left");
+  await expect(file.sha256({ signal: leaving.signal, onProgress })).rejects.toThrow("Cancelled");
   expect([onProgress.mock.calls.length, phone.hashes.size]).toEqual([1, 0]);
 });
 

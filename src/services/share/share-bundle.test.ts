@@ -38,7 +38,11 @@ const sharedPaths = () => phone.shared.map((uri) => fileURLToPath(uri));
 const stillThere = () => sharedPaths().map((path) => existsSync(path));
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // Ends the slice of `yieldIfBusy`, which the next test would wait for.
+  jest.advanceTimersByTime(1);
+  jest.useRealTimers();
+});
 
 test("unzip, Python and Java read the same files from a ZIP of several batches", async () => {
   disk.root = join(disk.root, "App Data é");
@@ -99,9 +103,6 @@ test("a shared ZIP outlasts a deletion, another export and a launch, and then go
   expect(readFileSync(sharedPaths()[0]).equals(first)).toBe(true);
 
   await jest.advanceTimersByTimeAsync(2 * MINUTE);
-  // The timer has only started the removal, which waits for the disk.
-  for (let turn = 0; turn < 1000 && (await exportFolder.list()).length > 0; turn += 1)
-    await jest.advanceTimersByTimeAsync(1);
   expect(await exportFolder.list()).toEqual([]);
 });
 
