@@ -60,14 +60,9 @@ export const readPicks = async <File extends ReadableFile>(
       if (!found) contents.problems.push({ name, problem: "cannotRead" });
       else if (found.kind === "archive") return picked;
       else if (found.kind === "list") contents.lists.push(found.list);
-      else if (found.kind === "manifest") {
-        const { reading } = found;
-        contents.manifests.push({
-          picked,
-          reading,
-          key: ("claims" in reading ? "" : name) + JSON.stringify(reading),
-        });
-      } else
+      else if (found.kind === "manifest")
+        contents.manifests.push({ picked, reading: found.reading, key: found.key });
+      else
         contents.files.push({ picked, examined: found.examined, isMedia: found.kind === "media" });
       return [];
     });

@@ -34,7 +34,7 @@ export const isIgnored = (path: string): boolean => {
 /** What a file is, by its first bytes and only then by its name. */
 export type SortedFile =
   | { kind: "archive" }
-  | { kind: "manifest"; reading: ManifestReading }
+  | { kind: "manifest"; reading: ManifestReading; key: string }
   | { kind: "list"; list: HashList }
   | { kind: "media" | "other"; examined: ExaminedFile };
 
@@ -73,8 +73,11 @@ export const sortFile = async (
     return { kind: "media", examined: await examineFile(file, name, options) };
   if (startsWithText(head, "PK\x03\x04") || startsWithText(head, "PK\x05\x06"))
     return { kind: "archive" };
-  if (looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(name))
-    return { kind: "manifest", reading: await openManifest(file) };
+  if (looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(name)) {
+    const reading = await openManifest(file);
+    const key = ("claims" in reading ? "" : name) + JSON.stringify(reading);
+    return { kind: "manifest", reading, key };
+  }
 
   const mayBeText = file.size <= MAX_LIST_BYTES && !decodeText(head).includes("\0");
   const entries = mayBeText ? readHashList(decodeText(await file.read(0, file.size))) : [];
