@@ -13,6 +13,9 @@ export type Task = {
   cancel(): void;
 };
 
+/** Drawing the screen for every step would take longer than the steps. */
+const PROGRESS_EVERY_MS = 200;
+
 /** Long work that shows progress, can be cancelled, and is cancelled when its screen is left. */
 export const useTask = (): Task => {
   const [progress, setProgress] = useState<number | null>(null);
@@ -30,10 +33,14 @@ export const useTask = (): Task => {
       if (!signal.aborted) setProgress(value);
     };
     show(0);
-    // Whole percents, so that a fast task does not draw the screen thousands of times.
-    work({ signal, onProgress: (fraction) => show(Math.floor(fraction * 100) / 100 || 0) })
+    let latest = 0;
+    const timer = setInterval(() => show(latest), PROGRESS_EVERY_MS);
+    work({ signal, onProgress: (fraction) => (latest = Math.floor(fraction * 100) / 100 || 0) })
       .catch((error: unknown) => signal.aborted || onError(error))
-      .finally(() => show(null));
+      .finally(() => {
+        clearInterval(timer);
+        show(null);
+      });
   }, []);
 
   useEffect(() => () => running.current?.abort(), []);
