@@ -180,8 +180,8 @@ test.each([
     await eventually(async () => expect((await slider.boundingBox()).y).toBeGreaterThan(y + 30));
     expect(await slider.inputValue()).toBe(chosen);
 
- await slider.tap();
- await app.expectText("logo-opacity-value", "55%");
+    await slider.tap();
+    await app.expectText("logo-opacity-value", "55%");
   },
 );
 

@@ -14,7 +14,15 @@ const TRACK = {
 const DRAG_AFTER_PX = 10;
 
 // The library's web slider ignores the writing direction and the keyboard, so this is the browser's.
-export const SliderTrack = ({ label, shown, value, range, disabled, onChange, testID }: SliderTrackProps): ReactElement => {
+export const SliderTrack = ({
+  label,
+  shown,
+  value,
+  range,
+  disabled,
+  onChange,
+  testID,
+}: SliderTrackProps): ReactElement => {
   // The browser moves the value as a finger lands. That is held back until the touch proves to be
   // a tap or a drag, and dropped if it is a scroll, which sends no further pointer events.
   const touch = useRef<{ x: number; y: number; held?: number }>(null);
