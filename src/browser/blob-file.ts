@@ -8,6 +8,7 @@ import {
   type ReadableFile,
 } from "../evidence/ports";
 import { digestInWorker } from "./hash-workers";
+import { letPageDraw } from "./let-page-draw";
 
 /** Below this, handing the bytes to a worker takes longer than hashing them. */
 const IN_WORKER_FROM_BYTES = 256 * 1024;
@@ -39,9 +40,7 @@ const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): 
     [buffer, done] = [value.buffer, done + value.length];
     if (done - reported < BYTES_PER_TURN) continue;
     onProgress?.((reported = done));
-    // A stream that is always ready never lets the page draw. This read does, and unlike a
-    // timer it is not slowed in a hidden tab.
-    await blob.slice(0, 1).arrayBuffer();
+    await letPageDraw(blob);
     if (signal?.aborted) await reader.cancel();
     signal?.throwIfAborted();
   }

@@ -12,12 +12,15 @@ const WORKER_SOURCE = `onmessage = async ({ data }) => {
   }
 };`;
 
-const idle: Worker[] = [];
+/** A worker lets over 60 MB pile up before it collects, so it is replaced sooner. */
+const BYTES_PER_WORKER = 20 * 1024 * 1024;
+
+const idle: { worker: Worker; bytes: number }[] = [];
 const inTurn = pLimit(MAX_WORKERS);
 
-const startWorker = (): Worker => {
+const startWorker = (): (typeof idle)[number] => {
   const url = URL.createObjectURL(new Blob([WORKER_SOURCE], { type: "text/javascript" }));
-  return new Worker(url);
+  return { worker: new Worker(url), bytes: 0 };
 };
 
 /** Starts the workers before they are needed. */
@@ -36,7 +39,8 @@ const ask = (worker: Worker, content: Blob | ArrayBuffer): Promise<ArrayBuffer |
 /** A page's own reads and digests run one after another, and those of workers side by side. */
 export const digestInWorker = (content: Blob): Promise<ArrayBuffer> =>
   inTurn(async () => {
-    const worker = idle.pop() ?? startWorker();
+    const { worker, bytes: before } = idle.pop() ?? startWorker();
+    const bytes = before + content.size;
     try {
       const first = await ask(worker, content);
       // WebKit keeps files from the workers of a page that was opened from disk.
@@ -45,6 +49,7 @@ export const digestInWorker = (content: Blob): Promise<ArrayBuffer> =>
       if (typeof reply === "string") throw new Error(reply);
       return reply;
     } finally {
-      idle.push(worker);
+      if (bytes < BYTES_PER_WORKER) idle.push({ worker, bytes });
+      else worker.terminate();
     }
   });
