@@ -75,7 +75,7 @@ module.exports = typescript.config(
   layer(["src/actions/**"], [...INTERFACE, "hooks"], "^react$"),
   layer(["src/stores/**"], [...INTERFACE, "hooks", "actions"]),
   layer(["src/services/**"], GLUE),
-  layer(["src/browser/**", "verifier/**"], [...GLUE, "services", "utils"], PLATFORM),
+  layer(["src/browser/**", "verifier/**"], [...GLUE, "services"], PLATFORM),
   layer(["src/evidence/**"], [...GLUE, "services", "utils", "browser"], PLATFORM),
   layer(["src/validation/**"], [...GLUE, "services", "utils", "browser", "evidence"], PLATFORM),
   {

@@ -2,9 +2,10 @@ import { blobFile } from "../src/browser/blob-file";
 import { openZip } from "../src/browser/open-zip";
 import { verifyWithWebCrypto } from "../src/browser/web-ecdsa";
 import { asPicked, createCheckSet, examineFile, judge, openManifest } from "../src/evidence";
+import { yieldIfBusy } from "../src/utils";
 
-export const aCheckSet = () =>
-  createCheckSet({ verify: verifyWithWebCrypto, openArchive: openZip });
+export const aCheckSet = (tools = {}) =>
+  createCheckSet({ verify: verifyWithWebCrypto, openArchive: openZip, yieldIfBusy, ...tools });
 
 export const pickOf = (name, content) => asPicked(blobFile(new File([content], name)));
 

@@ -21,6 +21,7 @@ const bundle = async (entry: string, define: Record<string, string> = {}): Promi
     entryPoints: [join(__dirname, entry)],
     bundle: true,
     minify: true,
+    resolveExtensions: [".web.ts", ".ts", ".js", ".json"],
     write: false,
     target: entry.endsWith(".css") ? "safari16" : "es2022",
     loader: { ".ttf": "dataurl" },

@@ -6,7 +6,8 @@ import type { PickedFile } from "../src/evidence/verify/archive";
 import { createCheckSet, type SetReport } from "../src/evidence/verify/check-set";
 import { describeSet, type SetView } from "../src/evidence/verify/describe-set";
 import { englishText } from "../src/evidence/verify/verdict-text";
-import { nextTask } from "./page-dom";
+import { nextTask } from "../src/utils/next-task";
+import { yieldIfBusy } from "../src/utils/yield-if-busy";
 
 export type Checked = { view: SetView<BlobFile>; at: Date };
 
@@ -29,7 +30,7 @@ export type Checks = {
 
 /** One set. A pick made during a check waits for its turn. */
 export const startChecks = ({ onStart, onProgress, onError, onIdle }: Listeners): Checks => {
-  const set = createCheckSet({ verify: verifyWithWebCrypto, openArchive: openZip });
+  const set = createCheckSet({ verify: verifyWithWebCrypto, openArchive: openZip, yieldIfBusy });
   let checked: Checked | undefined;
   let running = new AbortController();
   let last = Promise.resolve();

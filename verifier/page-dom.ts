@@ -15,11 +15,3 @@ export const element = <Tag extends keyof HTMLElementTagNameMap>(
   made.append(...children.flatMap((child) => child ?? []));
   return made;
 };
-
-/** Lets the browser draw. Unlike a timer, it is not slowed in a hidden tab. */
-export const nextTask = (): Promise<void> =>
-  new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => resolve(port1.close());
-    port2.postMessage(null);
-  });

@@ -6,8 +6,9 @@ import { connectWorker } from "../src/browser/connect-worker";
 import type { PickedFile } from "../src/evidence/verify/archive";
 import type { RowView } from "../src/evidence/verify/describe-set";
 import type { Finding } from "../src/evidence/verify/verdict";
+import { nextTask } from "../src/utils/next-task";
 import type { CaptureKind } from "../src/validation";
-import { element, nextTask } from "./page-dom";
+import { element } from "./page-dom";
 import { firstFrame } from "./page-first-frame";
 import type { Shrinker } from "./page-shrink.worker";
 

@@ -2,7 +2,8 @@ import type { BlobFile } from "../src/browser/blob-file";
 import { describeRow } from "../src/evidence/verify/describe-set";
 import type { CheckRow } from "../src/evidence/verify/set-rows";
 import { englishText } from "../src/evidence/verify/verdict-text";
-import { element, nextTask } from "./page-dom";
+import { nextTask } from "../src/utils/next-task";
+import { element } from "./page-dom";
 import type { Picture, Pictures } from "./page-pictures";
 import { rowElement } from "./page-rows";
 

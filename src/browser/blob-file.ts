@@ -7,13 +7,13 @@ import {
   ONE_SHOT_HASH_BYTES,
   type ReadableFile,
 } from "../evidence/ports";
+import { yieldIfBusy } from "../utils/yield-if-busy";
 import { digestInWorker } from "./hash-workers";
-import { letPageDraw } from "./let-page-draw";
 
 /** Below this, handing the bytes to a worker takes longer than hashing them. */
 const IN_WORKER_FROM_BYTES = 256 * 1024;
 const BUFFER_BYTES = 1024 * 1024;
-const BYTES_PER_TURN = 24 * BUFFER_BYTES;
+const BYTES_PER_REPORT = 24 * BUFFER_BYTES;
 
 type Reader = {
   read(buffer: Bytes): Promise<{ value?: Bytes }>;
@@ -38,9 +38,9 @@ const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): 
     if (!value?.length) throw new Error("The file ended early");
     hasher.update(value);
     [buffer, done] = [value.buffer, done + value.length];
-    if (done - reported < BYTES_PER_TURN) continue;
+    await yieldIfBusy();
+    if (done - reported < BYTES_PER_REPORT) continue;
     onProgress?.((reported = done));
-    await letPageDraw(blob);
     if (signal?.aborted) await reader.cancel();
     signal?.throwIfAborted();
   }

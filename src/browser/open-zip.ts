@@ -2,10 +2,8 @@ import { BlobReader, BlobWriter, type FileEntry, ZipReader } from "@zip.js/zip.j
 
 import { isPastArchiveLimits, type OpenArchive, type PickedFile } from "../evidence/verify/archive";
 import { baseName } from "../evidence/verify/sort-files";
+import { yieldIfBusy } from "../utils/yield-if-busy";
 import { type BlobFile, blobFile } from "./blob-file";
-import { letPageDraw } from "./let-page-draw";
-
-const ENTRIES_PER_TURN = 200;
 
 const LOCAL_HEADER_BYTES = 30;
 const STORED = 0;
@@ -46,7 +44,7 @@ export const openZip: OpenArchive<BlobFile> = async ({ content: zip }) => {
       if (isPastArchiveLimits(entries, expandedBytes, zip.size)) return "zipTooLarge";
       if (entry.encrypted) return "zipEncrypted";
       if (!entry.directory) files.push(pickedEntry(zip, entry));
-      if (entries % ENTRIES_PER_TURN === 0) await letPageDraw(zip);
+      await yieldIfBusy();
     }
   } catch {
     return "zipDamaged";

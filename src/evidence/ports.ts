@@ -8,6 +8,9 @@ export const ONE_SHOT_HASH_BYTES = 32 * 1024 * 1024;
 /** For work that can take long. `fraction` runs from 0 to 1. */
 export type TaskOptions = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
 
+/** For long runs of work that never waits: after a slice of it, the interface gets a turn. */
+export type YieldIfBusy = () => Promise<void>;
+
 /** Gives a handler that logs an error with what was being done. */
 export type LogError = (doing: string) => (error: unknown) => undefined;
 

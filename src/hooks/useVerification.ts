@@ -22,6 +22,7 @@ import {
   type StoredFile,
   verifyEcdsa,
 } from "../services";
+import { yieldIfBusy } from "../utils";
 import { useDroppedFiles } from "./useDroppedFiles";
 import { type Task, useTask } from "./useTask";
 
@@ -35,7 +36,7 @@ export type Verification = Pick<Task, "progress" | "cancel"> & {
 type Session = { set: CheckSet<StoredFile>; copies: StoredFile[] };
 
 const newSession = (): Session => ({
-  set: createCheckSet({ verify: verifyEcdsa, openArchive }),
+  set: createCheckSet({ verify: verifyEcdsa, openArchive, yieldIfBusy }),
   copies: [],
 });
 

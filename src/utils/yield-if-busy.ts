@@ -1,6 +1,8 @@
+import { nextTask } from "./next-task";
+
 const SLICE_MS = 20;
 
-/** The run of work since the timers last had a turn. */
+/** The run of work since the interface last had a turn. */
 let slice: { startMs: number; ended: Promise<void> } | undefined;
 
 /** For long runs of blocking calls: after a slice of them, it lets the interface have a turn. */
@@ -8,6 +10,6 @@ export const yieldIfBusy = async (): Promise<void> => {
   if (slice && performance.now() - slice.startMs > SLICE_MS) await slice.ended;
   slice ??= {
     startMs: performance.now(),
-    ended: new Promise((resolve) => setTimeout(() => resolve((slice = undefined)))),
+    ended: nextTask().then(() => (slice = undefined)),
   };
 };

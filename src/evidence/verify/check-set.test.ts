@@ -70,6 +70,17 @@ test("a pick that is cancelled adds nothing", async () => {
   expect(outcomes(viewOf(await set.add(b)))).toEqual(["match"]);
 });
 
+test("the interface is offered a turn before each file is read and before each signature is checked", async () => {
+  const steps = [];
+  const set = aCheckSet({
+    yieldIfBusy: async () => steps.push("turn"),
+    verify: async () => steps.push("verify") > 0,
+  });
+  const picks = (await numbered([1, 2, 3])).flatMap(picksOf);
+  await set.add(picks.map((pick) => ({ ...pick, open: () => (steps.push("open"), pick.open()) })));
+  expect(steps.join(" ")).toMatch(/^(turn ){6}(open ){6}(turn ){3,}(verify ?){3}(turn ?)*$/);
+});
+
 test("copies count once, under any name and however their manifest was saved", async () => {
   const capture = await aCapture();
   const copy = {

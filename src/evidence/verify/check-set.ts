@@ -1,10 +1,10 @@
 import { mapWithProgress } from "../map-with-progress";
 import type { ReadableFile, TaskOptions } from "../ports";
 import type { VerifyEcdsa } from "../series/signature";
-import type { OpenArchive, PickedFile } from "./archive";
+import type { PickedFile } from "./archive";
 import { compareLists, type ListComparison, readHashList } from "./hash-list";
 import { pairFiles, type Pairing, type SetFile, type SetManifest } from "./pair-files";
-import { type Contents, emptyContents, readPicks } from "./read-picks";
+import { type Contents, emptyContents, readPicks, type ReadTools } from "./read-picks";
 import { type SeriesRange, seriesRanges } from "./series-ranges";
 import { type CheckRow, loneRows, type VerdictRow } from "./set-rows";
 import { type Finding, judge } from "./verdict";
@@ -25,7 +25,7 @@ export type CheckSet<File> = {
   addText(text: string): Promise<SetReport<File>>;
 };
 
-export type SetTools<File> = { verify: VerifyEcdsa; openArchive: OpenArchive<File> };
+export type SetTools<File> = ReadTools<File> & { verify: VerifyEcdsa };
 
 /** Keeps the first of those with the same key. */
 const distinct = <T>(items: T[], keyOf: (item: T, at: number) => string): T[] => {
@@ -33,16 +33,17 @@ const distinct = <T>(items: T[], keyOf: (item: T, at: number) => string): T[] =>
   return items.filter((item, at) => seen.size < seen.add(keyOf(item, at)).size);
 };
 
-export const createCheckSet = <File extends ReadableFile>({
-  verify,
-  openArchive,
-}: SetTools<File>): CheckSet<File> => {
+export const createCheckSet = <File extends ReadableFile>(
+  tools: SetTools<File>,
+): CheckSet<File> => {
+  const { verify, yieldIfBusy } = tools;
   let contents = emptyContents<File>();
   const findings = new Map<string, Finding>();
 
   const rowOf = async ([file, manifest]: Pairing<File>["pairs"][number]): Promise<
     VerdictRow<File>
   > => {
+    await yieldIfBusy();
     const { picked, examined } = file;
     const key = `${examined.sha256} ${manifest.key}`;
     const finding = findings.get(key) ?? (await judge(examined, manifest.reading, verify));
@@ -66,6 +67,7 @@ export const createCheckSet = <File extends ReadableFile>({
         ({ name, problem }) => problem + name,
       ),
     };
+    await yieldIfBusy();
     const pairing = pairFiles(...withStrayManifest(grown));
     const judged = await mapWithProgress(pairing.pairs, rowOf, { signal, onProgress });
     // A manifest and a re-saved copy of it both match, and are one capture.
@@ -93,7 +95,7 @@ export const createCheckSet = <File extends ReadableFile>({
 
   return {
     add: async (picks, { signal, onProgress } = {}) => {
-      const added = await readPicks(picks, openArchive, {
+      const added = await readPicks(picks, tools, {
         signal,
         onProgress: (done) => onProgress?.(0.9 * done),
       });

@@ -1,5 +1,5 @@
 import { mapWithProgress } from "../map-with-progress";
-import type { ReadableFile, TaskOptions } from "../ports";
+import type { ReadableFile, TaskOptions, YieldIfBusy } from "../ports";
 import type { OpenArchive, PickedFile } from "./archive";
 import type { HashList } from "./hash-list";
 import type { SetFile, SetManifest } from "./pair-files";
@@ -20,6 +20,8 @@ export const emptyContents = <File>(): Contents<File> => ({
   problems: [],
 });
 
+export type ReadTools<File> = { openArchive: OpenArchive<File>; yieldIfBusy: YieldIfBusy };
+
 const wanted = <File>(picks: PickedFile<File>[]): PickedFile<File>[] =>
   picks
     .filter(({ name }) => !isIgnored(name))
@@ -28,7 +30,7 @@ const wanted = <File>(picks: PickedFile<File>[]): PickedFile<File>[] =>
 /** Reads and hashes each picked file, and each file in a picked ZIP. A bad one spoils only its own row. */
 export const readPicks = async <File extends ReadableFile>(
   picks: PickedFile<File>[],
-  openArchive: OpenArchive<File>,
+  { openArchive, yieldIfBusy }: ReadTools<File>,
   { signal, onProgress }: TaskOptions,
 ): Promise<Contents<File>> => {
   const contents = emptyContents<File>();
@@ -40,6 +42,7 @@ export const readPicks = async <File extends ReadableFile>(
     const sorted = await mapWithProgress(
       some,
       async (picked) => {
+        await yieldIfBusy();
         let counted = 0;
         const count = (bytes: number): void => {
           [doneBytes, counted] = [doneBytes + bytes - counted, bytes];
