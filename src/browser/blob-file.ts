@@ -8,10 +8,10 @@ import {
   type ReadableFile,
 } from "../evidence/ports";
 import { yieldIfBusy } from "../utils/yield-if-busy";
-import { digestInWorker } from "./hash-workers";
+import { sha256InWorker } from "./hash-workers";
 
-/** Below this, handing the bytes to a worker takes longer than hashing them. */
-const IN_WORKER_FROM_BYTES = 256 * 1024;
+/** Below this, a file is read in one go and hashed by the page, which is quicker than asking a worker. */
+export const SMALL_FILE_BYTES = 256 * 1024;
 const BUFFER_BYTES = 1024 * 1024;
 const BYTES_PER_REPORT = 24 * BUFFER_BYTES;
 
@@ -49,24 +49,42 @@ const streamedSha256 = async (blob: Blob, { onProgress, signal }: HashOptions): 
 
 export type BlobFile = ReadableFile & { content: File };
 
+const sha256Of = async (bytes: Bytes): Promise<string> =>
+  toHex(new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)));
+
+/** Each slice costs a message to the browser's own process, so the whole is read without one. */
+export const readBlob = async (blob: Blob, start = 0, end = blob.size): Promise<Bytes> =>
+  new Uint8Array(
+    await (start === 0 && end >= blob.size ? blob : blob.slice(start, end)).arrayBuffer(),
+  );
+
 /** A browser's file, for the app and the verifier page. Phones never import this. */
 export const blobFile = (content: File): BlobFile => ({
   name: content.name,
   size: content.size,
   content,
-  read: async (offset, length) => {
-    // Each slice costs a message to the browser's own process.
-    const part =
-      offset === 0 && length >= content.size ? content : content.slice(offset, offset + length);
-    return new Uint8Array(await part.arrayBuffer());
-  },
+  read: (offset, length) => readBlob(content, offset, offset + length),
   sha256: async (options = {}) => {
     options.signal?.throwIfAborted();
     if (content.size > ONE_SHOT_HASH_BYTES) return streamedSha256(content, options);
-    const digest = await (content.size < IN_WORKER_FROM_BYTES
-      ? crypto.subtle.digest("SHA-256", await content.arrayBuffer())
-      : digestInWorker(content));
+    const hash = await (content.size < SMALL_FILE_BYTES
+      ? sha256Of(await readBlob(content))
+      : sha256InWorker(content));
     options.onProgress?.(content.size);
-    return toHex(new Uint8Array(digest));
+    return hash;
+  },
+});
+
+/** A small file that is in memory already. It becomes a `File` only if that is asked for. */
+export const bytesFile = (name: string, bytes: Bytes): BlobFile => ({
+  name,
+  size: bytes.length,
+  get content() {
+    return new File([bytes], name);
+  },
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+  sha256: (options) => {
+    options?.onProgress?.(bytes.length);
+    return sha256Of(bytes);
   },
 });

@@ -59,7 +59,7 @@ const withStartKept = async (file: ReadableFile): Promise<ReadableFile> => {
     Math.min(offset + length, file.size) <= start.length
       ? start.subarray(offset, offset + length)
       : file.read(offset, length);
-  return { ...file, read };
+  return { name: file.name, size: file.size, sha256: file.sha256, read };
 };
 
 export const sortFile = async (
