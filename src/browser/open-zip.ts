@@ -2,33 +2,17 @@ import { BlobReader, BlobWriter, type FileEntry, ZipReader } from "@zip.js/zip.j
 
 import { isPastArchiveLimits, type OpenArchive, type PickedFile } from "../evidence/verify/archive";
 import { baseName } from "../evidence/verify/sort-files";
+import { STORED } from "../evidence/zip/zip-format";
 import { yieldIfBusy } from "../utils/yield-if-busy";
 import { type BlobFile, blobFile } from "./blob-file";
+import { storedEntriesOf } from "./stored-entries";
 
-const LOCAL_HEADER_BYTES = 30;
-const STORED = 0;
-
-/** A stored entry is a run of the ZIP's own bytes, so it needs no copy. */
-const storedContent = async (zip: Blob, { offset, compressedSize }: FileEntry): Promise<Blob> => {
-  const header = new DataView(await zip.slice(offset, offset + LOCAL_HEADER_BYTES).arrayBuffer());
-  const start =
-    offset + LOCAL_HEADER_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
-  return zip.slice(start, start + compressedSize);
-};
-
-const pickedEntry = (zip: Blob, entry: FileEntry): PickedFile<BlobFile> => ({
-  name: entry.filename,
-  size: entry.uncompressedSize,
-  open: async () => {
-    const content = await (entry.compressionMethod === STORED
-      ? storedContent(zip, entry)
-      : entry.getData(new BlobWriter()));
-    return blobFile(new File([content], baseName(entry.filename)));
-  },
-});
+const expand = async (entry: FileEntry): Promise<BlobFile> =>
+  blobFile(new File([await entry.getData(new BlobWriter())], baseName(entry.filename)));
 
 export const openZip: OpenArchive<BlobFile> = async ({ content: zip }) => {
   const files: PickedFile<BlobFile>[] = [];
+  const storedEntry = storedEntriesOf(zip);
   let [entries, expandedBytes] = [0, 0];
   // Names are only shown here, so none is a reason to refuse the archive.
   const reader = new ZipReader(new BlobReader(zip), {
@@ -43,7 +27,12 @@ export const openZip: OpenArchive<BlobFile> = async ({ content: zip }) => {
       ];
       if (isPastArchiveLimits(entries, expandedBytes, zip.size)) return "zipTooLarge";
       if (entry.encrypted) return "zipEncrypted";
-      if (!entry.directory) files.push(pickedEntry(zip, entry));
+      if (!entry.directory)
+        files.push({
+          name: entry.filename,
+          size: entry.uncompressedSize,
+          open: entry.compressionMethod === STORED ? storedEntry(entry) : () => expand(entry),
+        });
       await yieldIfBusy();
     }
   } catch {

@@ -98,15 +98,20 @@ export const readZipDirectory = async (
   }
 };
 
+/** How far an entry's content lies from the start of its local header. */
+export const contentOffset = (header: Bytes): number => {
+  const { u16, expect } = fieldsOf(header);
+  expect(LOCAL_HEADER);
+  return LOCAL_HEADER.bytes + u16(26) + u16(28);
+};
+
 /** Hands over an entry's bytes as they lie in the ZIP, compressed or not. */
 export const copyPacked = async (
   zip: ZipSource,
   { offset, packedSize }: ZipEntry,
   write: (chunk: Bytes) => Promise<void>,
 ): Promise<void> => {
-  const { u16, expect } = fieldsOf(await zip.read(offset, LOCAL_HEADER.bytes));
-  expect(LOCAL_HEADER);
-  const start = offset + LOCAL_HEADER.bytes + u16(26) + u16(28);
+  const start = offset + contentOffset(await zip.read(offset, LOCAL_HEADER.bytes));
   for (let done = 0; done < packedSize;) {
     const chunk = await zip.read(start + done, Math.min(CHUNK_BYTES, packedSize - done));
     if (chunk.length === 0) throw new Error("The ZIP ended early");
