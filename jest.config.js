@@ -3,7 +3,9 @@ const plainTypeScript = {
   transform: { "\\.[jt]s$": "<rootDir>/jest/esbuild-transform.js" },
   // The small build that the app uses is an ES module only.
   moduleNameMapper: { "^@zip.js/zip.js/.+": "@zip.js/zip.js" },
-  transformIgnorePatterns: ["/node_modules/(?!(@exodus/bytes|@noble|p-limit|yocto-queue)/)"],
+  transformIgnorePatterns: [
+    "/node_modules/(?!(@exodus/bytes|@noble|jsonc-parser|p-limit|yocto-queue)/)",
+  ],
 };
 
 /** The phone's own code with real Skia. Only the native boundary is replaced. */
@@ -23,7 +25,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/jest/phone/setup.ts"],
   transform: { "\\.(html|ttf|wav)$": "<rootDir>/jest/asset-transform.js" },
   transformIgnorePatterns: [
-    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|@noble|p-limit|yocto-queue|react-error-boundary))",
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nativewind|@exodus|@noble|jsonc-parser|p-limit|yocto-queue|react-error-boundary))",
     "/node_modules/@react-native/babel-preset/",
   ],
   moduleNameMapper: { "\\.css$": "<rootDir>/jest/empty.js" },
