@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo } from "react";
+import { memo, type ReactElement, useCallback, useMemo } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,7 +28,7 @@ type Props = {
   onToggle(captures: Capture[]): void;
 };
 
-export const CaptureList = ({
+const List = ({
   captures,
   selection,
   complete,
@@ -90,3 +90,5 @@ export const CaptureList = ({
     />
   );
 };
+
+export const CaptureList = memo(List);

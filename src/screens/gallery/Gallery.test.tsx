@@ -193,6 +193,20 @@ test("deleting shows progress, and cancelling keeps what it had not reached", as
   expect(storedNames()).toHaveLength(6);
 });
 
+test("the tiles stay as they are while captures are deleted, and follow once it stops", async () => {
+  const [first, second] = await selectTwo();
+  await press("delete-selected");
+  const release = holdFolder("remove", (name) => name === second.manifest.fileName);
+  await press("confirm");
+  await waitFor(() => expect(captureIndex.get(first.manifest.fileName)).toBeUndefined());
+  await pause(500);
+  expect(screen.getAllByTestId("capture-tile")).toHaveLength(2);
+  await press("cancel-task");
+  expect(screen.getAllByTestId("capture-tile")).toHaveLength(1);
+  release();
+  await expectText("toast", "Deleted: 2");
+});
+
 test("an error while deleting is shown", async () => {
   await selectTwo();
   await press("delete-selected");

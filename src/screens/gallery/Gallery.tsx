@@ -21,9 +21,10 @@ import { SelectionActions } from "./SelectionActions";
 
 export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement => {
   const { t } = useTranslation();
-  const captures = useCaptures();
   const indexState = useIndexState();
   const work = useCaptureWork();
+  // Deleting from the top would otherwise draw screen after screen of tiles that are about to go.
+  const captures = useCaptures(work.progress !== null);
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const [empty, complete] = [captures.length === 0, indexState === "complete"];
   const selecting = selection !== null && !empty;
