@@ -5,6 +5,7 @@ import { browserDirectory, createWritable, isNamed } from "./browser-paths";
 import { probeRoom } from "./browser-room";
 import type * as Phone from "./files";
 import { openInPlace } from "./in-place-file";
+import { startFilesWorker } from "./start-files-worker";
 
 /** Every current browser has `move` in its private file system; the DOM typings lack it. */
 type MovableHandle = FileSystemFileHandle & {
@@ -33,11 +34,7 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
   return {
     write,
     copyIn: ({ content }, name) => write(name, [content as File]),
-    list: async () => {
-      const names: string[] = [];
-      for await (const name of (await directory()).keys()) names.push(name);
-      return names;
-    },
+    list: async () => (await startFilesWorker())((files) => files.list(folder)),
     open: (name) =>
       handleOf(name)
         .then((handle) => handle.getFile())

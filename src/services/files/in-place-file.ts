@@ -1,12 +1,6 @@
-import { connectWorker } from "../../browser/connect-worker";
 import type { Bytes } from "../../evidence";
-import { once } from "../../utils";
-import type { InPlaceWriter } from "./in-place-worker";
+import { startFilesWorker } from "./start-files-worker";
 import type { FolderName } from "./types";
-
-export const startInPlaceWriter = once(async () =>
-  connectWorker<InPlaceWriter>(new Worker(new URL("./in-place-worker", window.location.href))),
-);
 
 export type InPlaceFile = {
   /** With no position it appends. */
@@ -17,8 +11,8 @@ export type InPlaceFile = {
 
 /** What is written here outlives a kill. A page's own writes go to a copy that counts only once closed. */
 export const openInPlace = async (folder: FolderName, name: string): Promise<InPlaceFile> => {
-  const call = await startInPlaceWriter();
-  const file = await call((writer) => writer.open(folder, name));
+  const call = await startFilesWorker();
+  const file = await call((files) => files.open(folder, name));
   return {
     write: (bytes, position) => call(() => file.write(bytes, position)),
     truncate: (size) => call(() => file.truncate(size)),

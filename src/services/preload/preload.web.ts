@@ -1,4 +1,4 @@
-import { startInPlaceWriter } from "../files/in-place-file";
+import { startFilesWorker } from "../files/start-files-worker";
 import { loadTypesetter } from "../painter/typesetter";
 import { startZipper } from "../share/start-zipper";
 import { loadVerifierPage } from "../share/verifier-page";
@@ -10,7 +10,7 @@ export const preload: typeof Phone.preload = () =>
   Promise.all([
     loadTypesetter(""),
     startEncoders(),
-    startInPlaceWriter(),
+    startFilesWorker(),
     startZipper(),
     loadVerifierPage(),
   ]);
