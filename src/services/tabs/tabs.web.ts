@@ -5,11 +5,21 @@ export const withCaptureLock: typeof Phone.withCaptureLock = async (fileName, wo
   await navigator.locks.request(fileName, { ifAvailable: true }, (lock) => lock && work());
 };
 
-export const onOtherTabChange: typeof Phone.onOtherTabChange = (store, listener) =>
-  // MMKV starts each of its keys with the id of its store. No key means that all were cleared.
+/** Another tab can store thousands of changes in a row, and each call reads everything again. */
+const GROUP_MS = 100;
+
+export const onOtherTabChange: typeof Phone.onOtherTabChange = (store, listener) => {
+  let waiting = false;
   addEventListener("storage", ({ key }) => {
-    if (key === null || key.startsWith(store)) listener();
+    // MMKV starts each of its keys with the id of its store. No key means that all were cleared.
+    if (waiting || (key !== null && !key.startsWith(store))) return;
+    waiting = true;
+    setTimeout(() => {
+      waiting = false;
+      listener();
+    }, GROUP_MS);
   });
+};
 
 export const warnOnClose: typeof Phone.warnOnClose = (isBusy) =>
   addEventListener("beforeunload", (event) => {
