@@ -144,6 +144,7 @@ export const startRun = (disk, fault = () => undefined) => {
     isOutOfSpace: async () => Boolean(disk.full),
     onSettled: (capture) => dead || run.settled.push(capture),
     withinTime,
+    yieldIfBusy: async () => {},
     logError,
   };
   run.queue = createCaptureQueue(run.deps);

@@ -1,5 +1,5 @@
 import type { FailedCapture, ReadyCapture } from "../../validation";
-import type { Folder, LogError, MediaStamper } from "../ports";
+import type { Folder, LogError, MediaStamper, YieldIfBusy } from "../ports";
 import type { Series } from "../series/series";
 import type { CaptureIndex } from "./capture-index";
 
@@ -14,6 +14,7 @@ export type CaptureDeps = {
   isOutOfSpace(error: unknown): Promise<boolean>;
   /** Rejects when `work` has not settled in time. */
   withinTime<T>(limitMs: number, work: Promise<T>): Promise<T>;
+  yieldIfBusy: YieldIfBusy;
   /** Called once a capture is ready or has failed. */
   onSettled(capture: ReadyCapture | FailedCapture): void;
   logError: LogError;

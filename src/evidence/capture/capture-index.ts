@@ -111,6 +111,8 @@ export const createCaptureIndex = (store: KeyValues, logError: LogError): Captur
       try {
         store.set(PREFIX + capture.fileName, JSON.stringify(capture));
         unsaved.delete(capture.fileName);
+        // Read back now, so that no screen has to parse thousands at once.
+        get(capture.fileName);
       } catch (error) {
         logError("storing an index entry")(error);
         unsaved.set(capture.fileName, capture);

@@ -8,7 +8,7 @@ import {
 import { embeddedFacts, readEdges } from "../file/embedded-facts";
 import type { CaptureDeps } from "./capture-deps";
 import { readJson } from "./folder-io";
-import { filesByOwner, namesOf } from "./names";
+import { namesOf, ownerOf } from "./names";
 import { readStoredEntry } from "./stored-entry";
 
 /** What the index and the folder hold of one capture. */
@@ -57,21 +57,36 @@ export const inspectCapture = async (
 /** A capture's name, and its files as they were listed. */
 export type ListedCapture = [fileName: string, files: string[]];
 
-/** The captures that need a look at launch: all but those that are ready, with no work files. */
-export const capturesToRecover = async ({
+/** The folder's files, by the capture that each belongs to. */
+export const listByOwner = async ({
   folder,
-  index,
-}: CaptureDeps): Promise<ListedCapture[]> => {
-  const listed = filesByOwner(await folder.list());
+  yieldIfBusy,
+}: CaptureDeps): Promise<Map<string, string[]>> => {
+  const files = new Map<string, string[]>();
+  for (const name of await folder.list()) {
+    await yieldIfBusy();
+    const owner = ownerOf(name);
+    if (owner) files.set(owner, [...(files.get(owner) ?? []), name]);
+  }
+  return files;
+};
+
+/** The captures that need a look at launch: all but those that are ready, with no work files. */
+export const capturesToRecover = async (deps: CaptureDeps): Promise<ListedCapture[]> => {
+  const { index, yieldIfBusy } = deps;
+  const listed = await listByOwner(deps);
   for (const { fileName } of index.all()) listed.set(fileName, listed.get(fileName) ?? []);
   const needsWork = ([fileName, files]: ListedCapture): boolean =>
     !wasFinished(index.get(fileName)) ||
     !files.includes(namesOf(fileName).thumbnail) ||
     leftoversIn([fileName, files]).length > 0;
+  const captures: ListedCapture[] = [];
+  for (const capture of listed) {
+    await yieldIfBusy();
+    if (needsWork(capture)) captures.push(capture);
+  }
   // Newest first, so that a rebuilt gallery fills from the top.
-  return Array.from(listed)
-    .filter(needsWork)
-    .sort(([a], [b]) => (a < b ? 1 : -1));
+  return captures.sort(([a], [b]) => (a < b ? 1 : -1));
 };
 
 /** The files that a finished capture does not need. */

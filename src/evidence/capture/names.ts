@@ -18,16 +18,6 @@ export const ownerOf = (name: string): string | undefined => CAPTURE_NAME.exec(n
 
 export const isCaptureName = (name: string): boolean => ownerOf(name) === name;
 
-/** A listing of the folder, by the capture that each file belongs to. */
-export const filesByOwner = (listing: string[]): Map<string, string[]> => {
-  const files = new Map<string, string[]>();
-  for (const name of listing) {
-    const owner = ownerOf(name);
-    if (owner) files.set(owner, [...(files.get(owner) ?? []), name]);
-  }
-  return files;
-};
-
 export const timeInName = (fileName: string): string =>
   fileName.replace(CAPTURE_NAME, "$1-$2-$3T$4:$5:$6.000Z");
 

@@ -1,8 +1,8 @@
 import { mapWithProgress } from "../map-with-progress";
 import type { TaskOptions } from "../ports";
 import type { CaptureDeps } from "./capture-deps";
-import { type ListedCapture, wasFinished } from "./inspect";
-import { filesByOwner, namesOf } from "./names";
+import { listByOwner, type ListedCapture, wasFinished } from "./inspect";
+import { namesOf } from "./names";
 import { refreshEntry } from "./stored-entry";
 
 /** The media file goes first: what a kill leaves after that is discarded at the next launch. */
@@ -22,7 +22,7 @@ export const removeListed = async (
 /** Whether these files are only the remains of a capture, with no picture among them. */
 const isStray = ({ index }: CaptureDeps, [fileName, files]: ListedCapture): boolean => {
   const { raw, snapshot } = namesOf(fileName);
-  return !index.get(fileName) && ![fileName, raw, snapshot].some((name) => files.includes(name));
+  return ![fileName, raw, snapshot].some((name) => files.includes(name)) && !index.get(fileName);
 };
 
 /**
@@ -34,10 +34,13 @@ export const removeCaptures = async (
   fileNames: string[],
   options?: TaskOptions,
 ): Promise<number> => {
-  const { folder, index, withLock, logError } = deps;
+  const { index, withLock, logError } = deps;
   // One that is being worked on now may have other files by the time its lock is free.
-  const wanted = fileNames.filter((fileName) => index.get(fileName)?.status !== "processing");
-  const listed = filesByOwner(await folder.list());
+  const busy = new Set(
+    index.all().flatMap(({ status, fileName }) => (status === "processing" ? fileName : [])),
+  );
+  const wanted = fileNames.filter((fileName) => !busy.has(fileName));
+  const listed = await listByOwner(deps);
   let removed = 0;
   const remove = (fileName: string): Promise<void> =>
     withLock(fileName, async () => {

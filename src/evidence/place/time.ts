@@ -18,9 +18,13 @@ export const formatOffset = (tzOffsetMin: number): string => {
 /** With "UTC" in front, since `09:00:22 -05:00` reads as a span of time. */
 export const formatZone = (tzOffsetMin: number): string => `UTC${formatOffset(tzOffsetMin)}`;
 
+/** The instant at which UTC reads as the capture's own clock did. */
+export const wallMs = (when: When): number =>
+  Date.parse(when.createdAt) + when.tzOffsetMin * 60_000;
+
 /** The date and time on the capture's own clock, whatever zone this code runs in. */
 export const wallTime = (when: When): { date: string; time: string; millis: string } => {
-  const iso = new Date(Date.parse(when.createdAt) + when.tzOffsetMin * 60_000).toISOString();
+  const iso = new Date(wallMs(when)).toISOString();
   return { date: iso.slice(0, 10), time: iso.slice(11, 19), millis: iso.slice(20, 23) };
 };
 

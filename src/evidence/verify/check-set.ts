@@ -1,4 +1,4 @@
-import { mapWithProgress } from "../map-with-progress";
+import { mapWithProgress, throwIfCancelled } from "../map-with-progress";
 import type { ReadableFile, TaskOptions } from "../ports";
 import type { VerifyEcdsa } from "../series/signature";
 import type { PickedFile } from "./archive";
@@ -56,6 +56,7 @@ export const createCheckSet = <File extends ReadableFile>(
     added: Contents<File>,
     { signal, onProgress }: TaskOptions,
   ): Promise<SetReport<File>> => {
+    await yieldIfBusy();
     const grown = {
       files: distinct([...contents.files, ...added.files], ({ examined }) =>
         examined.size ? examined.sha256 : examined.name,
@@ -67,8 +68,7 @@ export const createCheckSet = <File extends ReadableFile>(
         ({ name, problem }) => problem + name,
       ),
     };
-    await yieldIfBusy();
-    const pairing = pairFiles(...withStrayManifest(grown));
+    const pairing = await pairFiles(...withStrayManifest(grown), yieldIfBusy);
     const judged = await mapWithProgress(pairing.pairs, rowOf, { signal, onProgress });
     // A manifest and a re-saved copy of it both match, and are one capture.
     const rows = distinct(judged, ({ finding }, at) =>
@@ -77,20 +77,20 @@ export const createCheckSet = <File extends ReadableFile>(
     const matched = new Set(
       rows.flatMap(({ finding }) => (finding.verdict === "match" && finding.facts) || []),
     );
+    await yieldIfBusy();
+    const series = seriesRanges(
+      Array.from(matched),
+      grown.files.flatMap(({ examined: { facts } }) => (facts && !matched.has(facts) ? facts : [])),
+    );
+    await yieldIfBusy();
+    const lists = compareLists(
+      grown.lists,
+      grown.files.flatMap(({ isMedia, examined }) => (isMedia ? examined : [])),
+    );
+    await yieldIfBusy();
+    throwIfCancelled(signal);
     contents = grown;
-    return {
-      rows: [...rows, ...loneRows(pairing), ...grown.problems],
-      series: seriesRanges(
-        Array.from(matched),
-        grown.files.flatMap(({ examined: { facts } }) =>
-          facts && !matched.has(facts) ? facts : [],
-        ),
-      ),
-      lists: compareLists(
-        grown.lists,
-        grown.files.flatMap(({ isMedia, examined }) => (isMedia ? examined : [])),
-      ),
-    };
+    return { rows: [...rows, ...loneRows(pairing), ...grown.problems], series, lists };
   };
 
   return {

@@ -1,3 +1,4 @@
+import type { YieldIfBusy } from "../ports";
 import type { PickedFile } from "./archive";
 import type { ManifestReading } from "./read-manifest";
 import type { ExaminedFile } from "./verdict";
@@ -26,16 +27,18 @@ const keysOf = <File>({ picked, reading }: SetManifest<File>): string[] => {
 };
 
 /** Finds each file's manifests by what they say of its content and, failing that, by name. */
-export const pairFiles = <File>(
+export const pairFiles = async <File>(
   files: SetFile<File>[],
   manifests: SetManifest<File>[],
-): Pairing<File> => {
+  yieldIfBusy: YieldIfBusy,
+): Promise<Pairing<File>> => {
   const [onlyFile, onlyManifest] = [files[0], manifests[0]];
   if (onlyFile && onlyManifest && files.length === 1 && manifests.length === 1)
     return { pairs: [[onlyFile, onlyManifest]], loneFiles: [], loneManifests: [] };
 
   const byKey = new Map<string, SetManifest<File>[]>();
   for (const manifest of manifests) {
+    await yieldIfBusy();
     for (const key of keysOf(manifest)) {
       if (!byKey.has(key)) byKey.set(key, []);
       byKey.get(key)?.push(manifest);
@@ -46,6 +49,7 @@ export const pairFiles = <File>(
 
   const pairing: Pairing<File> = { pairs: [], loneFiles: [], loneManifests: [] };
   for (const file of files) {
+    await yieldIfBusy();
     const { name, sha256, facts } = file.examined;
     const byContent = found(`hash ${sha256}`, ...(facts ? [`id ${facts.captureId}`] : []));
     // A broken manifest says nothing of its file, so only its name can tie it to one.

@@ -22,11 +22,6 @@ export const emptyContents = <File>(): Contents<File> => ({
 
 export type ReadTools<File> = { openArchive: OpenArchive<File>; yieldIfBusy: YieldIfBusy };
 
-const wanted = <File>(picks: PickedFile<File>[]): PickedFile<File>[] =>
-  picks
-    .filter(({ name }) => !isIgnored(name))
-    .map((pick) => ({ ...pick, name: baseName(pick.name) }));
-
 /** Reads and hashes each picked file, and each file in a picked ZIP. A bad one spoils only its own row. */
 export const readPicks = async <File extends ReadableFile>(
   picks: PickedFile<File>[],
@@ -36,6 +31,15 @@ export const readPicks = async <File extends ReadableFile>(
   const contents = emptyContents<File>();
   const totalBytes = picks.reduce((sum, { size }) => sum + size, 1);
   let doneBytes = 0;
+
+  const wanted = async (some: PickedFile<File>[]): Promise<PickedFile<File>[]> => {
+    const kept: PickedFile<File>[] = [];
+    for (const pick of some) {
+      await yieldIfBusy();
+      if (!isIgnored(pick.name)) kept.push({ ...pick, name: baseName(pick.name) });
+    }
+    return kept;
+  };
 
   /** Gives the ZIPs among them. */
   const readAll = async (some: PickedFile<File>[]): Promise<PickedFile<File>[]> => {
@@ -71,11 +75,11 @@ export const readPicks = async <File extends ReadableFile>(
     });
   };
 
-  for (const { name, open } of await readAll(wanted(picks))) {
+  for (const { name, open } of await readAll(await wanted(picks))) {
     const entries = await open()
       .then((zip) => openArchive(zip, { signal }))
       .catch(() => "cannotRead" as const);
-    const inside = typeof entries === "string" ? [] : wanted(entries);
+    const inside = typeof entries === "string" ? [] : await wanted(entries);
     if (inside.length === 0)
       contents.problems.push({ name, problem: typeof entries === "string" ? entries : "zipEmpty" });
     for (const nested of await readAll(inside))

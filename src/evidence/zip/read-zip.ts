@@ -1,5 +1,5 @@
 import { decodeText } from "../file/text";
-import type { Bytes, ReadableFile } from "../ports";
+import type { Bytes, ReadableFile, YieldIfBusy } from "../ports";
 import { isPastArchiveLimits } from "../verify/archive";
 import {
   DIRECTORY_HEADER,
@@ -78,6 +78,7 @@ const firstEntry = (records: Bytes): [ZipEntry, number] => {
 
 export const readZipDirectory = async (
   zip: ZipSource,
+  yieldIfBusy: YieldIfBusy,
 ): Promise<ZipEntry[] | "zipDamaged" | "zipTooLarge"> => {
   try {
     const { start, bytes } = await locateDirectory(zip);
@@ -86,6 +87,7 @@ export const readZipDirectory = async (
     const records = await zip.read(start, bytes);
     const entries: ZipEntry[] = [];
     for (let at = 0, expandedBytes = 0; at < records.length;) {
+      await yieldIfBusy();
       const [entry, length] = firstEntry(records.subarray(at));
       at += length;
       expandedBytes += Math.max(entry.size, entry.packedSize);

@@ -9,6 +9,8 @@ import { infoZip, pythonZip, readByAll, scratchFile, scratchFolder } from "../..
 import { copyPacked, readZipDirectory } from "./read-zip";
 import { createZipWriter } from "./zip-writer";
 
+const directoryOf = (zip) => readZipDirectory(zip, async () => {});
+
 const sourceOf = (bytes) => ({
   size: bytes.length,
   read: async (offset, length) => bytes.subarray(offset, offset + length),
@@ -37,7 +39,7 @@ test("entries of several ZIPs, also with ZIP64 fields or descriptors, join into 
   ].map(zipAt);
   const path = await repacked(async (zip) => {
     for (const [at, source] of sources.entries())
-      await zip.copy(source, { ...(await readZipDirectory(source))[0], name: `${at}.txt` });
+      await zip.copy(source, { ...(await directoryOf(source))[0], name: `${at}.txt` });
   });
   const lines = sources.map((_, at) => `${sha256(Buffer.from(text))}  ${at}.txt`);
   expect(readByAll(path)).toEqual({ unzip: lines, python: lines, java: lines });
@@ -45,18 +47,18 @@ test("entries of several ZIPs, also with ZIP64 fields or descriptors, join into 
 
 test("more than 65,535 entries are written and read", async () => {
   const source = zipAt(pythonZip([["a", "x", "stored"]]));
-  const [entry] = await readZipDirectory(source);
+  const [entry] = await directoryOf(source);
   const path = await repacked(async (zip) => {
     for (let at = 0; at < 66_000; at += 1) await zip.copy(source, { ...entry, name: `${at}` });
   });
   expect(python("print(len(z.namelist()), z.read('65999'))", path)).toBe("66000 b'x'");
   expect(execFileSync("unzip", ["-p", path, "65999"]).toString()).toBe("x");
-  expect(await readZipDirectory(zipAt(path))).toHaveLength(66_000);
+  expect(await directoryOf(zipAt(path))).toHaveLength(66_000);
 });
 
 test("an entry over 4 GB, and one after it, are written and read", async () => {
   const small = zipAt(pythonZip([["after", "x", "stored"]]));
-  const [entry] = await readZipDirectory(small);
+  const [entry] = await directoryOf(small);
   const [size, zeros] = [2 ** 32 + 2 ** 22, new Uint8Array(2 ** 22)];
   const large = { read: async (offset, length) => (offset ? zeros : small.read(0, length)) };
 
@@ -80,7 +82,7 @@ test("an entry over 4 GB, and one after it, are written and read", async () => {
       return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
     },
   };
-  const [first, second] = await readZipDirectory(written);
+  const [first, second] = await directoryOf(written);
   const chunks = [];
   await copyPacked(written, second, async (chunk) => void chunks.push(chunk));
   closeSync(descriptor);
@@ -90,13 +92,13 @@ test("an entry over 4 GB, and one after it, are written and read", async () => {
 test("a ZIP that is cut short or has bytes changed gives entries or a refusal, and never throws", async () => {
   const whole = readFileSync(pythonZip(["a", "b/c"].map((name) => [name, name.repeat(20)])));
   for (let length = 0; length < whole.length; length += 1)
-    expect(await readZipDirectory(sourceOf(whole.subarray(0, length)))).toBe("zipDamaged");
+    expect(await directoryOf(sourceOf(whole.subarray(0, length)))).toBe("zipDamaged");
   const changes = fc.array(fc.tuple(fc.nat(whole.length - 1), fc.nat(255)), { maxLength: 6 });
   await fc.assert(
     fc.asyncProperty(changes, async (some) => {
       const bytes = Buffer.from(whole);
       for (const [at, value] of some) bytes[at] = value;
-      const found = await readZipDirectory(sourceOf(bytes));
+      const found = await directoryOf(sourceOf(bytes));
       expect(Array.isArray(found) || ["zipDamaged", "zipTooLarge"].includes(found)).toBe(true);
     }),
     { seed: 1, numRuns: 500 },

@@ -5,14 +5,14 @@ import {
   baseName,
   type Bytes,
   copyPacked,
+  createZipWriter,
   type OpenArchive,
   openExisting,
   readZipDirectory,
-  createZipWriter,
   STORED,
   type ZipEntry,
 } from "../../evidence";
-import { once } from "../../utils";
+import { once, yieldIfBusy } from "../../utils";
 import { hasRoom, openFolder } from "../files/files";
 import { existingDirectory, phoneDirectory, plainPath } from "../files/phone-paths";
 import { writeInPieces } from "../files/phone-writer";
@@ -71,7 +71,7 @@ export const openArchive: OpenArchive<StoredFile> = async (zip, { signal }) => {
     if (signal?.aborted || discards !== discardsBefore) throw new Error("The check was left");
   };
 
-  const entries = await readZipDirectory(zip);
+  const entries = await readZipDirectory(zip, yieldIfBusy);
   if (typeof entries === "string") return entries;
   if (entries.some(({ encrypted }) => encrypted)) return "zipEncrypted";
   const files = entries.filter(({ name }) => baseName(name) !== "");

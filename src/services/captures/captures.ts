@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { type CaptureDeps, createCaptureIndex, createCaptureQueue } from "../../evidence";
-import { logError, withinTime } from "../../utils";
+import { logError, withinTime, yieldIfBusy } from "../../utils";
 import type { FailedCapture, ReadyCapture } from "../../validation";
 import { isOutOfSpace } from "../files/files";
 import { captureFolder } from "../files/folders";
@@ -28,6 +28,7 @@ export const captureDeps: CaptureDeps = {
   withLock: withCaptureLock,
   isOutOfSpace,
   withinTime,
+  yieldIfBusy,
   onSettled: (capture) => lastSettled.setState(capture, true),
   logError,
 };

@@ -4,13 +4,14 @@ import { NO_COMPRESSION, zip } from "react-native-zip-archive";
 import {
   type BundleEntry,
   contentBytes,
+  createZipWriter,
   inBatches,
   openExisting,
   readZipDirectory,
-  createZipWriter,
   type TaskOptions,
   zipBytesAtMost,
 } from "../../evidence";
+import { yieldIfBusy } from "../../utils";
 import { captureFolder, exportFolder } from "../files/folders";
 import { existingDirectory, plainPath } from "../files/phone-paths";
 import { writeInPieces } from "../files/phone-writer";
@@ -61,7 +62,7 @@ export const writeZip = (
       count(contentBytes(batch));
 
       const packed = await openExisting(exportFolder, batchName);
-      const found = await readZipDirectory(packed);
+      const found = await readZipDirectory(packed, yieldIfBusy);
       for (const [at, entry] of batch.entries()) {
         const made = typeof found === "string" ? undefined : found[at];
         // On iOS the library does not report a read or write that failed.
