@@ -8,7 +8,7 @@ export { useIndexState } from "./useIndexState";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
 export { useLayoutSize } from "./useLayoutSize";
-export { useShutter, useShutterState } from "./useShutter";
+export { useIsCameraOpen, useShutter, useShutterState } from "./useShutter";
 export { useStampPainter } from "./useStampPainter";
 export { useTask } from "./useTask";
 export { useTimeAndPlace } from "./useTimeAndPlace";

@@ -8,6 +8,16 @@ import { useCamera } from "../stores";
 export const useShutterState = (): ShutterState =>
   useSyncExternalStore(captureQueue.subscribe, captureQueue.shutter);
 
+/**
+ * The camera stays open until it has delivered the picture or clip that it is working on. While
+ * it is `active` this does not change, so a press does not draw the whole screen again.
+ */
+export const useIsCameraOpen = (active: boolean): boolean =>
+  useSyncExternalStore(
+    captureQueue.subscribe,
+    () => active || captureQueue.shutter() === "exposing",
+  );
+
 /** The one action behind the shutter button and the volume keys. Its identity never changes. */
 export const useShutter = (
   camera: RefObject<CameraHandle | null>,

@@ -358,6 +358,14 @@ test("Control Centre's slider takes no photo, keeps its level and leaves the cam
   await settled(1);
 });
 
+test("a press does not draw the picture's part of the screen again", async () => {
+  await openCamera();
+  await shoot();
+  useKeepAwake.mockClear();
+  await shoot();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+});
+
 test("a burst in both shapes stops making surfaces", async () => {
   await openCamera();
   const shootSized = async (width, height) => {

@@ -8,10 +8,10 @@ import { CameraTroubleCard, DirectionView, IconButton, PanelButton } from "../..
 import {
   useAttitude,
   useCameraTrouble,
+  useIsCameraOpen,
   useIsOnScreen,
   useLamp,
   useShutter,
-  useShutterState,
   useTracking,
   useVolumeShutter,
 } from "../../hooks";
@@ -44,8 +44,7 @@ export const Camera = ({ navigation }: ScreenProps<"Camera">): ReactElement => {
   useTracking(active);
   useAttitude(active);
   useVolumeShutter(active && !trouble, press);
-  // The camera stays open until it has delivered the picture or clip that it is working on.
-  const open = useShutterState() === "exposing" || active;
+  const open = useIsCameraOpen(active);
 
   const retry = (): void =>
     void askPermission("camera")
