@@ -73,7 +73,7 @@ export const useVerification = (fileName: string | undefined): Verification => {
   useEffect(
     () => () => {
       session.copies.forEach(discardPicked);
-      discardOpenedArchives();
+      void discardOpenedArchives();
     },
     [session],
   );

@@ -102,6 +102,15 @@ test.each([discardOpenedArchives, clearExports])("%p removes what was extracted"
   expect(leftOnPhone()).toEqual([]);
 });
 
+test("a ZIP that is opened while the last one is being removed keeps its files", async () => {
+  const old = await openMade(Array.from({ length: 50 }, (_, at) => [`${at}`, "old"]));
+  await Promise.all(old.map((pick) => pick.open()));
+  const discarding = discardOpenedArchives();
+  await (await openMade([["a", "new"]]))[0].open();
+  await discarding;
+  expect(leftOnPhone()).toHaveLength(1);
+});
+
 test("cancelling while an entry is being expanded leaves nothing", async () => {
   const cancel = new AbortController();
   const [pick] = await openMade([["a", "one"]], { signal: cancel.signal });

@@ -12,9 +12,9 @@ import {
   STORED,
   type ZipEntry,
 } from "../../evidence";
-import { once, yieldIfBusy } from "../../utils";
+import { logError, once, yieldIfBusy } from "../../utils";
 import { hasRoom, openFolder } from "../files/files";
-import { existingDirectory, phoneDirectory, plainPath } from "../files/phone-paths";
+import { existingDirectory, plainPath } from "../files/phone-paths";
 import { writeInPieces } from "../files/phone-writer";
 import type { StoredFile } from "../files/types";
 
@@ -28,6 +28,7 @@ const BLOCK_BYTES = 4096;
 const unzipped = openFolder("unzipped");
 
 let discards = 0;
+let discarding = Promise.resolve();
 
 const extract = async (
   zip: StoredFile,
@@ -71,6 +72,7 @@ export const openArchive: OpenArchive<StoredFile> = async (zip, { signal }) => {
     if (signal?.aborted || discards !== discardsBefore) throw new Error("The check was left");
   };
 
+  await discarding;
   const entries = await readZipDirectory(zip, yieldIfBusy);
   if (typeof entries === "string") return entries;
   if (entries.some(({ encrypted }) => encrypted)) return "zipEncrypted";
@@ -91,8 +93,11 @@ export const openArchive: OpenArchive<StoredFile> = async (zip, { signal }) => {
 };
 
 /** Removes all that was extracted, and stops what is being extracted. */
-export const discardOpenedArchives = (): void => {
+export const discardOpenedArchives = (): Promise<void> => {
   discards += 1;
-  const directory = phoneDirectory("unzipped");
-  if (directory.exists) directory.delete();
+  // One by one, since deleting the folder would hold the JS thread for all of its files.
+  const removeAll = async (): Promise<void> => {
+    for (const name of await unzipped.list()) await unzipped.remove(name);
+  };
+  return (discarding = discarding.then(removeAll).catch(logError("removing extracted files")));
 };

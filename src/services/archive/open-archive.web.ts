@@ -6,4 +6,4 @@ import type { StoredFile } from "../files/types";
 export const openArchive: OpenArchive<StoredFile> = (zip, options) =>
   openZip(zip as BlobFile, options);
 
-export const discardOpenedArchives = (): void => undefined;
+export const discardOpenedArchives = async (): Promise<void> => undefined;

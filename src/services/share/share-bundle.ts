@@ -19,7 +19,7 @@ type BundleResult = ShareResult | "zipNoSpace";
 
 /** For launch: removes what earlier runs extracted, and their ZIPs once no app can be reading them. */
 export const clearExports = async (): Promise<void> => {
-  discardOpenedArchives();
+  await discardOpenedArchives();
   await removeOldZips();
 };
 
