@@ -17,7 +17,7 @@ declare const SHRINK_WORKER_SOURCE: string;
 
 /** Longer sides in pixels, enough for about 250 to the inch in print. */
 const [SIDE, SIDE_ALONE] = [800, 1800];
-const [OPENED_AT_ONCE, DECODED_AT_ONCE] = [16, 2];
+const [OPENED_AT_ONCE, DECODED_AT_ONCE] = [4, 2];
 const MAX_STANDBY_BYTES = 256 * 1024 * 1024;
 /** Stated, so that a browser never takes a file for anything that could run. */
 const TYPES = { photo: "image/jpeg", video: "video/mp4" };
@@ -73,7 +73,7 @@ export const startPictures = (): Pictures => {
     // The browser's own print command waits for nothing, so until a photo has been shrunk its
     // original stands by. That is hidden on the screen, and so is decoded only for a print.
     const standBy = async (): Promise<Blob> => {
-      const content = await opening(open);
+      const content = await open();
       showIn(frame, Object.assign(await loadImage(content, alt), { className: "print-only" }));
       return content;
     };
@@ -82,7 +82,7 @@ export const startPictures = (): Pictures => {
       const bytes = kind === "photo" && standbyBytes < MAX_STANDBY_BYTES ? file.size : 0;
       standbyBytes += bytes;
       try {
-        const opened = bytes > 0 ? await standBy() : undefined;
+        const opened = bytes > 0 ? await opening(standBy) : undefined;
         const shrunk = await shrinking(async () => {
           const content = opened ?? (await open());
           // Decoded here, since WebKit lets no worker read a Blob on a page opened from disk.

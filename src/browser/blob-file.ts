@@ -61,7 +61,10 @@ export const readBlob = async (blob: Blob, start = 0, end = blob.size): Promise<
 /** A browser's file, for the app and the verifier page. Phones never import this. */
 export const blobFile = (content: File): BlobFile => ({
   name: content.name,
-  size: content.size,
+  // The browser blocks while it looks up a picked file's size, so that waits until it is needed.
+  get size() {
+    return content.size;
+  },
   content,
   read: (offset, length) => readBlob(content, offset, offset + length),
   sha256: async (options = {}) => {

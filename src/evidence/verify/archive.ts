@@ -26,6 +26,8 @@ export const isPastArchiveLimits = (
 
 export const asPicked = <File extends ReadableFile>(file: File): PickedFile<File> => ({
   name: file.name,
-  size: file.size,
+  get size() {
+    return file.size;
+  },
   open: async () => file,
 });

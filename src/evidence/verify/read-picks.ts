@@ -22,6 +22,19 @@ export const emptyContents = <File>(): Contents<File> => ({
 
 export type ReadTools<File> = { openArchive: OpenArchive<File>; yieldIfBusy: YieldIfBusy };
 
+/** Leaves out what systems add, and the folders in the names. */
+const wanted = async <File>(
+  picks: PickedFile<File>[],
+  yieldIfBusy: YieldIfBusy,
+): Promise<PickedFile<File>[]> => {
+  const kept: PickedFile<File>[] = [];
+  for (const { name, size, open } of picks) {
+    await yieldIfBusy();
+    if (!isIgnored(name)) kept.push({ name: baseName(name), size, open });
+  }
+  return kept;
+};
+
 /** Reads and hashes each picked file, and each file in a picked ZIP. A bad one spoils only its own row. */
 export const readPicks = async <File extends ReadableFile>(
   picks: PickedFile<File>[],
@@ -29,17 +42,9 @@ export const readPicks = async <File extends ReadableFile>(
   { signal, onProgress }: TaskOptions,
 ): Promise<Contents<File>> => {
   const contents = emptyContents<File>();
-  const totalBytes = picks.reduce((sum, { size }) => sum + size, 1);
+  const outer = await wanted(picks, yieldIfBusy);
+  const totalBytes = outer.reduce((sum, { size }) => sum + size, 1);
   let doneBytes = 0;
-
-  const wanted = async (some: PickedFile<File>[]): Promise<PickedFile<File>[]> => {
-    const kept: PickedFile<File>[] = [];
-    for (const pick of some) {
-      await yieldIfBusy();
-      if (!isIgnored(pick.name)) kept.push({ ...pick, name: baseName(pick.name) });
-    }
-    return kept;
-  };
 
   /** Gives the ZIPs among them. */
   const readAll = async (some: PickedFile<File>[]): Promise<PickedFile<File>[]> => {
@@ -75,11 +80,11 @@ export const readPicks = async <File extends ReadableFile>(
     });
   };
 
-  for (const { name, open } of await readAll(await wanted(picks))) {
+  for (const { name, open } of await readAll(outer)) {
     const entries = await open()
       .then((zip) => openArchive(zip, { signal }))
       .catch(() => "cannotRead" as const);
-    const inside = typeof entries === "string" ? [] : await wanted(entries);
+    const inside = typeof entries === "string" ? [] : await wanted(entries, yieldIfBusy);
     if (inside.length === 0)
       contents.problems.push({ name, problem: typeof entries === "string" ? entries : "zipEmpty" });
     for (const nested of await readAll(inside))

@@ -42,12 +42,13 @@ export const examineFile = async (
   file: ReadableFile,
   name: string,
   options: HashOptions,
-): Promise<ExaminedFile> => ({
-  name,
-  size: file.size,
-  ...embeddedFacts(await readEdges(file)),
-  sha256: await file.sha256(options),
-});
+): Promise<ExaminedFile> => {
+  const [sha256, embedded] = await Promise.all([
+    file.sha256(options),
+    readEdges(file).then(embeddedFacts),
+  ]);
+  return { name, size: file.size, ...embedded, sha256 };
+};
 
 export const openManifest = async (file: ReadableFile): Promise<ManifestReading> =>
   readManifest(await file.read(0, MAX_MANIFEST_BYTES + 1));

@@ -1,4 +1,3 @@
-import type { DocumentPickerAsset } from "expo-document-picker";
 import { type Directory, File, FileMode, Paths } from "expo-file-system";
 import { readDirectoryAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
@@ -69,10 +68,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
   };
 };
 
-export const pickedFile = ({
-  uri,
-  name,
-}: Pick<DocumentPickerAsset, "uri" | "name" | "file">): StoredFile =>
+export const pickedFile = ({ uri, name }: { uri: string; name: string }): StoredFile =>
   storedFile(new File(uri), name);
 
 /** The pickers hand over copies in the cache, which should not outlive their use. */

@@ -54,12 +54,6 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
   };
 };
 
-export const pickedFile: typeof Phone.pickedFile = ({ file, uri }) => {
-  URL.revokeObjectURL(uri);
-  if (!file) throw new Error("The picker gave no file");
-  return blobFile(file);
-};
-
 export const discardPicked: typeof Phone.discardPicked = () => undefined;
 
 export const linkTo: typeof Phone.linkTo = ({ content }) => {
