@@ -85,15 +85,9 @@ export { asPicked, type OpenArchive, type PickedFile } from "./verify/archive";
 export { type Caution, cautionsOf } from "./verify/cautions";
 export { type CheckSet, createCheckSet, EMPTY_REPORT, type SetReport } from "./verify/check-set";
 export type { ReasonLine, ResultTone } from "./verify/describe-result";
-export {
-  describeRow,
-  describeSet,
-  type RowView,
-  type SetView,
-  someOf,
-} from "./verify/describe-set";
+export { describeRow, describeSet, type SetView, someOf } from "./verify/describe-set";
 export { isSafeVerifierUrl, onlineReplySchema, UPLOAD_FIELDS } from "./verify/online-reply";
-export type { VerdictRow } from "./verify/set-rows";
+export type { CheckRow, VerdictRow } from "./verify/set-rows";
 export { baseName, examineFile, openManifest } from "./verify/sort-files";
 export { judge, type Verdict } from "./verify/verdict";
 export type { VerdictText } from "./verify/verdict-text";

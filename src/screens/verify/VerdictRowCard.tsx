@@ -1,13 +1,20 @@
-import { Image } from "expo-image";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, Readout } from "../../components";
-import type { PickedFile, ReasonLine, RowView, VerdictRow } from "../../evidence";
+import {
+  type CheckRow,
+  describeRow,
+  type PickedFile,
+  type ReasonLine,
+  type VerdictRow,
+} from "../../evidence";
 import { useOpenedUri } from "../../hooks";
-import type { StoredFile } from "../../services";
+import { type StoredFile, verdictText } from "../../services";
 import type { CaptureKind } from "../../validation";
 import { OnlineCheck } from "./OnlineCheck";
+import { ScaledPhoto } from "./ScaledPhoto";
 
 const LOOKS = {
   good: { border: "border-divider", band: "bg-phosphor" },
@@ -22,25 +29,17 @@ const Picture = ({ file, kind }: PictureProps): ReactElement => {
   const uri = useOpenedUri(kind === "photo" ? file?.open : undefined);
   return (
     <View className="items-center justify-center bg-black" style={PICTURE}>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          cachePolicy="none"
-          loading="lazy"
-          contentFit="cover"
-          style={PICTURE}
-        />
-      ) : (
-        <Icon name={kind} colour="muted" />
-      )}
+      {uri ? <ScaledPhoto uri={uri} size={PICTURE} /> : <Icon name={kind} colour="muted" />}
     </View>
   );
 };
 
-type Props = { view: RowView<StoredFile>; alone: boolean };
+type Props = { row: CheckRow<StoredFile>; alone: boolean };
 
-/** One row of a set. A Match among others is short until it is pressed. */
-export const VerdictRowCard = ({ view, alone }: Props): ReactElement => {
+const Card = ({ row, alone }: Props): ReactElement => {
+  // `verdictText` follows the language, and this draws the card again when that changes.
+  useTranslation();
+  const view = describeRow(row, verdictText);
   const [opened, setOpened] = useState(false);
   const name = (
     <Readout size="hash" tone="muted">
@@ -59,7 +58,7 @@ export const VerdictRowCard = ({ view, alone }: Props): ReactElement => {
   }
 
   const { result, tone, kind, number, time, place, texts } = view;
-  const { file, manifest } = view.row as VerdictRow<StoredFile>;
+  const { file, manifest } = row as VerdictRow<StoredFile>;
   const whole = alone || opened;
   const reasons: ReasonLine[] =
     whole || !time
@@ -122,3 +121,6 @@ export const VerdictRowCard = ({ view, alone }: Props): ReactElement => {
     </View>
   );
 };
+
+/** One row of a set. A Match among others is short until it is pressed. */
+export const VerdictRowCard = memo(Card);

@@ -4,7 +4,7 @@ import { FlatList, View } from "react-native";
 
 import { addToGallery, showError } from "../../actions";
 import { ActionRow, MenuScreen, PanelButton, ProgressBar, Readout } from "../../components";
-import { checkedCaptures, describeRow, describeSet, EMPTY_REPORT } from "../../evidence";
+import { checkedCaptures, describeSet, EMPTY_REPORT } from "../../evidence";
 import { useTask, useVerification } from "../../hooks";
 import { verdictText } from "../../services";
 import { showResultToast } from "../../stores";
@@ -65,9 +65,7 @@ export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
         ListHeaderComponent={
           isEmpty ? <Readout tone="muted">{t("verify.intro")}</Readout> : <SetSummary view={view} />
         }
-        renderItem={({ item }) => (
-          <VerdictRowCard view={describeRow(item, verdictText)} alone={view.rows.length === 1} />
-        )}
+        renderItem={({ item }) => <VerdictRowCard row={item} alone={view.rows.length === 1} />}
         ListFooterComponent={
           <View className="gap-4 pt-2">
             <ReceiptField
