@@ -1,35 +1,13 @@
 import { memo, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { checkStoredCapture, LISTING_DELAY_MS } from "../../actions";
-import { Readout, Thumbnail } from "../../components";
-import {
-  type Caution,
-  cautionsOf,
-  formatClipLength,
-  formatTime,
-  formatTimeOfDay,
-  whenOf,
-} from "../../evidence";
-import { numbersInOrder, verdictText } from "../../services";
-import { type Capture, isReady, type StampStyle } from "../../validation";
-import { CheckMark } from "./CheckMark";
-import { TileLabel } from "./TileLabel";
-
-const CAUTION_WORDS = {
-  noFacts: "gallery.noManifest",
-  unsigned: "detail.unsigned",
-  simulated: "stamp.simulated",
-  stale: "stamp.stale",
-  clockDiffers: "stamp.stale",
-  coarse: "camera.coarse",
-  none: "stamp.noFix",
-  off: "stamp.locationOff",
-  clockAhead: "detail.clock",
-  clockBehind: "detail.clock",
-  clockSetBack: "detail.clock",
-} as const satisfies Record<Caution["key"], string>;
+import { formatTime, whenOf } from "../../evidence";
+import { verdictText } from "../../services";
+import type { Capture, StampStyle } from "../../validation";
+import { tileWords } from "./tile-words";
+import { TileFace } from "./TileFace";
 
 type Props = {
   capture: Capture;
@@ -54,20 +32,13 @@ const Tile = ({
   onLongPress,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { fileName, kind, status } = capture;
+  const { fileName, kind } = capture;
   useEffect(() => {
     const timer = setTimeout(() => checkStoredCapture(fileName), LISTING_DELAY_MS);
     return () => clearTimeout(timer);
   }, [fileName]);
 
-  const ready = isReady(capture) ? capture : undefined;
-  const lost =
-    status === "failed" && capture.failure === "manifest-lost" && t("gallery.noManifest");
-  const state = !lost && (status === "processing" || status === "failed") && t(`gallery.${status}`);
-  const added = ready?.added && t("gallery.added");
-  const text = ready?.texts?.[0]?.replaceAll("\n", " / ");
-  const cautions = ready ? cautionsOf(ready, Boolean(ready.keyFingerprint)) : [];
-  const [caution, ...more] = cautions;
+  const { lost, state, added, text, cautions } = tileWords(capture, t);
   const label = [
     t(`camera.${kind}`),
     formatTime(whenOf(capture)),
@@ -88,51 +59,7 @@ const Tile = ({
       className="overflow-hidden px-1 active:opacity-60"
       style={{ width: side, height }}
     >
-      <View
-        className={`aspect-square w-full justify-between overflow-hidden border-2 bg-ground ${selected ? "border-phosphor" : status === "failed" ? "border-alarm" : caution ? "border-caution" : "border-divider"}`}
-      >
-        <Thumbnail capture={capture} />
-        <View>
-          <TileLabel
-            testID="tile-badge"
-            icon={kind}
-            tone={state && status === "failed" ? "alarm" : undefined}
-            text={
-              state ||
-              (ready?.durationSec ? formatClipLength(ready.durationSec) : t(`camera.${kind}`))
-            }
-          />
-          {added ? <TileLabel testID="tile-added" text={added} /> : null}
-        </View>
-        <View className="items-end">
-          {selected === undefined ? null : <CheckMark checked={selected} />}
-          {lost ? <TileLabel testID="tile-caution" tone="alarm" text={lost} /> : null}
-          {caution ? (
-            <TileLabel
-              testID="tile-caution"
-              icon="warning"
-              tone="caution"
-              text={numbersInOrder(
-                t(CAUTION_WORDS[caution.key]) + (more.length > 0 ? ` +${more.length}` : ""),
-              )}
-            />
-          ) : null}
-        </View>
-      </View>
-      <Readout testID="tile-time" size="small" numberOfLines={1} className="max-w-full self-start">
-        {numbersInOrder(formatTimeOfDay(whenOf(capture), stampStyle))}
-      </Readout>
-      {text ? (
-        <Readout
-          testID="tile-text"
-          size="small"
-          tone="muted"
-          numberOfLines={1}
-          className="max-w-full self-start"
-        >
-          {text}
-        </Readout>
-      ) : null}
+      <TileFace {...{ capture, stampStyle, selected }} />
     </Pressable>
   );
 };
