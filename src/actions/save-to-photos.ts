@@ -1,11 +1,14 @@
-import { openExisting } from "../evidence";
+import { openExisting, type TaskOptions } from "../evidence";
 import { addToPhotos, askPermission, captureFolder, i18n, openSystemSettings } from "../services";
 import { showToast, showWarning } from "../stores";
 import { logError } from "../utils";
 import { type Capture, isReady } from "../validation";
 
 /** It never throws: a capture does not depend on its copy in Photos. */
-export const saveToPhotos = async (captures: Capture[]): Promise<void> => {
+export const saveToPhotos = async (
+  captures: Capture[],
+  { onProgress, signal }: TaskOptions = {},
+): Promise<void> => {
   if (!addToPhotos) return;
   if (!captures.every(isReady)) return showWarning(i18n.t("share.notReady"));
   if (!(await askPermission("photos").catch(logError("asking for the photo library")))) {
@@ -16,7 +19,9 @@ export const saveToPhotos = async (captures: Capture[]): Promise<void> => {
     return showWarning(i18n.t("share.photosDenied"), action ?? undefined);
   }
   let done = 0;
-  for (const { fileName } of captures) {
+  for (const [at, { fileName }] of captures.entries()) {
+    if (signal?.aborted) break;
+    onProgress?.(at / captures.length);
     await openExisting(captureFolder, fileName)
       .then(addToPhotos)
       .then(() => (done += 1), logError("saving to Photos"));

@@ -2,6 +2,7 @@ import {
   compactTime,
   mapWithProgress,
   openExisting,
+  partOf,
   receiptText,
   refreshEntry,
   someOf,
@@ -23,6 +24,8 @@ import { type Capture, isReady, type ReadyCapture } from "../validation";
 import { showError } from "./errors";
 
 const MAX_NAMED = 8;
+/** How much of a ZIP's progress is the reading of its manifests. */
+const READING_SHARE = 0.2;
 
 const markExported = (captures: ReadyCapture[]): Promise<unknown> =>
   captureIndex.inBulk(() =>
@@ -34,11 +37,9 @@ const markExported = (captures: ReadyCapture[]): Promise<unknown> =>
   );
 
 /** Those that can be sent, as the folder records them. It names the others, and asks before leaving them out. */
-const sendable = async (captures: Capture[], options?: TaskOptions): Promise<ReadyCapture[]> => {
+const sendable = async (captures: Capture[], options: TaskOptions): Promise<ReadyCapture[]> => {
   const entries = await captureIndex.inBulk(() =>
-    mapWithProgress(captures, ({ fileName }) => refreshEntry(captureDeps, fileName), {
-      signal: options?.signal,
-    }),
+    mapWithProgress(captures, ({ fileName }) => refreshEntry(captureDeps, fileName), options),
   );
   const ready = entries.filter(isReady);
   const others = captures.flatMap(({ fileName }, at) => (isReady(entries[at]) ? [] : fileName));
@@ -63,22 +64,18 @@ export const shareSelection = async (
   captures: Capture[],
   options: Required<TaskOptions>,
 ): Promise<void> => {
-  const ready = await sendable(captures, options);
+  const ready = await sendable(captures, partOf(options, 0, READING_SHARE));
   if (ready.length === 0) return;
   const includePage = useSettings.getState().zipIncludesPage;
-  const result = await shareBundle(ready, { ...options, includePage });
+  const result = await shareBundle(ready, { ...partOf(options, READING_SHARE, 1), includePage });
   if (result === "offered" || result === "downloaded") await markExported(ready);
   (result === "zipNoSpace" ? showWarning : showToast)(i18n.t(`share.${result}`));
 };
 
-export const shareReceipt = async (captures: Capture[]): Promise<void> => {
-  try {
-    const ready = await sendable(captures);
-    if (ready.length === 0) return;
-    const text = receiptText(ready, (key, values) => i18n.t(`receipt.${key}`, { replace: values }));
-    const result = await shareText(text, `receipt-${compactTime(new Date().toISOString())}.txt`);
-    showToast(i18n.t(`share.${result}`));
-  } catch (error) {
-    showError("sharing a receipt", i18n.t("share.failed"))(error);
-  }
+export const shareReceipt = async (captures: Capture[], options: TaskOptions): Promise<void> => {
+  const ready = await sendable(captures, options);
+  if (ready.length === 0) return;
+  const text = receiptText(ready, (key, values) => i18n.t(`receipt.${key}`, { replace: values }));
+  const result = await shareText(text, `receipt-${compactTime(new Date().toISOString())}.txt`);
+  showToast(i18n.t(`share.${result}`));
 };

@@ -7,6 +7,16 @@ export const throwIfCancelled = (signal: AbortSignal | undefined): void => {
   if (signal?.aborted) throw new Error("Cancelled");
 };
 
+/** The options for one step of a task, which takes its progress `from` one fraction `to` another. */
+export const partOf = <Options extends TaskOptions>(
+  options: Options,
+  from: number,
+  to: number,
+): Options => ({
+  ...options,
+  onProgress: (done: number) => options.onProgress?.(from + (to - from) * done),
+});
+
 /**
  * Works through `items`, a few at a time, and gives the results in order. After a failure or a
  * cancellation it starts no more, and rejects once those under way have ended.

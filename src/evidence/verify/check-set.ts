@@ -1,4 +1,4 @@
-import { mapWithProgress, throwIfCancelled } from "../map-with-progress";
+import { mapWithProgress, partOf, throwIfCancelled } from "../map-with-progress";
 import type { ReadableFile, TaskOptions } from "../ports";
 import type { VerifyEcdsa } from "../series/signature";
 import type { PickedFile } from "./archive";
@@ -94,13 +94,8 @@ export const createCheckSet = <File extends ReadableFile>(
   };
 
   return {
-    add: async (picks, { signal, onProgress } = {}) => {
-      const added = await readPicks(picks, tools, {
-        signal,
-        onProgress: (done) => onProgress?.(0.9 * done),
-      });
-      return grow(added, { signal, onProgress: (done) => onProgress?.(0.9 + 0.1 * done) });
-    },
+    add: async (picks, options = {}) =>
+      grow(await readPicks(picks, tools, partOf(options, 0, 0.9)), partOf(options, 0.9, 1)),
     addText: async (text) => {
       const entries = readHashList(text);
       const report = await grow(

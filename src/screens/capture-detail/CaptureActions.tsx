@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { saveToPhotos, shareStored } from "../../actions";
+import { shareStored } from "../../actions";
 import { ActionRow, PanelButton } from "../../components";
 import { MIME_TYPES, namesOf } from "../../evidence";
 import type { CaptureWork } from "../../hooks";
@@ -22,7 +22,6 @@ export const CaptureActions = ({ capture, work, onVerify, onDeleted }: Props): R
             look="main"
             label={t("detail.shareBundle")}
             testID="share-bundle"
-            disabled={work.busy}
             onPress={() => work.shareZip([capture])}
           />
           <PanelButton
@@ -39,8 +38,8 @@ export const CaptureActions = ({ capture, work, onVerify, onDeleted }: Props): R
           <PanelButton
             label={t("share.saveToPhotos")}
             testID="save-capture"
-            disabled={!addToPhotos || work.busy}
-            onPress={() => work.waitFor(saveToPhotos([capture]))}
+            disabled={!addToPhotos}
+            onPress={() => work.saveToPhotos([capture])}
           />
         </>
       ) : null}
@@ -49,7 +48,7 @@ export const CaptureActions = ({ capture, work, onVerify, onDeleted }: Props): R
         look="danger"
         label={t("common.delete")}
         testID="delete-capture"
-        disabled={status === "processing" || work.busy}
+        disabled={status === "processing"}
         onPress={() => work.remove([capture], onDeleted)}
       />
     </ActionRow>

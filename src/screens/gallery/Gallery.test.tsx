@@ -67,6 +67,32 @@ test("saving to Photos offers the settings when denied, and works with limited a
   expect(phone.photos.sort()).toEqual(captures.map(({ path }) => `file://${path}`).sort());
 });
 
+test("saving to Photos shows progress, and cancelling says how many were saved", async () => {
+  const [, newest] = await selectTwo();
+  await pause(2 * LISTING_DELAY_MS);
+  const isNewest = jest.fn((name) => name === newest.manifest.fileName);
+  const release = holdFolder("open", isNewest);
+  await press("save-selected");
+  await expectText("progress", "Save to Photos");
+  await waitFor(() => expect(isNewest).toHaveReturnedWith(true));
+  await press("cancel-task");
+  release();
+  await expectText("toast", /^Saved 1 of 2/);
+  expect(phone.photos).toHaveLength(1);
+});
+
+test("a receipt that is cancelled while its manifests are read is not shared", async () => {
+  const share = jest.spyOn(Share, "share").mockClear();
+  const [first] = await selectTwo();
+  const release = holdFolder("open", (name) => name === first.manifest.fileName);
+  await press("share-receipt");
+  await expectText("progress", "Receipt 50%");
+  await press("cancel-task");
+  release();
+  await pause(300);
+  expect(share).not.toHaveBeenCalled();
+});
+
 test("deleting states the count, and declining deletes nothing", async () => {
   await selectTwo();
   await press("delete-selected");
@@ -156,7 +182,8 @@ test("the receipt lists each hash, and nothing can be deleted until it has gone"
   await waitFor(() => expect(share).toHaveBeenCalled());
   for (const { manifest } of captures)
     expect(share.mock.calls[0][0].message).toContain(manifest.hash);
-  await waitFor(() => expect(screen.getByTestId("delete-selected")).toBeDisabled());
+  await expectText("progress", /^Receipt/);
+  expect(screen.queryByTestId("delete-selected")).toBeNull();
   closeSheet({ action: Share.sharedAction });
   await waitFor(() => expect(screen.getByTestId("delete-selected")).toBeEnabled());
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { saveToPhotos, shareReceipt } from "../../actions";
 import { ActionRow, PanelButton, Readout } from "../../components";
 import type { CaptureWork } from "../../hooks";
 import { addToPhotos } from "../../services";
@@ -25,7 +24,7 @@ export const SelectionActions = ({
   onDeleted,
 }: Props): ReactElement => {
   const { t } = useTranslation();
-  const disabled = selected.length === 0 || work.busy;
+  const disabled = selected.length === 0;
   const bytes = selected.filter(isReady).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return (
     <>
@@ -36,14 +35,14 @@ export const SelectionActions = ({
         <PanelButton
           label={t("gallery.selectAll")}
           testID="select-all"
-          disabled={!complete || work.busy}
+          disabled={!complete}
           onPress={onSelectAll}
         />
         <PanelButton
           label={t("share.saveToPhotos")}
           testID="save-selected"
           disabled={disabled || !addToPhotos}
-          onPress={() => work.waitFor(saveToPhotos(selected))}
+          onPress={() => work.saveToPhotos(selected)}
         />
         <PanelButton
           look="danger"
@@ -56,7 +55,7 @@ export const SelectionActions = ({
           label={t("share.receipt")}
           testID="share-receipt"
           disabled={disabled}
-          onPress={() => work.waitFor(shareReceipt(selected))}
+          onPress={() => work.shareReceipt(selected)}
         />
         <PanelButton
           look="main"
