@@ -59,9 +59,10 @@ const inPhoto = (head: Bytes): Embedded => {
 };
 
 const inMovie = (tail: Bytes): Embedded => {
-  for (let at = tail.length - FACTS_BOX_TYPE.length; at >= 4; at -= 1) {
-    if (tail[at] !== FACTS_BOX_TYPE[0] || !FACTS_BOX_TYPE.every((byte, i) => tail[at + i] === byte))
-      continue;
+  const [firstByte = 0] = FACTS_BOX_TYPE;
+  // The search for a first byte is native, so that no JavaScript loop runs over the clip.
+  for (let at = tail.lastIndexOf(firstByte); at >= 4; at = tail.lastIndexOf(firstByte, at - 1)) {
+    if (!FACTS_BOX_TYPE.every((byte, i) => tail[at + i] === byte)) continue;
     const end = at - 4 + new DataView(tail.buffer, tail.byteOffset).getUint32(at - 4);
     return { ...readFacts(tail.subarray(at + FACTS_BOX_TYPE.length, end)), stripped: false };
   }
