@@ -4,7 +4,7 @@ export { useCaptures, useNewestCapture } from "./useCaptures";
 export { type CaptureWork, useCaptureWork } from "./useCaptureWork";
 export { useClockWatch } from "./useClockWatch";
 export { useFileUri, useOpenedUri } from "./useFileUri";
-export { useIndexState } from "./useIndexState";
+export { useIndexState, useRebuiltPercent } from "./useIndexState";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
 export { useLayoutSize } from "./useLayoutSize";

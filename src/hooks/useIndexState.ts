@@ -5,3 +5,6 @@ import { captureQueue } from "../services";
 
 export const useIndexState = (): IndexState =>
   useSyncExternalStore(captureQueue.subscribe, captureQueue.indexState);
+
+export const useRebuiltPercent = (): number =>
+  useSyncExternalStore(captureQueue.subscribe, captureQueue.rebuiltPercent);

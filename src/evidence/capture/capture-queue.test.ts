@@ -334,11 +334,15 @@ test("the index is complete once every capture is in it, without waiting for one
   disk.keys.clear();
   const run = startRun(disk);
   run.deps.stamper.stampPhoto = () => deferred().promise;
-  const states = [run.queue.indexState()];
-  run.queue.subscribe(() => states.push(run.queue.indexState()));
+  const stateNow = () => `${run.queue.indexState()} ${run.queue.rebuiltPercent()}`;
+  const states = [stateNow()];
+  run.queue.subscribe(() => states.push(stateNow()));
   void run.queue.recover();
   await turn();
-  expect([states, run.index.all().length]).toEqual([["unchecked", "rebuilding", "complete"], 3]);
+  expect(states.join(", ")).toBe(
+    "unchecked 0, rebuilding 0, rebuilding 33, rebuilding 66, rebuilding 100, complete 100",
+  );
+  expect(run.index.all()).toHaveLength(3);
 });
 
 test("cleanup marks a vanished capture missing and then removes it, but not on an error", async () => {

@@ -30,6 +30,8 @@ export type IndexState = "unchecked" | "rebuilding" | "complete";
 
 export type CaptureQueue = {
   indexState(): IndexState;
+  /** How far a rebuild has come, in whole percent. */
+  rebuiltPercent(): number;
   shutter(): ShutterState;
   /** Captures accepted and not yet ready or failed. */
   pending(): number;
@@ -54,6 +56,7 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
     exposing: false,
     pending: 0,
     indexState: "unchecked" as IndexState,
+    rebuiltPercent: 0,
   }));
 
   // One at a time, but a photo does not wait the minutes that a long clip takes.
@@ -142,8 +145,10 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
     try {
       const captures = await capturesToRecover(deps);
       if (captures.some(([fileName]) => !index.get(fileName)))
-        state.setState({ indexState: "rebuilding" });
-      await index.inBulk(() => mapWithProgress(captures, startRecovery));
+        state.setState({ indexState: "rebuilding", rebuiltPercent: 0 });
+      const onProgress = (done: number): void =>
+        state.setState({ rebuiltPercent: Math.floor(100 * done) });
+      await index.inBulk(() => mapWithProgress(captures, startRecovery, { onProgress }));
     } finally {
       state.setState({ indexState: "complete" });
     }
@@ -160,6 +165,7 @@ export const createCaptureQueue = (deps: CaptureDeps): CaptureQueue => {
     pending: () => state.getState().pending,
     take,
     indexState: () => state.getState().indexState,
+    rebuiltPercent: () => state.getState().rebuiltPercent,
     recover,
     retry: (fileName) =>
       withLock(fileName, () => recoverCapture(deps, [fileName, []], "retry", finishInTurn)),

@@ -265,7 +265,7 @@ test("while the index is rebuilt the gallery says so, and selecting all or a day
   await press("start-selecting");
   expect(await screen.findByTestId("select-all")).toBeDisabled();
   expect(screen.getByTestId("day-heading")).toBeDisabled();
-  expect(screen.getByTestId("rebuilding")).toBeOnTheScreen();
+  await expectText("rebuilding", "Rebuilding the gallery from its files 50%");
 
   releaseSecond();
   await recovered;

@@ -9,7 +9,6 @@ import {
   MenuScreen,
   PanelButton,
   ProgressBar,
-  Readout,
   StateCard,
   StorageWarning,
 } from "../../components";
@@ -17,6 +16,7 @@ import { useCaptures, useCaptureWork, useIndexState } from "../../hooks";
 import type { Capture } from "../../validation";
 import type { ScreenProps } from "../routes";
 import { CaptureList } from "./CaptureList";
+import { RebuildNotice } from "./RebuildNotice";
 import { SelectionActions } from "./SelectionActions";
 
 export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement => {
@@ -103,14 +103,7 @@ export const Gallery = ({ navigation }: ScreenProps<"Gallery">): ReactElement =>
           />
         </StateCard>
       ) : null}
-      {empty && !complete ? (
-        <StateCard testID="rebuilding" title={t("gallery.rebuilding")} />
-      ) : null}
-      {!empty && indexState === "rebuilding" ? (
-        <Readout testID="rebuilding" role="status" tone="caution" className="px-4 pt-2 text-center">
-          {t("gallery.rebuilding")}
-        </Readout>
-      ) : null}
+      {indexState === "rebuilding" || (empty && !complete) ? <RebuildNotice alone={empty} /> : null}
       {empty ? null : (
         <CaptureList
           {...{ captures, selection, complete }}
