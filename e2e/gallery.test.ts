@@ -150,10 +150,8 @@ test("a gallery that is being rebuilt says so, and never that it is empty", asyn
   const app = await withPhotos(2);
   await app.page.addInitScript(() => {
     const held = new Promise((resolve) => (window.goOn = resolve));
-    const { getFile } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.getFile = function () {
-      return held.then(() => getFile.call(this));
-    };
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...given) => held.then(() => request(...given));
     localStorage.clear();
   });
   await app.page.goto(`${app.url}/gallery`);

@@ -1,9 +1,19 @@
+import { once } from "../../utils/once";
 import type { FolderName } from "./types";
 
-export const browserDirectory = async (
+const directories = new Map<string, () => Promise<FileSystemDirectoryHandle>>();
+
+export const browserDirectory = (
   folder: FolderName | "scratch",
-): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
+): Promise<FileSystemDirectoryHandle> => {
+  const directory =
+    directories.get(folder) ??
+    once(async () =>
+      (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true }),
+    );
+  directories.set(folder, directory);
+  return directory();
+};
 
 export const createWritable = async (
   directory: Promise<FileSystemDirectoryHandle>,
@@ -14,3 +24,8 @@ export const createWritable = async (
 /** By name, since an error that comes from a worker is no longer a DOMException. */
 export const isNamed = (error: unknown, name: string): boolean =>
   error instanceof Error && error.name === name;
+
+export const nullIfAbsent = (error: unknown): null => {
+  if (isNamed(error, "NotFoundError")) return null;
+  throw error;
+};

@@ -1,7 +1,6 @@
-import { blobFile } from "../../browser/blob-file";
+import { blobFile, bytesFile } from "../../browser/blob-file";
 import { type Bytes, partialName } from "../../evidence";
-import { once } from "../../utils";
-import { browserDirectory, createWritable, isNamed } from "./browser-paths";
+import { browserDirectory, createWritable, isNamed, nullIfAbsent } from "./browser-paths";
 import { probeRoom } from "./browser-room";
 import type * as Phone from "./files";
 import { openInPlace } from "./in-place-file";
@@ -12,15 +11,8 @@ type MovableHandle = FileSystemFileHandle & {
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
 
-const nullIfAbsent = (error: unknown): null => {
-  if (isNamed(error, "NotFoundError")) return null;
-  throw error;
-};
-
 export const openFolder: typeof Phone.openFolder = (folder) => {
-  const directory = once(() => browserDirectory(folder));
-  const handleOf = async (name: string): Promise<FileSystemFileHandle> =>
-    (await directory()).getFileHandle(name);
+  const directory = (): Promise<FileSystemDirectoryHandle> => browserDirectory(folder);
   const write = async (name: string, parts: (Bytes | Blob)[]): Promise<void> => {
     const writable = await createWritable(directory(), name);
     try {
@@ -35,16 +27,18 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
     write,
     copyIn: ({ content }, name) => write(name, [content as File]),
     list: async () => (await startFilesWorker())((files) => files.list(folder)),
-    open: (name) =>
-      handleOf(name)
-        .then((handle) => handle.getFile())
-        .then(blobFile, nullIfAbsent),
+    open: async (name) => {
+      const found = await (await startFilesWorker())(async (files) => files.open(folder, name));
+      return found && (found instanceof File ? blobFile(found) : bytesFile(name, found));
+    },
     append: async (name, bytes) => {
       const file = await openInPlace(folder, name);
       await file.write(bytes).finally(file.close);
     },
-    rename: async (from, to) =>
-      ((await handleOf(from)) as MovableHandle).move(await directory(), to),
+    rename: async (from, to) => {
+      const handle = await directory();
+      await ((await handle.getFileHandle(from)) as MovableHandle).move(handle, to);
+    },
     remove: async (name) => {
       const handle = await directory();
       // When Chromium dies during a write, the bytes so far stay behind under a second name.

@@ -12,7 +12,7 @@ export type InPlaceFile = {
 /** What is written here outlives a kill. A page's own writes go to a copy that counts only once closed. */
 export const openInPlace = async (folder: FolderName, name: string): Promise<InPlaceFile> => {
   const call = await startFilesWorker();
-  const file = await call((files) => files.open(folder, name));
+  const file = await call((files) => files.openInPlace(folder, name));
   return {
     write: (bytes, position) => call(() => file.write(bytes, position)),
     truncate: (size) => call(() => file.truncate(size)),
