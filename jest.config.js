@@ -37,6 +37,7 @@ module.exports = {
     {
       ...plainTypeScript,
       displayName: "rules",
+      setupFiles: ["<rootDir>/jest/web-worker.ts"],
       testMatch: [
         "<rootDir>/{src/browser,src/evidence,src/locales,src/utils,verifier}/**/*.test.ts",
       ],

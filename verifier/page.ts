@@ -1,6 +1,6 @@
 import { blobFile } from "../src/browser/blob-file";
-import { startHashWorkers } from "../src/browser/hash-workers";
 import { watchDrops } from "../src/browser/watch-drops";
+import { startPoolWorkers } from "../src/browser/worker-pool";
 import { mapWithProgress } from "../src/evidence/map-with-progress";
 import { asPicked } from "../src/evidence/verify/archive";
 import { englishText } from "../src/evidence/verify/verdict-text";
@@ -70,7 +70,7 @@ const printExhibit = async (): Promise<void> => {
   window.print();
 };
 
-startHashWorkers();
+startPoolWorkers();
 byId("proves").textContent = englishText("proves");
 byId("pick").onclick = () => input.click();
 byId("print").onclick = () => void printExhibit();

@@ -8,7 +8,7 @@ import {
   type ReadableFile,
 } from "../evidence/ports";
 import { yieldIfBusy } from "../utils/yield-if-busy";
-import { sha256InWorker } from "./hash-workers";
+import { withWorker } from "./worker-pool";
 
 /** Below this, a file is read in one go and hashed by the page, which is quicker than asking a worker. */
 export const SMALL_FILE_BYTES = 256 * 1024;
@@ -58,6 +58,12 @@ export const readBlob = async (blob: Blob, start = 0, end = blob.size): Promise<
     await (start === 0 && end >= blob.size ? blob : blob.slice(start, end)).arrayBuffer(),
   );
 
+const sha256InWorker = (blob: Blob): Promise<string> =>
+  withWorker(blob.size, (ask) =>
+    // WebKit keeps files from the workers of a page that was opened from disk.
+    ask({ hash: blob }).catch(async () => ask({ hash: await readBlob(blob) })),
+  ).then(toHex);
+
 /** A browser's file, for the app and the verifier page. Phones never import this. */
 export const blobFile = (content: File): BlobFile => ({
   name: content.name,
@@ -78,7 +84,7 @@ export const blobFile = (content: File): BlobFile => ({
   },
 });
 
-/** A small file that is in memory already. It becomes a `File` only if that is asked for. */
+/** A file that is in memory already. It becomes a `File` only if that is asked for. */
 export const bytesFile = (name: string, bytes: Bytes): BlobFile => ({
   name,
   size: bytes.length,

@@ -6,7 +6,13 @@ const MAX_EXPANSION = 100;
 const ALWAYS_ALLOWED_BYTES = 256 * 1024 * 1024;
 
 /** A file that was picked, or is inside a picked ZIP. `name` is only ever shown, never used as a path. */
-export type PickedFile<File> = { name: string; size: number; open(): Promise<File> };
+export type PickedFile<File> = {
+  name: string;
+  size: number;
+  open(): Promise<File>;
+  /** Where `open` would make a large copy, this reads and hashes without one. */
+  openToRead?(): Promise<ReadableFile>;
+};
 
 export type ArchiveRefusal = "zipDamaged" | "zipEncrypted" | "zipTooLarge" | "zipNoSpace";
 

@@ -28,9 +28,10 @@ const wanted = async <File>(
   yieldIfBusy: YieldIfBusy,
 ): Promise<PickedFile<File>[]> => {
   const kept: PickedFile<File>[] = [];
-  for (const { name, size, open } of picks) {
+  for (const pick of picks) {
     await yieldIfBusy();
-    if (!isIgnored(name)) kept.push({ name: baseName(name), size, open });
+    // The copy also looks up the size, which can block.
+    if (!isIgnored(pick.name)) kept.push({ ...pick, name: baseName(pick.name) });
   }
   return kept;
 };
@@ -58,8 +59,7 @@ export const readPicks = async <File extends ReadableFile>(
           onProgress?.(Math.min(1, doneBytes / totalBytes));
         };
         // The file's row shows the failure.
-        const found = await picked
-          .open()
+        const found = await (picked.openToRead ?? picked.open)()
           .then((file) => sortFile(file, picked.name, { signal, onProgress: count }))
           .catch(() => undefined);
         return { picked, found };

@@ -12,6 +12,7 @@ export const MAX_16 = 0xffff;
 export const MAX_32 = 0xffffffff;
 
 export const STORED = 0;
+export const DEFLATED = 8;
 
 export type ZipEntry = {
   name: string;

@@ -1,4 +1,4 @@
-import { once } from "../../utils/once";
+import { once } from "../../utils";
 import type { FolderName } from "./types";
 
 const directories = new Map<string, () => Promise<FileSystemDirectoryHandle>>();

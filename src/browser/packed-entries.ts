@@ -12,10 +12,11 @@ const MAX_SPAN_BYTES = 512 * 1024;
 type Span = { start: number; end: number };
 
 /**
- * Gives each stored entry of a ZIP, in the order of its directory, the function that opens it. A
- * slice of a Blob blocks on the browser's own process, so small neighbours are read in one span.
+ * Gives each entry of a ZIP, in the order of its directory, the function that opens its bytes as
+ * they lie there. A slice of a Blob blocks on the browser's own process, so small neighbours are
+ * read in one span.
  */
-export const storedEntriesOf = (zip: Blob): ((entry: FileEntry) => () => Promise<BlobFile>) => {
+export const packedEntriesOf = (zip: Blob): ((entry: FileEntry) => () => Promise<BlobFile>) => {
   let growing: Span | undefined;
   let lastRead: { span: Span; bytes: Promise<Bytes> } | undefined;
 
