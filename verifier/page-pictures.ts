@@ -25,7 +25,7 @@ const TYPES = { photo: "image/jpeg", video: "video/mp4" };
 export type Picture = {
   frame: HTMLElement;
   /** Fills the frame, once. It never rejects: the frame says so if there is no picture. */
-  make(): Promise<void>;
+  make(options?: { standBy: boolean }): Promise<void>;
 };
 
 export type Pictures = {
@@ -71,15 +71,16 @@ export const startPictures = (): Pictures => {
     };
 
     // The browser's own print command waits for nothing, so until a photo has been shrunk its
-    // original stands by. That is hidden on the screen, and so is decoded only for a print.
+    // original can stand by. That is hidden on the screen, and so is decoded only for a print.
     const standBy = async (): Promise<Blob> => {
       const content = await open();
       showIn(frame, Object.assign(await loadImage(content, alt), { className: "print-only" }));
       return content;
     };
 
-    const make = async (): Promise<void> => {
-      const bytes = kind === "photo" && standbyBytes < MAX_STANDBY_BYTES ? file.size : 0;
+    const make: Picture["make"] = async (options) => {
+      const bytes =
+        options?.standBy && kind === "photo" && standbyBytes < MAX_STANDBY_BYTES ? file.size : 0;
       standbyBytes += bytes;
       try {
         const opened = bytes > 0 ? await opening(standBy) : undefined;
@@ -98,7 +99,7 @@ export const startPictures = (): Pictures => {
     };
 
     let made: Promise<void> | undefined;
-    return { frame, make: () => (made ??= make()) };
+    return { frame, make: (options) => (made ??= make(options)) };
   };
 
   return {

@@ -52,7 +52,7 @@ export const fillTable = (
     slices.set(slice, own);
     pictures.push(...own);
     table.append(slice);
-    if (ordinary) own.forEach(({ make }) => void make());
+    if (ordinary) own.forEach(({ make }) => void make({ standBy: true }));
     else nearScreen.observe(slice);
   };
 
