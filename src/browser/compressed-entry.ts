@@ -38,12 +38,9 @@ const readRange = async (entry: FileEntry, offset: number, length: number): Prom
   const end = Math.min(offset + length, entry.uncompressedSize);
   const bytes = new Uint8Array(Math.max(0, end - offset));
   await eachPiece(entry, (piece, at) => {
-    if (at < end)
-      bytes.set(
-        piece.subarray(Math.max(0, offset - at), end - at),
-        Math.min(bytes.length, Math.max(0, at - offset)),
-      );
-    return at < end;
+    const [from, to] = [Math.max(at, offset), Math.min(at + piece.length, end)];
+    if (from < to) bytes.set(piece.subarray(from - at, to - at), from - offset);
+    return to < end;
   });
   return bytes;
 };
