@@ -141,6 +141,11 @@ test("one bad file spoils only its own row", async () => {
   ]);
 });
 
+test("a binary file with no NUL at its start is not searched for a list", async () => {
+  const binary = Buffer.from(`${"\x01\x9f".repeat(200)} ${"a".repeat(64)}`, "latin1");
+  expect(outcomes(await check([pickOf("a.bin", binary)]))).toEqual(["otherFile"]);
+});
+
 describe("a ZIP", () => {
   test.each([
     ["stored", "-0"],
