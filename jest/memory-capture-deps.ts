@@ -46,6 +46,7 @@ export const startRun = (disk, fault = () => undefined) => {
 
   const folder = {
     list: () => step("list", () => [...files.keys()]),
+    has: (name) => step(`has ${name}`, () => files.has(name)),
     open: (name) =>
       step(`open ${name}`, () => {
         if (!files.has(name)) return null;

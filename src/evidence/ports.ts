@@ -28,6 +28,7 @@ export type ReadableFile = {
 /** A flat folder. Every name is relative to it. */
 export type Folder<File extends ReadableFile = ReadableFile> = {
   list(): Promise<string[]>;
+  has(name: string): Promise<boolean>;
   /** Null means that the file is not there. Any other trouble throws. */
   open(name: string): Promise<File | null>;
   /** Not atomic: see `writeWhole`. */

@@ -63,7 +63,7 @@ export const addCapture = async <File extends ReadableFile>(
   const add = async (): Promise<AddOutcome> => {
     const existing = await folder.open(fileName);
     if (existing) {
-      const stored = await readStoredEntry(folder, existing);
+      const stored = await readStoredEntry(folder, fileName);
       if ((stored?.sha256 ?? (await existing.sha256())) !== capture.hash) return "refused";
       if (stored) return "present";
       // The same file is here and has lost its manifest.
@@ -75,7 +75,7 @@ export const addCapture = async <File extends ReadableFile>(
         throw error;
       });
     }
-    const entry = await readStoredEntry(folder, await openExisting(folder, fileName));
+    const entry = await readStoredEntry(folder, fileName);
     if (!entry) throw new Error("The manifest has changed since it was checked");
     await ensureThumbnail(deps, entry);
     index.put(entry);

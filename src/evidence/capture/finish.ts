@@ -52,7 +52,7 @@ const writeVideo = async (
   map: Bytes | null,
 ): Promise<Stamped> => {
   const { fileName } = snapshot.shot;
-  const cutShort = (await folder.open(namesOf(fileName).interrupted)) ? true : undefined;
+  const cutShort = (await folder.has(namesOf(fileName).interrupted)) || undefined;
   const factsFor = (outcome: Outcome): Facts => factsOf(snapshot, { ...outcome, cutShort });
   const trailer = (outcome: Outcome): Bytes => factsBox(factsFor(outcome));
   const write = async (): Promise<Facts> => {

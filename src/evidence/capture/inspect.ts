@@ -37,18 +37,19 @@ export const inspectCapture = async (
   fileName: string,
 ): Promise<FoundCapture> => {
   const names = namesOf(fileName);
-  const media = await folder.open(fileName);
-  const found = { fileName, indexed: index.get(fileName), hasMedia: media !== null };
+  const hasMedia = await folder.has(fileName);
+  const found = { fileName, indexed: index.get(fileName), hasMedia };
   if (wasFinished(found.indexed)) return found;
 
-  const stored = media && (await readStoredEntry(folder, media));
+  const stored = hasMedia && (await readStoredEntry(folder, fileName));
   if (stored) return { ...found, hasManifestFile: true, stored };
 
+  const media = await folder.open(fileName);
   const facts = media && embeddedFacts(await readEdges(media)).facts;
   return {
     ...found,
-    hasRaw: (await folder.open(names.raw)) !== null,
-    hasManifestFile: (await folder.open(names.manifest)) !== null,
+    hasRaw: await folder.has(names.raw),
+    hasManifestFile: await folder.has(names.manifest),
     snapshot: await readJson(folder, names.snapshot, storedSnapshotSchema),
     facts: facts?.fileName === fileName ? facts : undefined,
   };

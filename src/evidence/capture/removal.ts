@@ -73,7 +73,7 @@ export const removeMissing = async (deps: CaptureDeps): Promise<number> => {
     const { fileName } = capture;
     if (listed.has(fileName) && listed.has(namesOf(fileName).manifest)) continue;
     // A listing taken while other files come and go can skip an entry.
-    if (await folder.open(fileName)) await refreshEntry(deps, fileName);
+    if (await folder.has(fileName)) await refreshEntry(deps, fileName);
     else if (index.get(fileName)) {
       index.put({ ...capture, status: "missing" });
       missing.push(fileName);

@@ -18,7 +18,7 @@ export const ensureThumbnail = async (
 ): Promise<void> => {
   const name = namesOf(capture.fileName).thumbnail;
   try {
-    if (!given && (await folder.open(name))) return;
+    if (!given && (await folder.has(name))) return;
     await writeWhole(folder, name, [given ?? (await stamper.thumbnail(capture))]);
   } catch (error) {
     logError("making a thumbnail")(error);

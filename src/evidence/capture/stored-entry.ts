@@ -19,9 +19,10 @@ import { namesOf } from "./names";
 
 /** An added manifest may spell its instants in another way. The file's own facts then stand in. */
 const manifestFromFile = async (
-  media: ReadableFile,
+  media: ReadableFile | null,
   claims: Claims,
 ): Promise<Manifest | undefined> => {
+  if (!media) return undefined;
   const embedded = embeddedFacts(await readEdges(media));
   const examined = { ...embedded, name: media.name, size: media.size, sha256: claims.hash };
   const agrees = differingLines(expectedLines(examined, claims), claims).length === 0;
@@ -31,16 +32,16 @@ const manifestFromFile = async (
 /** A finished capture as its folder records it. Undefined when its manifest is lost or damaged. */
 export const readStoredEntry = async (
   folder: Folder,
-  media: ReadableFile,
+  fileName: string,
 ): Promise<ReadyCapture | undefined> => {
-  const names = namesOf(media.name);
-  const [file, added] = await Promise.all([folder.open(names.manifest), folder.open(names.added)]);
+  const names = namesOf(fileName);
+  const [file, added] = await Promise.all([folder.open(names.manifest), folder.has(names.added)]);
   const reading = file && (await openManifest(file));
   if (!reading || !("claims" in reading)) return undefined;
   const manifest =
     manifestSchema.safeParse(reading.claims).data ??
-    (await manifestFromFile(media, reading.claims));
-  if (manifest?.fileName !== media.name) return undefined;
+    (await manifestFromFile(await folder.open(fileName), reading.claims));
+  if (manifest?.fileName !== fileName) return undefined;
   return { ...entryFromManifest(manifest), ...(added && { added: true }) };
 };
 
@@ -49,10 +50,10 @@ export const refreshEntry = async (
   { folder, index }: CaptureDeps,
   fileName: string,
 ): Promise<Capture | undefined> => {
-  const media = isReady(index.get(fileName)) ? await folder.open(fileName) : null;
-  const stored = media && (await readStoredEntry(folder, media));
+  const hasMedia = isReady(index.get(fileName)) && (await folder.has(fileName));
+  const stored = hasMedia && (await readStoredEntry(folder, fileName));
   // A capture whose file is gone, or is being deleted, is left for the gallery's cleanup.
-  const isThere = stored || (media && (await folder.open(fileName)));
+  const isThere = stored || (hasMedia && (await folder.has(fileName)));
   const indexed = index.get(fileName);
   if (!isReady(indexed)) return indexed;
   if (!isThere) return { ...indexed, status: "missing" };

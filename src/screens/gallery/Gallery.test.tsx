@@ -84,7 +84,7 @@ test("saving to Photos shows progress, and cancelling says how many were saved",
 test("a receipt that is cancelled while its manifests are read is not shared", async () => {
   const share = jest.spyOn(Share, "share").mockClear();
   const [first] = await selectTwo();
-  const release = holdFolder("open", (name) => name === first.manifest.fileName);
+  const release = holdFolder("has", (name) => name === first.manifest.fileName);
   await press("share-receipt");
   await expectText("progress", "Receipt 50%");
   await press("cancel-task");
@@ -252,8 +252,8 @@ test("while the index is rebuilt the gallery says so, and selecting all or a day
   const [first, second] = [await shoot(), await shoot()];
   phone.stores.index.clear();
   captureIndex.refresh();
-  const releaseSecond = holdFolder("open", (name) => name === second.manifest.fileName);
-  const releaseFirst = holdFolder("open", (name) => name === first.manifest.fileName);
+  const releaseSecond = holdFolder("has", (name) => name === second.manifest.fileName);
+  const releaseFirst = holdFolder("has", (name) => name === first.manifest.fileName);
   const recovered = captureQueue.recover();
   await press("open-gallery");
   await expectText("rebuilding", "Rebuilding the gallery from its files");

@@ -10,8 +10,11 @@ import type { FolderName } from "./types";
 /** Up to this size, which holds a usual manifest, a file is handed over as its bytes. */
 const COPIED_BYTES = 8 * 1024;
 
+const handleOf = async (folder: FolderName, name: string): Promise<FileSystemFileHandle> =>
+  (await browserDirectory(folder)).getFileHandle(name);
+
 const open = async (folder: FolderName, name: string): Promise<File | Bytes> => {
-  const file = await (await (await browserDirectory(folder)).getFileHandle(name)).getFile();
+  const file = await (await handleOf(folder, name)).getFile();
   return file.size > COPIED_BYTES ? file : new Uint8Array(await file.arrayBuffer());
 };
 
@@ -21,6 +24,8 @@ const files = {
     for await (const name of (await browserDirectory(folder)).keys()) names.push(name);
     return names;
   },
+  has: async (folder: FolderName, name: string): Promise<boolean> =>
+    (await handleOf(folder, name).catch(nullIfAbsent)) !== null,
   open: (folder: FolderName, name: string) => open(folder, name).catch(nullIfAbsent),
   openInPlace: async (folder: FolderName, name: string) => proxy(await openSyncFile(folder, name)),
 };

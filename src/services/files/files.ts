@@ -41,7 +41,11 @@ export const openFolder = (folder: FolderName): AppFolder => {
   return {
     // `Directory.list` holds the JS thread while it makes a native object for each file.
     list: async () => readDirectoryAsync(directory().uri),
-    // `open` and `remove` block the JS thread, and are called thousands of times in a row.
+    // `has`, `open` and `remove` block the JS thread, and are called thousands of times in a row.
+    has: async (name) => {
+      await yieldIfBusy();
+      return fileAt(name).exists;
+    },
     open: async (name) => {
       await yieldIfBusy();
       const file = fileAt(name);

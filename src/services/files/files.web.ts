@@ -27,6 +27,7 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
     write,
     copyIn: ({ content }, name) => write(name, [content as File]),
     list: async () => (await startFilesWorker())((files) => files.list(folder)),
+    has: async (name) => (await startFilesWorker())(async (files) => files.has(folder, name)),
     open: async (name) => {
       const found = await (await startFilesWorker())(async (files) => files.open(folder, name));
       return found && (found instanceof File ? blobFile(found) : bytesFile(name, found));
