@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 
 import type { Rect, Size } from "../../evidence";
@@ -16,7 +16,7 @@ export type StampViewProps = {
   size: Size;
   testID: string;
   onPress?: () => void;
-  /** Told where the stamp's parts are within `size`. */
+  /** Told where the stamp's parts are within `size`, whenever that changes. */
   onRects?: (rects: Rect[]) => void;
 };
 
@@ -47,7 +47,11 @@ export const StampView = ({
       })),
     [stamp, scale],
   );
-  useEffect(() => onRects?.(rects), [onRects, rects]);
+  // The stamp is new each second, and its parts seldom move.
+  const told = useRef<Rect[]>(null);
+  useEffect(() => {
+    if (JSON.stringify(rects) !== JSON.stringify(told.current)) onRects?.((told.current = rects));
+  }, [onRects, rects]);
 
   if (!stamp) return null;
   return (

@@ -358,12 +358,19 @@ test("Control Centre's slider takes no photo, keeps its level and leaves the cam
   await settled(1);
 });
 
-test("a press does not draw the picture's part of the screen again", async () => {
+test("the live view is drawn again when the stamp changes shape, and not for a press or a new second", async () => {
   await openCamera();
   await shoot();
+  // Only the live view calls this hook, once each time that it is drawn.
   useKeepAwake.mockClear();
+  const before = stampOnScreen();
+  await shoot();
+  await waitFor(() => expect(stampOnScreen()).not.toBe(before));
   await shoot();
   expect(useKeepAwake).not.toHaveBeenCalled();
+
+  sendFix({ mocked: true });
+  await waitFor(() => expect(useKeepAwake).toHaveBeenCalled());
 });
 
 test("a burst in both shapes stops making surfaces", async () => {
