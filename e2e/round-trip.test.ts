@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 
+import sharp from "sharp";
+
 import { scratchFile, sha256sum, unzip } from "../jest/judges";
 import { chromiumFor } from "./support/browser";
 
@@ -46,6 +48,14 @@ test("with nothing but the ZIP, a fresh profile checks it, prints it, and restor
   await newPhone.press("add-to-gallery");
   await newPhone.expectText("toast", "Added: 0. Already in the gallery: 3.");
   expect(await storedCaptures(newPhone)).toEqual(await storedCaptures(sender));
+  const [taken, remade] = await Promise.all(
+    [sender, newPhone].map(async ({ storage }) =>
+      sharp(await storage.read(`${manifest.fileName}.thumb`)),
+    ),
+  );
+  expect(await remade.metadata()).toMatchObject({ format: "jpeg", width: 400, height: 300 });
+  const meanRed = async (image) => (await image.stats()).channels[0].mean;
+  expect(await meanRed(remade)).toBeCloseTo(await meanRed(taken), -1);
   await newPhone.page.goto(`${newPhone.url}/gallery`);
   await newPhone.expectText("tile-added", "Added\nAdded\nAdded");
 });

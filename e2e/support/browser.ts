@@ -95,16 +95,14 @@ const storageOf = (page) => {
   const storage = {
     names: () => inFolder("list"),
     remove: (name) => inFolder("remove", name),
+    read: async (name) => Buffer.from(await inFolder("read", name), "base64"),
     manifests: async () =>
       (await storage.names()).filter((name) => name.endsWith(".manifest.json")),
     /** Copies a capture, as stored, to disk. */
     capture: async (manifestName) => {
-      const text = Buffer.from(await inFolder("read", manifestName), "base64");
+      const text = await storage.read(manifestName);
       const manifest = JSON.parse(text);
-      const path = scratchFile(
-        manifest.fileName,
-        Buffer.from(await inFolder("read", manifest.fileName), "base64"),
-      );
+      const path = scratchFile(manifest.fileName, await storage.read(manifest.fileName));
       return { path, manifest, manifestPath: scratchFile(manifestName, text) };
     },
   };

@@ -1,11 +1,11 @@
 import { once } from "../../utils";
 import type { FolderName } from "./types";
 
+type BrowserFolder = FolderName | "scratch";
+
 const directories = new Map<string, () => Promise<FileSystemDirectoryHandle>>();
 
-export const browserDirectory = (
-  folder: FolderName | "scratch",
-): Promise<FileSystemDirectoryHandle> => {
+export const browserDirectory = (folder: BrowserFolder): Promise<FileSystemDirectoryHandle> => {
   const directory =
     directories.get(folder) ??
     once(async () =>
@@ -15,11 +15,17 @@ export const browserDirectory = (
   return directory();
 };
 
+export const fileHandle = async (
+  folder: BrowserFolder,
+  name: string,
+  options?: FileSystemGetFileOptions,
+): Promise<FileSystemFileHandle> => (await browserDirectory(folder)).getFileHandle(name, options);
+
 export const createWritable = async (
-  directory: Promise<FileSystemDirectoryHandle>,
+  folder: BrowserFolder,
   name: string,
 ): Promise<FileSystemWritableFileStream> =>
-  (await (await directory).getFileHandle(name, { create: true })).createWritable();
+  (await fileHandle(folder, name, { create: true })).createWritable();
 
 /** By name, since an error that comes from a worker is no longer a DOMException. */
 export const isNamed = (error: unknown, name: string): boolean =>

@@ -1,7 +1,7 @@
 import { expose, proxy } from "comlink";
 
 import type { Bytes } from "../../evidence";
-import { browserDirectory, nullIfAbsent } from "./browser-paths";
+import { browserDirectory, fileHandle, nullIfAbsent } from "./browser-paths";
 import { openSyncFile } from "./sync-handle";
 import type { FolderName } from "./types";
 
@@ -10,11 +10,8 @@ import type { FolderName } from "./types";
 /** Up to this size, which holds a usual manifest, a file is handed over as its bytes. */
 const COPIED_BYTES = 8 * 1024;
 
-const handleOf = async (folder: FolderName, name: string): Promise<FileSystemFileHandle> =>
-  (await browserDirectory(folder)).getFileHandle(name);
-
 const open = async (folder: FolderName, name: string): Promise<File | Bytes> => {
-  const file = await (await handleOf(folder, name)).getFile();
+  const file = await (await fileHandle(folder, name)).getFile();
   return file.size > COPIED_BYTES ? file : new Uint8Array(await file.arrayBuffer());
 };
 
@@ -25,7 +22,7 @@ const files = {
     return names;
   },
   has: async (folder: FolderName, name: string): Promise<boolean> =>
-    (await handleOf(folder, name).catch(nullIfAbsent)) !== null,
+    (await fileHandle(folder, name).catch(nullIfAbsent)) !== null,
   open: (folder: FolderName, name: string) => open(folder, name).catch(nullIfAbsent),
   openInPlace: async (folder: FolderName, name: string) => proxy(await openSyncFile(folder, name)),
 };

@@ -14,7 +14,7 @@ type MovableHandle = FileSystemFileHandle & {
 export const openFolder: typeof Phone.openFolder = (folder) => {
   const directory = (): Promise<FileSystemDirectoryHandle> => browserDirectory(folder);
   const write = async (name: string, parts: (Bytes | Blob)[]): Promise<void> => {
-    const writable = await createWritable(directory(), name);
+    const writable = await createWritable(folder, name);
     try {
       for (const part of parts) await writable.write(part);
       await writable.close();

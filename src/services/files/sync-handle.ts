@@ -1,4 +1,4 @@
-import { browserDirectory } from "./browser-paths";
+import { fileHandle } from "./browser-paths";
 import type { FolderName } from "./types";
 
 /** Writes at once and in place. Only workers have these, so the DOM typings lack them. */
@@ -15,7 +15,7 @@ export type SyncFile = Pick<SyncHandle, "truncate" | "close"> & {
 };
 
 export const openSyncFile = async (folder: FolderName, name: string): Promise<SyncFile> => {
-  const file = await (await browserDirectory(folder)).getFileHandle(name, { create: true });
+  const file = await fileHandle(folder, name, { create: true });
   const handle = await (
     file as unknown as { createSyncAccessHandle(): Promise<SyncHandle> }
   ).createSyncAccessHandle();

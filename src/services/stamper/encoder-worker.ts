@@ -1,14 +1,15 @@
-import type { Bytes, Size } from "../../evidence";
-import { drawFrame, opaqueContext, toJpeg } from "./browser-canvas";
-
 import { expose, transfer } from "comlink";
+
+import type { Bytes, Size } from "../../evidence";
+import { fileHandle } from "../files/browser-paths";
+import { drawFrame, opaqueContext, toJpeg } from "./browser-canvas";
+import { THUMBNAIL } from "./thumbnail-size";
 
 export type Hold = { frame: VideoFrame | ImageBitmap; size: Size; crop: number };
 
 export type Encode = {
   tiles: { x: number; y: number; pixels: ImageBitmap }[];
   quality: number;
-  thumbnail: { width: number; quality: number };
 };
 
 export type Encoded = { jpeg: Bytes; thumbnail: Bytes };
@@ -32,22 +33,22 @@ const hold = (id: number, { frame, size, crop }: Hold): void => {
   }
 };
 
-const encode = async (id: number, { tiles, quality, thumbnail }: Encode): Promise<Encoded> => {
+const thumbnailOf = (picture: OffscreenCanvas | ImageBitmap): Promise<Bytes> => {
+  const { width, quality } = THUMBNAIL;
+  const height = Math.ceil((width * picture.height) / picture.width);
+  const small = opaqueContext({ width, height });
+  small.drawImage(picture, 0, 0, width, height);
+  return toJpeg(small.canvas, quality);
+};
+
+const encode = async (id: number, { tiles, quality }: Encode): Promise<Encoded> => {
   const photo = photos.get(id);
   if (!photo) throw new Error("The frame is gone");
   const { canvas } = photo;
   for (const { pixels, x, y } of tiles) photo.drawImage(pixels, x, y);
-  const small = opaqueContext({
-    width: thumbnail.width,
-    height: Math.ceil((thumbnail.width * canvas.height) / canvas.width),
-  });
-  small.drawImage(canvas, 0, 0, small.canvas.width, small.canvas.height);
-  const [jpeg, preview] = await Promise.all([
-    toJpeg(canvas, quality),
-    toJpeg(small.canvas, thumbnail.quality),
-  ]);
+  const [jpeg, thumbnail] = await Promise.all([toJpeg(canvas, quality), thumbnailOf(canvas)]);
   for (const { pixels } of tiles) pixels.close();
-  return transfer({ jpeg, thumbnail: preview }, [jpeg.buffer]);
+  return transfer({ jpeg, thumbnail }, [jpeg.buffer]);
 };
 
 const drop = (id: number): void => {
@@ -57,8 +58,16 @@ const drop = (id: number): void => {
   photos.delete(id);
 };
 
+const storedThumbnail = async (fileName: string): Promise<Bytes> => {
+  const small = await createImageBitmap(await (await fileHandle("captures", fileName)).getFile(), {
+    resizeWidth: THUMBNAIL.width,
+    resizeQuality: "medium",
+  });
+  return thumbnailOf(small).finally(() => small.close());
+};
+
 /** A frame is held first, and later encoded and dropped. */
-const encoder = { hold, encode, drop };
+const encoder = { hold, encode, drop, storedThumbnail };
 export type Encoder = typeof encoder;
 
 expose(encoder);

@@ -5,7 +5,6 @@ import { createTiler } from "../painter/browser-tiles";
 import { mapPicture } from "../painter/map-picture";
 import { loadStampPainter } from "../painter/stamp-painter";
 import type { HeldFrame } from "./encoders";
-import { THUMBNAIL } from "./thumbnail-size";
 
 const tile = createTiler();
 
@@ -22,7 +21,7 @@ export const stampHeldFrame = async (
     const tiles = await Promise.all(
       tile(layers).map(async (one) => ({ ...one, pixels: await createImageBitmap(one.pixels) })),
     );
-    const encoded = await frame.encode({ tiles, quality: photoQuality, thumbnail: THUMBNAIL });
+    const encoded = await frame.encode({ tiles, quality: photoQuality });
     return { ...encoded, widthPx: width, heightPx: height, stampLines: lines };
   } finally {
     frame.drop().catch(logError("freeing a frame"));
