@@ -1,4 +1,4 @@
-import { aCheckSet, picksOf } from "../../../jest/checking";
+import { aCheckSet, pickOf, picksOf } from "../../../jest/checking";
 import { aCapture } from "../../../jest/fixtures";
 import { emptyDisk, startRun } from "../../../jest/memory-capture-deps";
 import { addCapture, checkedCaptures } from "./add-capture";
@@ -35,6 +35,16 @@ test("a capture comes in byte for byte, marked as added, once, and stays so when
   ]);
   disk.keys.clear();
   expect((await relaunch(disk)).index.all()).toEqual(entries);
+});
+
+test("a manifest that is edited after its check comes in as it was checked", async () => {
+  const [disk, capture] = [emptyDisk(), await aCapture()];
+  const [file, manifest] = picksOf(capture);
+  let onDisk = manifest;
+  const { rows } = await aCheckSet().add([file, { ...manifest, open: () => onDisk.open() }]);
+  onDisk = pickOf(manifest.name, JSON.stringify({ ...capture.manifest, address: "Elsewhere" }));
+  expect(await addCapture(startRun(disk).deps, checkedCaptures(rows)[0])).toBe("added");
+  expect(disk.files.get(manifest.name)).toEqual(Buffer.from(capture.manifestText));
 });
 
 test.each(["kill", "fail"])(

@@ -1,5 +1,5 @@
 import type { Facts } from "../../validation";
-import type { Folder, ReadableFile } from "../ports";
+import type { Bytes, Folder, ReadableFile } from "../ports";
 import type { PickedFile } from "../verify/archive";
 import type { CheckRow } from "../verify/set-rows";
 import type { CaptureDeps } from "./capture-deps";
@@ -17,17 +17,14 @@ export type CheckedCapture<File> = {
   facts: Facts;
   hash: string;
   file: PickedFile<File>;
-  manifest: PickedFile<File>;
+  manifest: Bytes;
 };
 
 export const checkedCaptures = <File>(rows: CheckRow<File>[]): CheckedCapture<File>[] =>
   rows.flatMap((row) => {
     if (!("finding" in row) || row.finding.verdict !== "match") return [];
-    const {
-      file,
-      manifest,
-      finding: { facts, hash },
-    } = row;
+    const { facts, hash } = row.finding;
+    const [file, manifest] = [row.file, row.manifest?.bytes];
     return facts && file && manifest ? { facts, hash, file, manifest } : [];
   });
 
@@ -39,7 +36,7 @@ const copyIn = async <File extends ReadableFile>(
   const names = namesOf(fileName);
   const copies = [
     folder.write(names.added, []),
-    manifest.open().then((source) => folder.copyIn(source, names.manifest)),
+    folder.write(names.manifest, [manifest]),
     file.open().then((source) => folder.copyIn(source, partialName(fileName))),
   ];
   await Promise.allSettled(copies);
@@ -67,7 +64,7 @@ export const addCapture = async <File extends ReadableFile>(
       if ((stored?.sha256 ?? (await existing.sha256())) !== capture.hash) return "refused";
       if (stored) return "present";
       // The same file is here and has lost its manifest.
-      await folder.copyIn(await capture.manifest.open(), names.manifest);
+      await folder.write(names.manifest, [capture.manifest]);
     } else if (index.get(fileName) && !wasFinished(index.get(fileName))) return "refused";
     else {
       await copyIn(folder, capture).catch(async (error: unknown) => {
@@ -76,7 +73,7 @@ export const addCapture = async <File extends ReadableFile>(
       });
     }
     const entry = await readStoredEntry(folder, fileName);
-    if (!entry) throw new Error("The manifest has changed since it was checked");
+    if (!entry) throw new Error("The manifest was not stored whole");
     await ensureThumbnail(deps, entry);
     index.put(entry);
     return "added";

@@ -48,7 +48,7 @@ export const createCheckSet = <File extends ReadableFile>(
     const key = `${examined.sha256} ${manifest.key}`;
     const finding = findings.get(key) ?? (await judge(examined, manifest.reading, verify));
     findings.set(key, finding);
-    return { name: picked.name, finding, file: picked, examined, manifest: manifest.picked };
+    return { name: picked.name, finding, file: picked, examined, manifest };
   };
 
   /** Reports on the set with `added` in it, and keeps that unless it was cancelled. */

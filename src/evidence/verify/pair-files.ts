@@ -1,11 +1,10 @@
 import type { YieldIfBusy } from "../ports";
 import type { PickedFile } from "./archive";
-import type { ManifestReading } from "./read-manifest";
+import type { FoundManifest } from "./sort-files";
 import type { ExaminedFile } from "./verdict";
 
 export type SetFile<File> = { picked: PickedFile<File>; examined: ExaminedFile; isMedia: boolean };
-/** Identical copies have the same `key`. */
-export type SetManifest<File> = { picked: PickedFile<File>; key: string; reading: ManifestReading };
+export type SetManifest<File> = FoundManifest & { picked: PickedFile<File> };
 
 export type Pairing<File> = {
   pairs: [SetFile<File>, SetManifest<File>][];

@@ -72,8 +72,7 @@ export const readPicks = async <File extends ReadableFile>(
       if (!found) contents.problems.push({ name, problem: "cannotRead" });
       else if (found.kind === "archive") return picked;
       else if (found.kind === "list") contents.lists.push(found.list);
-      else if (found.kind === "manifest")
-        contents.manifests.push({ picked, reading: found.reading, key: found.key });
+      else if (found.kind === "manifest") contents.manifests.push({ picked, ...found.manifest });
       else
         contents.files.push({ picked, examined: found.examined, isMedia: found.kind === "media" });
       return [];

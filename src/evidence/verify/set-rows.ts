@@ -1,5 +1,5 @@
 import type { ArchiveRefusal, PickedFile } from "./archive";
-import type { Pairing, SetFile } from "./pair-files";
+import type { Pairing, SetFile, SetManifest } from "./pair-files";
 import { type ExaminedFile, type Finding, unreadable } from "./verdict";
 
 export type Problem =
@@ -22,7 +22,7 @@ export type VerdictRow<File> = {
   /** Absent for an unreadable manifest that belongs to no file. */
   file?: PickedFile<File>;
   examined?: ExaminedFile;
-  manifest?: PickedFile<File>;
+  manifest?: SetManifest<File>;
 };
 
 export type CheckRow<File> = VerdictRow<File> | ProblemRow;
@@ -47,12 +47,13 @@ export const loneRows = <File>({
       return { name, finding: { verdict: "mismatch", reason: "stripped" }, file: picked, examined };
     return { name, problem: examined.facts || examined.damaged ? "needsManifest" : "notCapture" };
   });
-  const manifestRows = loneManifests.flatMap(({ picked, reading }): CheckRow<File>[] => {
+  const manifestRows = loneManifests.flatMap((manifest): CheckRow<File>[] => {
+    const { picked, reading } = manifest;
     const { name } = picked;
     if ("claims" in reading) return explained ? [] : [{ name, problem: "needsFile" }];
     if (picked.size === 0 && pairs.length + loneFiles.length === 0)
       return [{ name, problem: "emptyFile" }];
-    return [{ name, finding: unreadable(reading), manifest: picked }];
+    return [{ name, finding: unreadable(reading), manifest }];
   });
   return [...fileRows, ...manifestRows];
 };

@@ -2,7 +2,7 @@ import { NOTE_NAME, PAGE_NAME, SUMS_NAME } from "../export/bundle-notes";
 import { EDGE_BYTES, embeddedFacts, isMovie, readEdges } from "../file/embedded-facts";
 import { isJpeg, startsWithText } from "../file/jpeg-segments";
 import { decodeText } from "../file/text";
-import type { HashOptions, ReadableFile } from "../ports";
+import type { Bytes, HashOptions, ReadableFile } from "../ports";
 import { type HashList, readHashList } from "./hash-list";
 import {
   looksLikeJsonObject,
@@ -33,10 +33,18 @@ export const isIgnored = (path: string): boolean => {
   );
 };
 
+export type FoundManifest = {
+  reading: ManifestReading;
+  /** The same for identical copies. */
+  key: string;
+  /** Kept of one that is readable, so that the gallery is given just what was checked. */
+  bytes?: Bytes;
+};
+
 /** What a file is, by its first bytes and only then by its name. */
 export type SortedFile =
   | { kind: "archive" }
-  | { kind: "manifest"; reading: ManifestReading; key: string }
+  | { kind: "manifest"; manifest: FoundManifest }
   | { kind: "list"; list: HashList }
   | { kind: "media" | "other"; examined: ExaminedFile };
 
@@ -52,8 +60,21 @@ export const examineFile = async (
   return { name, size: file.size, ...embedded, sha256 };
 };
 
+const readManifestBytes = (file: ReadableFile): Promise<Bytes> =>
+  file.read(0, MAX_MANIFEST_BYTES + 1);
+
 export const openManifest = async (file: ReadableFile): Promise<ManifestReading> =>
-  readManifest(await file.read(0, MAX_MANIFEST_BYTES + 1));
+  readManifest(await readManifestBytes(file));
+
+const examineManifest = async (file: ReadableFile, name: string): Promise<FoundManifest> => {
+  const bytes = await readManifestBytes(file);
+  const reading = readManifest(bytes);
+  const key = JSON.stringify(reading);
+  // A copy, since a view would keep all of its buffer.
+  return "claims" in reading
+    ? { reading, key, bytes: bytes.slice() }
+    : { reading, key: name + key };
+};
 
 /** Reads the file's start once, and serves later reads of it from memory. */
 const withStartKept = async (file: ReadableFile): Promise<ReadableFile> => {
@@ -76,11 +97,8 @@ export const sortFile = async (
     return { kind: "media", examined: await examineFile(file, name, options) };
   if (startsWithText(head, "PK\x03\x04") || startsWithText(head, "PK\x05\x06"))
     return { kind: "archive" };
-  if (looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(name)) {
-    const reading = await openManifest(file);
-    const key = ("claims" in reading ? "" : name) + JSON.stringify(reading);
-    return { kind: "manifest", reading, key };
-  }
+  if (looksLikeJsonObject(head) || /\.json(\.txt)?$/i.test(name))
+    return { kind: "manifest", manifest: await examineManifest(file, name) };
 
   const mayBeText = file.size <= MAX_LIST_BYTES && !NOT_IN_TEXT.test(decodeText(head));
   const entries = mayBeText ? readHashList(decodeText(await file.read(0, file.size))) : [];

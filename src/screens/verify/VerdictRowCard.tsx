@@ -116,7 +116,7 @@ const Card = ({ row, alone }: Props): ReactElement => {
         ))}
       </View>
       {whole && file && manifest ? (
-        <OnlineCheck file={file} manifest={manifest} localTone={tone} />
+        <OnlineCheck file={file} manifest={manifest.picked} localTone={tone} />
       ) : null}
     </View>
   );
