@@ -142,18 +142,27 @@ test("twenty quick presses, each followed by a new fix, lose no accepted photo a
   }
 });
 
-/** Makes the next rename to a name with this ending hang, until `window.goOn` is called. */
-const stallAt = (page, ending) =>
-  page.evaluate((ending) => {
+/** Presses the shutter, and holds its rename to a name with this ending. It gives the release. */
+const pressAndHoldAt = async (app, ending) => {
+  const worker = await eventually(() => {
+    const found = app.page.workers().filter((each) => each.url().includes("files-worker"));
+    expect(found).toHaveLength(1);
+    return found[0];
+  });
+  await worker.evaluate((ending) => {
     const { move } = FileSystemFileHandle.prototype;
-    window.stalled = new Promise((reached) => {
+    self.held = new Promise((reached) => {
       FileSystemFileHandle.prototype.move = async function (folder, name) {
         if (name.endsWith(ending))
-          await new Promise((goOn) => reached((window.goOn = goOn) && true));
+          await new Promise((release) => reached((self.release = release) && true));
         return move.call(this, folder, name);
       };
     });
   }, ending);
+  await app.press("shutter");
+  await worker.evaluate(() => self.held);
+  return () => worker.evaluate(() => self.release());
+};
 
 test.each([
   [".jpg", /interrupted/, "Failed", 0],
@@ -163,9 +172,7 @@ test.each([
   async (ending, notice, badge, manifests) => {
     const app = await open();
     app.page.on("dialog", (dialog) => dialog.accept());
-    await stallAt(app.page, ending);
-    await app.press("shutter");
-    await app.page.evaluate(() => window.stalled);
+    await pressAndHoldAt(app, ending);
     await app.page.reload();
     await app.expectText("toast", notice);
     await app.press("open-gallery");
@@ -179,14 +186,12 @@ test.each([
 
 test("a second tab neither fails nor removes the first tab's work", async () => {
   const app = await open();
-  await stallAt(app.page, ".jpg");
-  await app.press("shutter");
-  await app.page.evaluate(() => window.stalled);
+  const release = await pressAndHoldAt(app, ".jpg");
   const second = controlsOf(await app.context.newPage());
   await second.page.goto(`${app.url}/gallery`);
   await second.expectText("tile-badge", "Processing");
   await pause(1000);
-  await app.page.evaluate(() => window.goOn());
+  await release();
   await second.expectText("tile-badge", "Photo");
   expect(await second.all("toast").count()).toBe(0);
 });

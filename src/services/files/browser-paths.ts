@@ -21,12 +21,6 @@ export const fileHandle = async (
   options?: FileSystemGetFileOptions,
 ): Promise<FileSystemFileHandle> => (await browserDirectory(folder)).getFileHandle(name, options);
 
-export const createWritable = async (
-  folder: BrowserFolder,
-  name: string,
-): Promise<FileSystemWritableFileStream> =>
-  (await fileHandle(folder, name, { create: true })).createWritable();
-
 /** By name, since an error that comes from a worker is no longer a DOMException. */
 export const isNamed = (error: unknown, name: string): boolean =>
   error instanceof Error && error.name === name;

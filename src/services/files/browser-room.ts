@@ -1,5 +1,5 @@
 import type { HasRoom } from "../../evidence";
-import { createWritable, isNamed } from "./browser-paths";
+import { fileHandle, isNamed } from "./browser-paths";
 
 const PROBE = "room-probe";
 
@@ -11,7 +11,7 @@ export const betweenProbes = (write: () => Promise<void>): Promise<void> =>
 export const probeRoom: HasRoom = (bytes) =>
   navigator.locks.request(PROBE, async () => {
     try {
-      const probe = await createWritable("scratch", PROBE);
+      const probe = await (await fileHandle("scratch", PROBE, { create: true })).createWritable();
       await probe.truncate(Math.ceil(bytes));
       await probe.abort();
       return true;

@@ -1,51 +1,44 @@
-import { blobFile, bytesFile } from "../../browser/blob-file";
-import { type Bytes, partialName } from "../../evidence";
-import { browserDirectory, createWritable, isNamed, nullIfAbsent } from "./browser-paths";
+import { type Remote, transfer } from "comlink";
+
+import { blobFile, bytesFile, SMALL_FILE_BYTES } from "../../browser/blob-file";
+import type { Bytes } from "../../evidence";
+import { isNamed } from "./browser-paths";
 import { probeRoom } from "./browser-room";
 import type * as Phone from "./files";
+import type { FilesWorker } from "./files-worker";
 import { openInPlace } from "./in-place-file";
 import { startFilesWorker } from "./start-files-worker";
 
-/** Every current browser has `move` in its private file system; the DOM typings lack it. */
-type MovableHandle = FileSystemFileHandle & {
-  move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
+const inWorker = async <Reply>(
+  job: (files: Remote<FilesWorker>) => Promise<Reply>,
+): Promise<Reply> => (await startFilesWorker())(job);
 
 export const openFolder: typeof Phone.openFolder = (folder) => {
-  const directory = (): Promise<FileSystemDirectoryHandle> => browserDirectory(folder);
-  const write = async (name: string, parts: (Bytes | Blob)[]): Promise<void> => {
-    const writable = await createWritable(folder, name);
-    try {
-      for (const part of parts) await writable.write(part);
-      await writable.close();
-    } catch (error) {
-      await writable.abort();
-      throw error;
-    }
+  const write = (name: string, parts: Bytes[]): Promise<void> => {
+    // A view would be sent with all of its buffer.
+    const copies = parts.map((part) => part.slice());
+    const buffers = copies.map(({ buffer }) => buffer);
+    return inWorker((files) => files.write(folder, name, transfer(copies, buffers)));
   };
   return {
     write,
-    copyIn: ({ content }, name) => write(name, [content as File]),
-    list: async () => (await startFilesWorker())((files) => files.list(folder)),
-    has: async (name) => (await startFilesWorker())(async (files) => files.has(folder, name)),
+    // A small file may be in memory, and making a `File` of it blocks on the browser's own process.
+    copyIn: async (source, name) =>
+      source.size < SMALL_FILE_BYTES
+        ? write(name, [await source.read(0, source.size)])
+        : inWorker((files) => files.write(folder, name, [source.content as File])),
+    list: () => inWorker((files) => files.list(folder)),
+    has: (name) => inWorker(async (files) => files.has(folder, name)),
     open: async (name) => {
-      const found = await (await startFilesWorker())(async (files) => files.open(folder, name));
+      const found = await inWorker(async (files) => files.open(folder, name));
       return found && (found instanceof File ? blobFile(found) : bytesFile(name, found));
     },
     append: async (name, bytes) => {
       const file = await openInPlace(folder, name);
       await file.write(bytes).finally(file.close);
     },
-    rename: async (from, to) => {
-      const handle = await directory();
-      await ((await handle.getFileHandle(from)) as MovableHandle).move(handle, to);
-    },
-    remove: async (name) => {
-      const handle = await directory();
-      // When Chromium dies during a write, the bytes so far stay behind under a second name.
-      const names = name.endsWith(partialName("")) ? [name, `${name}.crswap`] : [name];
-      for (const each of names) await handle.removeEntry(each).catch(nullIfAbsent);
-    },
+    rename: (from, to) => inWorker((files) => files.rename(folder, from, to)),
+    remove: (name) => inWorker((files) => files.remove(folder, name)),
   };
 };
 
