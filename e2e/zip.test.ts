@@ -19,6 +19,12 @@ const selectAll = async (app) => {
   await app.press("select-all");
 };
 
+const deleteSelected = async (app) => {
+  await app.press("delete-selected");
+  await app.press("confirm");
+  await eventually(async () => expect(await app.storage.names()).toEqual([]));
+};
+
 const withPhotos = async (count, options) => {
   const app = await open(options);
   for (let taken = 0; taken < count; taken += 1) await app.shoot();
@@ -38,7 +44,7 @@ test("with the network gone the ZIP still holds the page, and unzip, Python and 
   expect(checkSums(unzip(path)).match(/: OK/g)).toHaveLength(2);
 });
 
-test("a file that is read in several pieces goes in whole", async () => {
+test("a file that is read in several pieces goes in whole, and is free to be deleted afterwards", async () => {
   const app = await withPhotos(1);
   const [manifestName] = await app.storage.manifests();
   await app.page.evaluate(
@@ -57,14 +63,13 @@ test("a file that is read in several pieces goes in whole", async () => {
   expect(readByAll(await app.download("share-selected")).java).toContain(
     `${sha256(readFileSync(path))}  ${manifest.fileName}`,
   );
+  await deleteSelected(app);
 });
 
 test("a ZIP outlasts a deletion and another tab's launch, and a launch minutes later removes it", async () => {
   const app = await withPhotos(1);
   const name = basename(await app.download("share-selected"));
-  await app.press("delete-selected");
-  await app.press("confirm");
-  await eventually(async () => expect(await app.storage.names()).toEqual([]));
+  await deleteSelected(app);
 
   const other = await app.context.newPage();
   await other.goto(app.url);
