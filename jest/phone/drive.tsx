@@ -119,10 +119,13 @@ export const holdFolder = (call, holds = () => true) => {
   };
 };
 
+const volumeKeysGivenBack = () => waitFor(() => expect(phone.volumeKeysTaken).toBe(0));
+
 afterEach(async () => {
   cleanup();
   globalThis.Date = RealDate;
   await pause(400);
+  await volumeKeysGivenBack();
   Object.values(phone.stores).forEach((store) => store.clear());
   refusedPermissions.clear();
   reloadSettings();

@@ -49,6 +49,8 @@ export const resetPhone = () =>
     screenLock: null,
     volume: emitter(),
     level: 1,
+    /** How often the app has taken the volume keys without yet giving them back. */
+    volumeKeysTaken: 0,
     /** The camera view that is open, and what its sensor delivers. */
     camera: null,
     sensor: null,

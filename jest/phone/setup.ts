@@ -126,10 +126,15 @@ jest.mock("expo-screen-orientation", () => ({
 
 jest.mock("react-native-volume-manager", () => ({
   VolumeManager: {
-    addVolumeListener: (listener) => mockPhone().volume.add(listener),
+    addVolumeListener: (listener) => {
+      mockPhone().volumeKeysTaken += 1;
+      return mockPhone().volume.add(listener);
+    },
     getVolume: async () => ({ volume: mockPhone().level }),
     setVolume: async (level) => require("./phone").setLevel(level),
-    showNativeVolumeUI: async () => {},
+    showNativeVolumeUI: async ({ enabled }) => {
+      if (enabled) mockPhone().volumeKeysTaken -= 1;
+    },
     setActive: async () => {},
   },
 }));
