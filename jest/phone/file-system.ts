@@ -2,9 +2,11 @@ import { createHash } from "node:crypto";
 import * as fs from "node:fs";
 import { basename, extname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
+import { promisify } from "node:util";
 
 // expo-file-system's File, Directory and Paths over a real folder. Like the library, it throws
-// when a file to be deleted, moved or opened is not there.
+// when a file to be deleted, moved or opened is not there, and its asynchronous calls run off the
+// JS thread.
 
 /** `crashes` lists what would have ended the app on iOS, where no `catch` could help. */
 export const disk = { root: "", freeBytes: 1e10, beforeWrite: () => {}, crashes: [] };
@@ -53,26 +55,29 @@ export class File extends Entry {
     fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
   }
   async bytes() {
-    return new Uint8Array(fs.readFileSync(this.path));
+    return new Uint8Array(await fs.promises.readFile(this.path));
   }
   async text() {
-    return fs.readFileSync(this.path, "utf8");
+    return fs.promises.readFile(this.path, "utf8");
   }
-  writeSync(content, { append } = {}) {
+  startWrite({ append } = {}) {
     try {
       disk.beforeWrite(this.name);
     } catch (error) {
       if (append && this.exists) disk.crashes.push(`appending to ${this.name}`);
       throw error;
     }
-    fs.writeFileSync(this.path, content, { flag: append ? "a" : "w" });
+    return { flag: append ? "a" : "w" };
+  }
+  writeSync(content, options) {
+    fs.writeFileSync(this.path, content, this.startWrite(options));
   }
   async write(content, options) {
-    this.writeSync(content, options);
+    await fs.promises.writeFile(this.path, content, this.startWrite(options));
   }
   async move(target, { overwrite } = {}) {
     if (target.exists && !overwrite) throw new Error("The destination exists");
-    fs.renameSync(this.path, target.path);
+    await fs.promises.rename(this.path, target.path);
     this.path = target.path;
   }
   async copy(target, { overwrite } = {}) {
@@ -82,7 +87,9 @@ export class File extends Entry {
   }
   async digest(algorithm) {
     if (this.size > MEMORY_TO_SPARE) disk.crashes.push(`hashing ${this.name} in memory`);
-    return createHash(algorithm).update(fs.readFileSync(this.path)).digest("hex");
+    return createHash(algorithm)
+      .update(await this.bytes())
+      .digest("hex");
   }
   open(mode) {
     const { name } = this;
@@ -91,10 +98,13 @@ export class File extends Entry {
       offset: mode === "wa" ? this.size : 0,
       async readBytes(length) {
         const bytes = new Uint8Array(length);
-        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+        const { bytesRead } = await promisify(fs.read)(descriptor, bytes, 0, length, this.offset);
+        return bytes.subarray(0, bytesRead);
       },
       async writeBytes(bytes) {
-        this.writeBytesSync(bytes);
+        disk.beforeWrite(name);
+        const done = await promisify(fs.write)(descriptor, bytes, 0, bytes.length, this.offset);
+        this.offset += done.bytesWritten;
       },
       writeBytesSync(bytes) {
         disk.beforeWrite(name);
@@ -107,7 +117,13 @@ export class File extends Entry {
 
 export const FileMode = { ReadOnly: "r", WriteOnly: "w", Append: "wa" };
 
-export const readDirectoryAsync = async (uri) => fs.readdirSync(fileURLToPath(uri));
+export const readDirectoryAsync = (uri) => fs.promises.readdir(fileURLToPath(uri));
+
+export const deleteAsync = async (uri, { idempotent = false } = {}) => {
+  if (![Paths.document, Paths.cache].some((own) => uri.startsWith(`${own.uri}/`)))
+    throw new Error(`Location '${uri}' isn't deletable.`);
+  await fs.promises.rm(fileURLToPath(uri), { recursive: true, force: idempotent });
+};
 
 const under = (name) => {
   const directory = new Directory(pathToFileURL(disk.root).href, name);

@@ -43,7 +43,7 @@ export const pickBrand = async (
     if (!file) return;
     latestPress[role] = Math.max(latestPress[role], press);
     if (isLatest()) setImporting(role, true);
-    const imported = await importBrand(file).finally(() => discardPicked(file));
+    const imported = await importBrand(file).finally(() => discardPicked([file]));
     if (!isLatest()) return;
     if (typeof imported === "string") {
       const limits = { megabytes: MAX_BRAND_MEGABYTES, megapixels: MAX_BRAND_MEGAPIXELS };

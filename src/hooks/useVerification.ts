@@ -72,7 +72,7 @@ export const useVerification = (fileName: string | undefined): Verification => {
 
   useEffect(
     () => () => {
-      session.copies.forEach(discardPicked);
+      void discardPicked(session.copies);
       void discardOpenedArchives();
     },
     [session],

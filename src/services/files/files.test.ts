@@ -3,14 +3,15 @@ import { join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
 import { scratchFolder, sha256sum } from "../../../jest/judges";
-import { disk } from "../../../jest/phone/file-system";
+import { disk, File } from "../../../jest/phone/file-system";
 import { cacheFile, phone } from "../../../jest/phone/phone";
 import { utf8 } from "../../evidence";
 import { pickFiles } from "../pickers/file-picker";
 import { pickFromPhotos } from "../pickers/photo-picker";
 import { shareFile } from "../share/share";
-import { discardPicked, pickedFile } from "./files";
+import { discardPicked, pickedFile, takeTemporary } from "./files";
 import { captureFolder } from "./folders";
+import { writeInPieces } from "./phone-writer";
 
 const MB = 1024 * 1024;
 
@@ -46,6 +47,17 @@ test("parts and appends land in order, and a disk that fills under them gives an
   expect(disk.crashes).toEqual([]);
 });
 
+test("files are made and removed without the calls that hold the JS thread", async () => {
+  const holding = ["create", "delete"].map((call) => jest.spyOn(File.prototype, call));
+  await captureFolder.write("empty", []);
+  await writeInPieces("captures", "pieces", (write) => write(utf8("1")));
+  expect(await takeTemporary(cacheFile("2"))).toHaveLength(1);
+  expect(filesOnPhone().sort()).toEqual(["empty", "pieces"]);
+  for (const name of ["empty", "pieces", "absent"]) await captureFolder.remove(name);
+  expect([filesOnPhone(), holding.flatMap(({ mock }) => mock.calls)]).toEqual([[], []]);
+  holding.forEach((spy) => spy.mockRestore());
+});
+
 test("a photo is shared under its own name, and no copy outlives it", async () => {
   await captureFolder.write("a.jpg", [utf8("photo")]);
   const photo = await captureFolder.open("a.jpg");
@@ -63,6 +75,6 @@ test.each([
   phone.picked = [{ uri: pathToFileURL(original).href, name: "logo.png" }];
   const [picked] = await pick(false);
   expect([picked.name, await picked.sha256()]).toEqual(["logo.png", sha256sum(original)]);
-  discardPicked(picked);
+  await discardPicked([picked]);
   expect(filesOnPhone()).toEqual([]);
 });

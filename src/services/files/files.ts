@@ -1,10 +1,10 @@
 import { type Directory, File, FileMode, Paths } from "expo-file-system";
-import { readDirectoryAsync } from "expo-file-system/legacy";
+import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
 import { Platform } from "react-native";
 
 import { captureSupport } from "../../../modules/capture-support";
 import type { Bytes, HasRoom } from "../../evidence";
-import { yieldIfBusy } from "../../utils";
+import { logError, yieldIfBusy } from "../../utils";
 import { sha256OfFile } from "./phone-hash";
 import { existingDirectory, phoneDirectory } from "./phone-paths";
 import { appendTo } from "./phone-writer";
@@ -12,6 +12,9 @@ import type { AppFolder, FileLink, FolderName, StoredFile } from "./types";
 
 /** A failed write with less than this left is put down to the disk being full. */
 const NEARLY_FULL_BYTES = 50 * 1024 * 1024;
+
+/** `File.delete` holds the JS thread for as long as the disk takes. */
+const removeFile = (uri: string): Promise<void> => deleteAsync(uri, { idempotent: true });
 
 const storedFile = (file: File, name: string): StoredFile => {
   const { size } = file;
@@ -41,7 +44,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
   return {
     // `Directory.list` holds the JS thread while it makes a native object for each file.
     list: async () => readDirectoryAsync(directory().uri),
-    // `has`, `open` and `remove` block the JS thread, and are called thousands of times in a row.
+    // `has` and `open` block the JS thread, and are called thousands of times in a row.
     has: async (name) => {
       await yieldIfBusy();
       return fileAt(name).exists;
@@ -53,7 +56,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
     },
     write: async (name, parts) => {
       const file = fileAt(name);
-      if (parts.length === 0) file.create({ overwrite: true });
+      if (parts.length === 0) await file.write("");
       for (const [at, part] of parts.entries())
         await (at === 0 ? file.write(part) : appendTo(file, part));
       // Android's write can stop short on a full disk without an error.
@@ -64,11 +67,7 @@ export const openFolder = (folder: FolderName): AppFolder => {
     copyIn: ({ content }, name) =>
       new File(String(content)).copy(fileAt(name), { overwrite: true }),
     rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
-    remove: async (name) => {
-      await yieldIfBusy();
-      const file = fileAt(name);
-      if (file.exists) file.delete();
-    },
+    remove: async (name) => removeFile(fileAt(name).uri),
   };
 };
 
@@ -76,9 +75,10 @@ export const pickedFile = ({ uri, name }: { uri: string; name: string }): Stored
   storedFile(new File(uri), name);
 
 /** The pickers hand over copies in the cache, which should not outlive their use. */
-export const discardPicked = ({ content }: StoredFile): void => {
-  const copy = new File(String(content));
-  if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
+export const discardPicked = async (files: StoredFile[]): Promise<void> => {
+  for (const uri of files.map(({ content }) => String(content)))
+    if (uri.startsWith(Paths.cache.uri))
+      await removeFile(uri).catch(logError("removing a picked file's copy"));
 };
 
 export const linkTo = ({ content }: StoredFile): FileLink => ({
@@ -91,7 +91,7 @@ export const readUri = (uri: string): Promise<Bytes> => new File(uri).bytes();
 /** Reads a file that a library made for us, and removes it. */
 export const takeTemporary = async (uri: string): Promise<Bytes> => {
   const bytes = await readUri(uri);
-  new File(uri).delete();
+  await removeFile(uri);
   return bytes;
 };
 

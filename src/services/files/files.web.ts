@@ -42,7 +42,7 @@ export const openFolder: typeof Phone.openFolder = (folder) => {
   };
 };
 
-export const discardPicked: typeof Phone.discardPicked = () => undefined;
+export const discardPicked: typeof Phone.discardPicked = async () => undefined;
 
 export const linkTo: typeof Phone.linkTo = ({ content }) => {
   const uri = URL.createObjectURL(content as File);

@@ -35,7 +35,8 @@ export const writeInPieces = async (
   fill: (write: (bytes: Bytes) => Promise<void>) => Promise<void>,
 ): Promise<void> => {
   const file = new File(existingDirectory(folder), name);
-  file.create({ overwrite: true });
+  // `File.create` holds the JS thread for as long as the disk takes.
+  await file.write("");
   const handle = file.open(FileMode.WriteOnly);
   let written = 0;
   try {

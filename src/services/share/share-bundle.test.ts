@@ -37,6 +37,12 @@ const share = (captures, options) =>
 const sharedPaths = () => phone.shared.map((uri) => fileURLToPath(uri));
 const stillThere = () => sharedPaths().map((path) => existsSync(path));
 
+/** Lets time pass in small steps, between which the disk can answer. */
+const pass = async (minutes) => {
+  for (const end = Date.now() + minutes * MINUTE; Date.now() < end; await exportFolder.list())
+    await jest.advanceTimersByTimeAsync(200);
+};
+
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] }));
 afterEach(() => {
   // Ends the slice of `yieldIfBusy`, which the next test would wait for.
@@ -98,11 +104,11 @@ test("a shared ZIP outlasts a deletion, another export and a launch, and then go
   removeExportsSoon();
   await share(captures.slice(1));
   await clearExports();
-  await jest.advanceTimersByTimeAsync(4 * MINUTE);
+  await pass(4);
   expect(stillThere()).toEqual([true, true]);
   expect(readFileSync(sharedPaths()[0]).equals(first)).toBe(true);
 
-  await jest.advanceTimersByTimeAsync(2 * MINUTE);
+  await pass(3);
   expect(await exportFolder.list()).toEqual([]);
 });
 
@@ -113,7 +119,7 @@ test("the time runs from when the share sheet closes", async () => {
     await clearExports();
   });
   await share(await store([10]));
-  await jest.advanceTimersByTimeAsync(4 * MINUTE);
+  await pass(4);
   expect(stillThere()).toEqual([true]);
 });
 
