@@ -3,12 +3,14 @@ import { createSHA256 } from "hash-wasm";
 
 import {
   type Bytes,
+  type HashAndStart,
   type HashOptions,
   ONE_SHOT_HASH_BYTES,
   type ReadableFile,
 } from "../evidence/ports";
 import { yieldIfBusy } from "../utils/yield-if-busy";
 import { withWorker } from "./worker-pool";
+import { DIGEST_BYTES } from "./worker-source";
 
 /** Below this, a file is read in one go and hashed by the page, which is quicker than asking a worker. */
 export const SMALL_FILE_BYTES = 256 * 1024;
@@ -58,11 +60,36 @@ export const readBlob = async (blob: Blob, start = 0, end = blob.size): Promise<
     await (start === 0 && end >= blob.size ? blob : blob.slice(start, end)).arrayBuffer(),
   );
 
-const sha256InWorker = (blob: Blob): Promise<string> =>
-  withWorker(blob.size, (ask) =>
+const hashOnPage = async (blob: Blob, startBytes: number): Promise<HashAndStart> => {
+  const bytes = await readBlob(blob);
+  return { sha256: await sha256Of(bytes), start: bytes.subarray(0, startBytes) };
+};
+
+const hashInWorker = async (blob: Blob, startBytes: number): Promise<HashAndStart> => {
+  const reply = await withWorker(blob.size, (ask) =>
     // WebKit keeps files from the workers of a page that was opened from disk.
-    ask({ hash: blob }).catch(async () => ask({ hash: await readBlob(blob) })),
-  ).then(toHex);
+    ask({ hash: blob, startBytes }).catch(async () =>
+      ask({ hash: await readBlob(blob), startBytes }),
+    ),
+  );
+  return { sha256: toHex(reply.subarray(0, DIGEST_BYTES)), start: reply.subarray(DIGEST_BYTES) };
+};
+
+const hashAndStart = async (
+  blob: Blob,
+  startBytes: number,
+  options: HashOptions,
+): Promise<HashAndStart> => {
+  options.signal?.throwIfAborted();
+  if (blob.size > ONE_SHOT_HASH_BYTES)
+    return {
+      sha256: await streamedSha256(blob, options),
+      start: await readBlob(blob, 0, startBytes),
+    };
+  const hashed = await (blob.size < SMALL_FILE_BYTES ? hashOnPage : hashInWorker)(blob, startBytes);
+  options.onProgress?.(blob.size);
+  return hashed;
+};
 
 /** A browser's file, for the app and the verifier page. Phones never import this. */
 export const blobFile = (content: File): BlobFile => ({
@@ -73,15 +100,8 @@ export const blobFile = (content: File): BlobFile => ({
   },
   content,
   read: (offset, length) => readBlob(content, offset, offset + length),
-  sha256: async (options = {}) => {
-    options.signal?.throwIfAborted();
-    if (content.size > ONE_SHOT_HASH_BYTES) return streamedSha256(content, options);
-    const hash = await (content.size < SMALL_FILE_BYTES
-      ? sha256Of(await readBlob(content))
-      : sha256InWorker(content));
-    options.onProgress?.(content.size);
-    return hash;
-  },
+  sha256: async (options = {}) => (await hashAndStart(content, 0, options)).sha256,
+  hashAndStart: (length, options) => hashAndStart(content, length, options),
 });
 
 /** A file that is in memory already. It becomes a `File` only if that is asked for. */

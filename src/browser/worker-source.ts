@@ -5,8 +5,14 @@ const BUFFER_BYTES = 32 * 1024 * 1024;
 /** A piece is expanded whole before its size can be checked, and can grow a thousandfold. */
 const PACKED_PIECE_BYTES = 64 * 1024;
 
-/** The reply is an ArrayBuffer: the SHA-256, or the expanded bytes, which must be `size` long. */
-export type WorkerJob = { hash: Blob | Bytes } | { inflate: Bytes; size: number };
+export const DIGEST_BYTES = 32;
+
+/** The reply to each is an ArrayBuffer. */
+export type WorkerJob =
+  /** Gives the SHA-256, followed by the first `startBytes` of the content. */
+  | { hash: Blob | Bytes; startBytes: number }
+  /** Gives the expanded bytes, which must be `size` long. */
+  | { inflate: Bytes; size: number };
 
 /** As text, so that it works in a page opened from disk, and with no network. An error is sent back as text. */
 export const WORKER_SOURCE = `
@@ -22,6 +28,15 @@ const read = async (blob) => {
   }
   await reader.cancel();
   return new Uint8Array(buffer, 0, blob.size);
+};
+
+const digest = async (content, startBytes) => {
+  const bytes = content instanceof Blob ? await read(content) : content;
+  const start = bytes.subarray(0, startBytes);
+  const reply = new Uint8Array(${DIGEST_BYTES} + start.length);
+  reply.set(new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)));
+  reply.set(start, ${DIGEST_BYTES});
+  return reply.buffer;
 };
 
 const expand = async (packed, size) => {
@@ -40,11 +55,9 @@ const expand = async (packed, size) => {
   return bytes.buffer;
 };
 
-onmessage = async ({ data: { hash, inflate, size } }) => {
+onmessage = async ({ data: { hash, startBytes, inflate, size } }) => {
   try {
-    const reply = await (inflate
-      ? expand(inflate, size)
-      : crypto.subtle.digest("SHA-256", hash instanceof Blob ? await read(hash) : hash));
+    const reply = await (inflate ? expand(inflate, size) : digest(hash, startBytes));
     postMessage(reply, [reply]);
   } catch (error) {
     postMessage(String(error));

@@ -16,6 +16,8 @@ export type LogError = (doing: string) => (error: unknown) => undefined;
 
 export type HashOptions = { onProgress?: (bytesDone: number) => void; signal?: AbortSignal };
 
+export type HashAndStart = { sha256: string; start: Bytes };
+
 export type ReadableFile = {
   name: string;
   size: number;
@@ -23,6 +25,8 @@ export type ReadableFile = {
   read(offset: number, length: number): Promise<Bytes>;
   /** Lower-case hex, worked out in bounded memory. */
   sha256(options?: HashOptions): Promise<string>;
+  /** The hash and the first `length` bytes together, where that is quicker than asking for each. */
+  hashAndStart?(length: number, options: HashOptions): Promise<HashAndStart>;
 };
 
 /** A flat folder. Every name is relative to it. */

@@ -51,6 +51,16 @@ const zipOf = (files, ...flags) => {
   return readFileSync(join(folder, "set.zip"));
 };
 
+test("a ZIP or a manifest that is named as a photo is still told by its bytes", async () => {
+  const [a, b] = await numbered([1, 2]);
+  const picks = [
+    pickOf("set.jpg", zipOf(filesOf(a), "-0")),
+    pickOf("photo.bin", b.bytes),
+    pickOf("manifest.JPEG", b.manifestText),
+  ];
+  expect(outcomes(await check(picks))).toEqual(["match", "match"]);
+});
+
 test("a set grows with each pick, and adding the one missing manifest keeps the rest", async () => {
   const [a, b] = (await numbered([1, 2])).map(picksOf);
   const set = aCheckSet();

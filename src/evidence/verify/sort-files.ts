@@ -77,13 +77,18 @@ const examineManifest = async (file: ReadableFile, name: string): Promise<FoundM
 };
 
 /** Reads the file's start once, and serves later reads of it from memory. */
-const withStartKept = async (file: ReadableFile): Promise<ReadableFile> => {
-  const start = await file.read(0, EDGE_BYTES);
+const withStartKept = async (file: ReadableFile, options: HashOptions): Promise<ReadableFile> => {
+  // What is named as a photo nearly always is one, and will need its hash.
+  const hashed = /\.jpe?g$/i.test(file.name)
+    ? await file.hashAndStart?.(EDGE_BYTES, options)
+    : undefined;
+  const start = hashed?.start ?? (await file.read(0, EDGE_BYTES));
+  const sha256 = hashed ? async () => hashed.sha256 : file.sha256;
   const read: ReadableFile["read"] = async (offset, length) =>
     Math.min(offset + length, file.size) <= start.length
       ? start.subarray(offset, offset + length)
       : file.read(offset, length);
-  return { name: file.name, size: file.size, sha256: file.sha256, read };
+  return { name: file.name, size: file.size, sha256, read };
 };
 
 export const sortFile = async (
@@ -91,7 +96,7 @@ export const sortFile = async (
   name: string,
   options: HashOptions,
 ): Promise<SortedFile> => {
-  const file = await withStartKept(opened);
+  const file = await withStartKept(opened, options);
   const head = await file.read(0, SNIFF_BYTES);
   if (isJpeg(head) || isMovie(head))
     return { kind: "media", examined: await examineFile(file, name, options) };
