@@ -1,7 +1,7 @@
 import { blobFile } from "../src/browser/blob-file";
 import { watchDrops } from "../src/browser/watch-drops";
 import { startPoolWorkers } from "../src/browser/worker-pool";
-import { mapWithProgress } from "../src/evidence/map-with-progress";
+import { mapWithProgress, PROGRESS_EVERY_MS } from "../src/evidence/map-with-progress";
 import { asPicked } from "../src/evidence/verify/archive";
 import { englishText } from "../src/evidence/verify/verdict-text";
 import { type Checked, type Checks, startChecks } from "./page-checks";
@@ -18,14 +18,22 @@ let table: Table | undefined;
 /** Stands for the print that is waiting for its pictures. */
 let printing: object | undefined;
 
-const showProgress = (fraction: number): void =>
-  void (byId<HTMLProgressElement>("progress").value = fraction);
+let progressShownMs = 0;
+
+const drawProgress = (fraction: number): void => {
+  progressShownMs = performance.now();
+  byId<HTMLProgressElement>("progress").value = fraction;
+};
+
+const showProgress = (fraction: number): void => {
+  if (performance.now() - progressShownMs >= PROGRESS_EVERY_MS) drawProgress(fraction);
+};
 
 const showTask = (task?: string): void => {
   printing = undefined;
   byId("working").hidden = !task;
   byId("task").textContent = task ?? "";
-  showProgress(0);
+  drawProgress(0);
 };
 
 const showFailure = (text = ""): void =>

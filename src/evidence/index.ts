@@ -31,7 +31,7 @@ export { factsBox } from "./file/facts-box";
 export { factsOf, manifestBytes, manifestOf } from "./file/manifest";
 export { photoFile } from "./file/photo-file";
 export { decodeText, utf8 } from "./file/text";
-export { mapWithProgress, partOf, throwIfCancelled } from "./map-with-progress";
+export { mapWithProgress, partOf, PROGRESS_EVERY_MS, throwIfCancelled } from "./map-with-progress";
 export { clockMarkOf, nextLatestSeen } from "./place/clock-check";
 export { formatAccuracy, formatCoordinates } from "./place/coordinates";
 export { metresBetween, type Point } from "./place/distance";

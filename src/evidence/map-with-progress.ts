@@ -3,6 +3,9 @@ import type { TaskOptions } from "./ports";
 /** Enough to keep the storage and the cores busy, and few enough to bound the memory. */
 const AT_ONCE = 16;
 
+/** Drawing the screen for every step would take longer than the steps. */
+export const PROGRESS_EVERY_MS = 200;
+
 export const throwIfCancelled = (signal: AbortSignal | undefined): void => {
   if (signal?.aborted) throw new Error("Cancelled");
 };

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
-import type { TaskOptions } from "../evidence";
+import { PROGRESS_EVERY_MS, type TaskOptions } from "../evidence";
 
 export type Task = {
   /** From 0 to 1 while it runs, and null otherwise. */
@@ -12,9 +12,6 @@ export type Task = {
   ): void;
   cancel(): void;
 };
-
-/** Drawing the screen for every step would take longer than the steps. */
-const PROGRESS_EVERY_MS = 200;
 
 /** Long work that shows progress, can be cancelled, and is cancelled when its screen is left. */
 export const useTask = (): Task => {
