@@ -53,6 +53,16 @@ describe.each([
   });
 });
 
+test("the app's toast covers neither the summary nor the buttons", async () => {
+  const app = await open({ path: "/verify" });
+  await app.pick("verify-pick", await VERDICT_CASES[0].files());
+  const [toast, summary, button] = await Promise.all(
+    ["toast", "verify-summary", "verify-clear"].map((id) => app.all(id).boundingBox()),
+  );
+  expect(toast.y).toBeGreaterThan(summary.y + summary.height);
+  expect(toast.y + toast.height).toBeLessThan(button.y);
+});
+
 test("the page takes dropped files, and asks for nothing but itself", async () => {
   const app = await open(PAGE);
   const files = (await VERDICT_CASES[0].files()).map(({ name, buffer }) => [name, [...buffer]]);

@@ -18,5 +18,5 @@ export { StampView } from "./stamp-preview/StampView";
 export { StateCard } from "./state-card/StateCard";
 export { StorageWarning } from "./storage-warning/StorageWarning";
 export { Thumbnail } from "./thumbnail/Thumbnail";
-export { NoticeCard } from "./toast/NoticeCard";
+export { FloatingNotice } from "./toast/FloatingNotice";
 export { Toast } from "./toast/Toast";

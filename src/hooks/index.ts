@@ -8,6 +8,7 @@ export { useIndexState, useRebuiltPercent } from "./useIndexState";
 export { useIsOnScreen } from "./useIsOnScreen";
 export { useFlashInUse, useLamp } from "./useLamp";
 export { useLayoutSize } from "./useLayoutSize";
+export { usePlacedNotice } from "./usePlacedNotice";
 export { useIsCameraOpen, useShutter, useShutterState } from "./useShutter";
 export { useStampPainter } from "./useStampPainter";
 export { useTask } from "./useTask";

@@ -16,18 +16,21 @@ export type Question = {
   answer(accepted: boolean): void;
 };
 
-type Notices = { notice: Notice | null; question: Question | null; placedByScreen: boolean };
+type Notices = { notice: Notice | null; question: Question | null; screensPlacing: number };
 
 export const useNotices = create<Notices>(() => ({
   notice: null,
   question: null,
-  placedByScreen: false,
+  screensPlacing: 0,
 }));
 
 /** The calling screen draws notices itself, until it calls the function that this gives. */
 export const placeNoticesOnScreen = (): (() => void) => {
-  useNotices.setState({ placedByScreen: true });
-  return () => useNotices.setState({ placedByScreen: false });
+  // Counted, since the next screen can start before the last one has stopped.
+  const count = (change: number): void =>
+    useNotices.setState(({ screensPlacing }) => ({ screensPlacing: screensPlacing + change }));
+  count(1);
+  return () => count(-1);
 };
 
 export const showResultToast = (text: string, tone: ResultTone): void =>

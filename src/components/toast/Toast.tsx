@@ -1,17 +1,17 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissNotice, useNotices } from "../../stores";
-import { NoticeCard } from "./NoticeCard";
+import { FloatingNotice } from "./FloatingNotice";
 
 const SHOWN_FOR_MS = { good: 4000, caution: 8000, bad: 8000 };
 const BELOW_HEADER = 68;
 
-/** The latest notice. Presses go through it, unless it has a button. */
+/** The latest notice, below the header unless the screen places it. */
 export const Toast = (): ReactElement | null => {
   const notice = useNotices((state) => state.notice);
-  const placedByScreen = useNotices((state) => state.placedByScreen);
+  const placedByScreen = useNotices((state) => state.screensPlacing > 0);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -23,11 +23,6 @@ export const Toast = (): ReactElement | null => {
 
   if (!notice || placedByScreen) return null;
   return (
-    <View
-      className={`absolute inset-x-4 items-center ${notice.action ? "" : "pointer-events-none"}`}
-      style={{ top: top + BELOW_HEADER }}
-    >
-      <NoticeCard notice={notice} />
-    </View>
+    <FloatingNotice notice={notice} style={{ top: top + BELOW_HEADER, left: 16, right: 16 }} />
   );
 };

@@ -1,11 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { NoticeCard } from "../../components";
+import { FloatingNotice } from "../../components";
 import { overlaps, type Rect, type Size } from "../../evidence";
-import { useLayoutSize } from "../../hooks";
-import { placeNoticesOnScreen, useCamera, useNotices, useSettings } from "../../stores";
+import { useLayoutSize, usePlacedNotice } from "../../hooks";
+import { useCamera, useSettings } from "../../stores";
 import { clearPlace, MARGIN } from "./clear-place";
 import { RecordingClock } from "./Guides";
 import { Minimap, minimapSize } from "./Minimap";
@@ -19,10 +18,9 @@ type Props = { room: Size; stamp: Rect[] };
 export const FloatingPanels = ({ room, stamp }: Props): ReactElement => {
   const { showMap, minimapCorner, minimapCollapsed } = useSettings();
   const recordingSince = useCamera((camera) => camera.recording?.startedAtMs);
-  const notice = useNotices((state) => (state.placedByScreen ? state.notice : null));
+  const notice = usePlacedNotice();
   const [clockSize = UNTIL_MEASURED.clock, onClockLayout] = useLayoutSize();
   const [{ height } = UNTIL_MEASURED.notice, onNoticeLayout] = useLayoutSize();
-  useFocusEffect(placeNoticesOnScreen);
 
   const clock = recordingSince === undefined ? null : clearPlace(clockSize, "TC", room, stamp);
   const taken = clock ? [...stamp, clock] : stamp;
@@ -52,13 +50,7 @@ export const FloatingPanels = ({ room, stamp }: Props): ReactElement => {
         </View>
       ) : null}
       {notice ? (
-        <View
-          className={`absolute ${notice.action ? "" : "pointer-events-none"}`}
-          style={placeNotice()}
-          onLayout={onNoticeLayout}
-        >
-          <NoticeCard notice={notice} />
-        </View>
+        <FloatingNotice notice={notice} style={placeNotice()} onLayout={onNoticeLayout} />
       ) : null}
     </>
   );

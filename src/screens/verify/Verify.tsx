@@ -9,6 +9,7 @@ import { useTask, useVerification } from "../../hooks";
 import { verdictText } from "../../services";
 import { showResultToast } from "../../stores";
 import type { ScreenProps } from "../routes";
+import { NoticeAtFoot } from "./NoticeAtFoot";
 import { ReceiptField } from "./ReceiptField";
 import { SetSummary } from "./SetSummary";
 import { VerdictRowCard } from "./VerdictRowCard";
@@ -54,32 +55,39 @@ export const Verify = ({ route }: ScreenProps<"Verify">): ReactElement => {
 
   return (
     <MenuScreen title={t("verify.title")} footer={footer} scrolls={false}>
-      <FlatList
-        data={view.rows}
-        keyExtractor={({ name }, at) => `${at} ${name}`}
-        initialNumToRender={view.rows.length <= ROWS_AT_FIRST ? ROWS_AT_FIRST : ROWS_AT_A_TIME}
-        maxToRenderPerBatch={ROWS_AT_A_TIME}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-3xl gap-2 self-center p-4"
-        ListHeaderComponent={
-          isEmpty ? <Readout tone="muted">{t("verify.intro")}</Readout> : <SetSummary view={view} />
-        }
-        renderItem={({ item }) => <VerdictRowCard row={item} alone={view.rows.length === 1} />}
-        ListFooterComponent={
-          <View className="gap-4 pt-2">
-            <ReceiptField
-              disabled={progress !== null || adding.progress !== null}
-              onSubmit={paste}
-            />
-            {isEmpty ? null : (
-              <Readout size="small" tone="muted">
-                {verdictText("proves")}
-              </Readout>
-            )}
-          </View>
-        }
-      />
+      <View className="flex-1">
+        <FlatList
+          data={view.rows}
+          keyExtractor={({ name }, at) => `${at} ${name}`}
+          initialNumToRender={view.rows.length <= ROWS_AT_FIRST ? ROWS_AT_FIRST : ROWS_AT_A_TIME}
+          maxToRenderPerBatch={ROWS_AT_A_TIME}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="w-full max-w-3xl gap-2 self-center p-4"
+          ListHeaderComponent={
+            isEmpty ? (
+              <Readout tone="muted">{t("verify.intro")}</Readout>
+            ) : (
+              <SetSummary view={view} />
+            )
+          }
+          renderItem={({ item }) => <VerdictRowCard row={item} alone={view.rows.length === 1} />}
+          ListFooterComponent={
+            <View className="gap-4 pt-2">
+              <ReceiptField
+                disabled={progress !== null || adding.progress !== null}
+                onSubmit={paste}
+              />
+              {isEmpty ? null : (
+                <Readout size="small" tone="muted">
+                  {verdictText("proves")}
+                </Readout>
+              )}
+            </View>
+          }
+        />
+        <NoticeAtFoot />
+      </View>
     </MenuScreen>
   );
 };
